@@ -1,0 +1,21 @@
+package model
+
+import "database/sql/driver"
+
+// Address is a sender or recipient, stored as jsonb. It converts directly to and from mail.Address.
+type Address struct {
+	Name    string `json:"name,omitempty"`
+	Address string `json:"address"`
+}
+
+// GormDataType keeps GORM from treating an Address as an association.
+func (Address) GormDataType() string { return "jsonb" }
+
+// Value implements driver.Valuer.
+func (address Address) Value() (driver.Value, error) { return encodeJSONColumn(address) }
+
+// Scan implements sql.Scanner.
+func (address *Address) Scan(source any) error {
+	*address = Address{}
+	return decodeJSONColumn(source, address)
+}

@@ -1,0 +1,52 @@
+package model
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+)
+
+// NotificationKind is the reason for an alert.
+type NotificationKind string
+
+// The values of NotificationKind.
+const (
+	NotificationKindAssigned              NotificationKind = "assigned"
+	NotificationKindMentioned             NotificationKind = "mentioned"
+	NotificationKindAssignedThreadMessage NotificationKind = "assignedThreadMessage"
+	NotificationKindPriorityMail          NotificationKind = "priorityMail"
+	NotificationKindSendFailed            NotificationKind = "sendFailed"
+	NotificationKindReconnectRequired     NotificationKind = "reconnectRequired"
+)
+
+// Notification is an alert for one user. It holds IDs only; its text is rendered when it is read.
+type Notification struct {
+	ID     uuid.UUID
+	UserID uuid.UUID
+	Kind   NotificationKind
+	// CauseID identifies the occurrence, such as a message or comment. A user is alerted once per cause.
+	CauseID        uuid.UUID
+	MailboxID      uuid.UUID
+	ThreadID       *uuid.UUID
+	DraftID        *uuid.UUID
+	ActorUserID    *uuid.UUID
+	CreatedAt      time.Time
+	DeliveredAt    *time.Time
+	AcknowledgedAt *time.Time
+}
+
+// CreateNotifications stores a copy of template for each user who has none for its CauseID.
+// After the commit, the caller enqueues queue.DeliverNotifications with that CauseID.
+func CreateNotifications(tx *gorm.DB, template Notification, userIDs ...uuid.UUID) error {
+	for _, userID := range userIDs {
+		notification := template
+		notification.ID, notification.UserID = NewID(), userID
+		if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&notification).Error; err != nil {
+			return fmt.Errorf("create %s notification for user %s: %w", template.Kind, userID, err)
+		}
+	}
+	return nil
+}

@@ -1,0 +1,34 @@
+-- +goose Up
+CREATE TABLE users (
+    id                       uuid PRIMARY KEY,
+    email                    text NOT NULL,
+    display_name             text NOT NULL,
+    locale                   text NOT NULL,
+    tone_profile             text NOT NULL DEFAULT '',
+    summaries_enabled        boolean NOT NULL DEFAULT true,
+    default_mailbox_id       uuid,
+    muted_notification_kinds jsonb NOT NULL DEFAULT '[]',
+    created_at               timestamptz NOT NULL,
+    deletion_requested_at    timestamptz
+);
+-- A deletion request releases the address at once.
+CREATE UNIQUE INDEX users_email ON users (email) WHERE deletion_requested_at IS NULL;
+
+CREATE TABLE sign_in_codes (
+    id                   uuid PRIMARY KEY,
+    email                text NOT NULL,
+    code_hash            bytea NOT NULL,
+    failed_attempt_count integer NOT NULL DEFAULT 0,
+    created_at           timestamptz NOT NULL,
+    consumed_at          timestamptz
+);
+CREATE INDEX sign_in_codes_email ON sign_in_codes (email, created_at DESC);
+
+CREATE TABLE sessions (
+    id            uuid PRIMARY KEY,
+    user_id       uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    push_token    text NOT NULL DEFAULT '',
+    push_platform text NOT NULL DEFAULT '',
+    created_at    timestamptz NOT NULL
+);
+CREATE INDEX sessions_user_id ON sessions (user_id);

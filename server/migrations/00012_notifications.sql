@@ -1,0 +1,17 @@
+-- +goose Up
+CREATE TABLE notifications (
+    id              uuid PRIMARY KEY,
+    user_id         uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    kind            text NOT NULL,
+    cause_id        uuid NOT NULL,
+    mailbox_id      uuid NOT NULL REFERENCES mailboxes ON DELETE CASCADE,
+    thread_id       uuid REFERENCES threads ON DELETE CASCADE,
+    draft_id        uuid REFERENCES drafts ON DELETE CASCADE,
+    actor_user_id   uuid REFERENCES users ON DELETE SET NULL,
+    created_at      timestamptz NOT NULL,
+    delivered_at    timestamptz,
+    acknowledged_at timestamptz,
+    UNIQUE (user_id, cause_id)
+);
+CREATE INDEX notifications_thread_id ON notifications (thread_id);
+CREATE INDEX notifications_undelivered ON notifications (created_at) WHERE delivered_at IS NULL;
