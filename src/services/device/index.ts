@@ -1,0 +1,12 @@
+// Interfaces only. The adapters load native modules, so only an entry point imports './expo'.
+export * from './browser';
+export * from './connectivity';
+export * from './dateTimePicker';
+export * from './deviceServices';
+export * from './filePicker';
+export * from './fileStore';
+export * from './htmlView';
+export * from './notificationCenter';
+export * from './pushGateway';
+export * from './secureStorage';
+export * from './shareIntake';
