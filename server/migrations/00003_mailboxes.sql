@@ -22,7 +22,9 @@ CREATE TABLE mailboxes (
     smtp_use_tls            boolean NOT NULL,
     smtp_username           text NOT NULL,
     oauth_subject           text NOT NULL DEFAULT '',
+    connection_id           uuid NOT NULL,
     encrypted_credentials   bytea,
+    revocable_credentials   bytea,
     sync_state              text NOT NULL,
     sync_error_code         text NOT NULL DEFAULT '',
     synced_count            integer NOT NULL DEFAULT 0,
@@ -37,5 +39,23 @@ CREATE UNIQUE INDEX mailboxes_owner_address ON mailboxes (COALESCE(owner_user_id
     WHERE removed_at IS NULL;
 CREATE INDEX mailboxes_owner_user_id ON mailboxes (owner_user_id);
 CREATE INDEX mailboxes_team_id ON mailboxes (team_id);
+CREATE INDEX mailboxes_connected_by ON mailboxes (connected_by);
+CREATE INDEX mailboxes_removed_at ON mailboxes (removed_at) WHERE removed_at IS NOT NULL;
 
 ALTER TABLE users ADD FOREIGN KEY (default_mailbox_id) REFERENCES mailboxes ON DELETE SET NULL;
+CREATE INDEX users_default_mailbox_id ON users (default_mailbox_id);
+
+-- An OAuth flow between the consent page's URL and its completion.
+CREATE TABLE oauth_authorizations (
+    state          text PRIMARY KEY,
+    user_id        uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    provider       text NOT NULL,
+    code_verifier  text NOT NULL,
+    team_id        uuid REFERENCES teams ON DELETE CASCADE,
+    mailbox_id     uuid REFERENCES mailboxes ON DELETE CASCADE,
+    shared_address text NOT NULL,
+    created_at     timestamptz NOT NULL
+);
+CREATE INDEX oauth_authorizations_user_id ON oauth_authorizations (user_id);
+CREATE INDEX oauth_authorizations_team_id ON oauth_authorizations (team_id);
+CREATE INDEX oauth_authorizations_mailbox_id ON oauth_authorizations (mailbox_id);

@@ -41,19 +41,24 @@ type ServerSettings struct {
 type Mailbox struct {
 	ID uuid.UUID
 	Owner
-	ConnectedBy          *uuid.UUID
-	Provider             Provider
-	Address              string
-	Label                string
-	SenderName           string
-	Signature            string
-	Aliases              List[string]
-	AIEnabled            bool `gorm:"column:ai_enabled"`
-	CanSend              bool
-	IMAP                 ServerSettings `gorm:"embedded;embeddedPrefix:imap_"`
-	SMTP                 ServerSettings `gorm:"embedded;embeddedPrefix:smtp_"`
-	OAuthSubject         string         `gorm:"column:oauth_subject"`
+	ConnectedBy  *uuid.UUID
+	Provider     Provider
+	Address      string
+	Label        string
+	SenderName   string
+	Signature    string
+	Aliases      List[string]
+	AIEnabled    bool `gorm:"column:ai_enabled"`
+	CanSend      bool
+	IMAP         ServerSettings `gorm:"embedded;embeddedPrefix:imap_"`
+	SMTP         ServerSettings `gorm:"embedded;embeddedPrefix:smtp_"`
+	OAuthSubject string         `gorm:"column:oauth_subject"`
+	// ConnectionID changes each time a user supplies credentials.
+	ConnectionID uuid.UUID
+	// EncryptedCredentials is nil once the credentials are erased.
 	EncryptedCredentials []byte
+	// RevocableCredentials keeps a removed mailbox's tokens for the purge job, which revokes them.
+	RevocableCredentials []byte
 	SyncState            SyncState
 	SyncErrorCode        string
 	SyncedCount          int
