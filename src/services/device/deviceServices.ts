@@ -6,6 +6,7 @@ import type { DateTimePickerProps } from './dateTimePicker';
 import type { FilePicker } from './filePicker';
 import type { FileStore } from './fileStore';
 import type { HtmlViewProps } from './htmlView';
+import type { Links } from './links';
 import type { NotificationCenter } from './notificationCenter';
 import type { PushGateway } from './pushGateway';
 import type { SecureStorage } from './secureStorage';
@@ -18,6 +19,7 @@ export interface DeviceServices {
   fileStore: FileStore;
   filePicker: FilePicker;
   browser: Browser;
+  links: Links;
   shareIntake: ShareIntake;
   pushGateway: PushGateway;
   notificationCenter: NotificationCenter;

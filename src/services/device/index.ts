@@ -6,6 +6,7 @@ export * from './deviceServices';
 export * from './filePicker';
 export * from './fileStore';
 export * from './htmlView';
+export * from './links';
 export * from './notificationCenter';
 export * from './pushGateway';
 export * from './secureStorage';

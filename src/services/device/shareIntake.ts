@@ -10,8 +10,6 @@ export interface SharedItem {
 
 export interface ShareListener {
   onShare(item: SharedItem): void;
-  /** Another app opened a mailto: link with this one. */
-  onMailto(url: string): void;
   /** Another app shared something that could not be read. */
   onError(error: Error): void;
 }
