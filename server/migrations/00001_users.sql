@@ -16,13 +16,14 @@ CREATE UNIQUE INDEX users_email ON users (email) WHERE deletion_requested_at IS 
 
 CREATE TABLE sign_in_codes (
     id                   uuid PRIMARY KEY,
-    email                text NOT NULL,
+    email_hash           bytea NOT NULL,
     code_hash            bytea NOT NULL,
     failed_attempt_count integer NOT NULL DEFAULT 0,
     created_at           timestamptz NOT NULL,
     consumed_at          timestamptz
 );
-CREATE INDEX sign_in_codes_email ON sign_in_codes (email, created_at DESC);
+CREATE INDEX sign_in_codes_email_hash ON sign_in_codes (email_hash);
+CREATE INDEX sign_in_codes_created_at ON sign_in_codes (created_at);
 
 CREATE TABLE sessions (
     id            uuid PRIMARY KEY,
