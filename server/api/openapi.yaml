@@ -623,7 +623,7 @@ paths:
       requestBody:
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/SendRequest' }
+            schema: { $ref: '#/components/schemas/SendOptions' }
       responses:
         '200':
           description: OK
@@ -1485,7 +1485,7 @@ components:
       required: [items]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Draft' } }
-    SendRequest:
+    SendOptions:
       type: object
       properties:
         sendAt: { type: string, format: date-time, description: Absent means now. }
