@@ -79,6 +79,11 @@ func (bus *Bus) PublishMailboxChanged(ctx context.Context, mailboxID uuid.UUID) 
 	bus.PublishToMailboxUsers(ctx, mailboxID, api.ServerEvent{Type: api.ServerEventTypeMailboxChanged})
 }
 
+// PublishUserChanged sends a userChanged event to the user's own devices.
+func (bus *Bus) PublishUserChanged(ctx context.Context, userID uuid.UUID) {
+	bus.Publish(ctx, api.ServerEvent{Type: api.ServerEventTypeUserChanged}, userID)
+}
+
 // Subscribe returns the events for recipientID until ctx ends. A ready event signals that earlier
 // events may have been missed.
 func (bus *Bus) Subscribe(ctx context.Context, recipientID uuid.UUID) <-chan api.ServerEvent {

@@ -1,0 +1,28 @@
+package httpapi
+
+// omitZero returns nil for the zero value, which leaves the field out of the response.
+func omitZero[T comparable](value T) *T {
+	var zero T
+	if value == zero {
+		return nil
+	}
+	return &value
+}
+
+// getOrZero returns the value of an optional request field.
+func getOrZero[T any](pointer *T) T {
+	if pointer == nil {
+		var zero T
+		return zero
+	}
+	return *pointer
+}
+
+// convertAll never returns nil, which would be written as null.
+func convertAll[From, To any](values []From, convert func(From) To) []To {
+	converted := make([]To, len(values))
+	for index, value := range values {
+		converted[index] = convert(value)
+	}
+	return converted
+}
