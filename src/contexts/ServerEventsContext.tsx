@@ -1,0 +1,72 @@
+import { focusManager, useQueryClient } from '@tanstack/react-query';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type PropsWithChildren,
+} from 'react';
+
+import { setServerReachable } from '@/services/api/core/serverReachability';
+import type { ServerEvent, ServerEventType } from '@/services/api/endpoints/api.schemas';
+import { getHealth } from '@/services/api/endpoints/health';
+import { openEventStream } from '@/services/events/eventStream';
+import { createEventInvalidator } from '@/services/events/invalidation';
+
+import { useIsOnline } from './QueryProvider';
+import { useSession } from './SessionContext';
+
+type ServerEventListener = (event: ServerEvent) => void;
+
+const ServerEventsContext = createContext<Set<ServerEventListener> | undefined>(undefined);
+
+/** Holds the WebSocket of the current session and keeps the query cache current. */
+export function ServerEventsProvider({ children }: PropsWithChildren) {
+  const { session, signOut } = useSession();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const [listeners] = useState(() => new Set<ServerEventListener>());
+
+  useEffect(() => {
+    if (!session || !isOnline) return;
+    const invalidateQueries = createEventInvalidator(queryClient);
+
+    const stream = openEventStream({
+      token: session.token,
+      onEvent: (event) => {
+        setServerReachable(true);
+        // Changes made offline go first, or a refetch would show the state before them.
+        void queryClient.resumePausedMutations().then(() => invalidateQueries(event));
+        listeners.forEach((listener) => listener(event));
+      },
+      // A proxy may close an idle socket, so only a failed request proves the server unreachable.
+      onDisconnect: () => void getHealth().catch(() => setServerReachable(false)),
+      onUnauthorized: () => void signOut('expired'),
+    });
+    // The system drops the socket of a suspended app without a close event.
+    const unsubscribe = focusManager.subscribe((isFocused) => isFocused && stream.reconnect());
+
+    return () => {
+      unsubscribe();
+      stream.close();
+    };
+  }, [session, isOnline, queryClient, listeners, signOut]);
+
+  return <ServerEventsContext value={listeners}>{children}</ServerEventsContext>;
+}
+
+/** Calls the latest `listener` for each server event of `type`. */
+export function useServerEvent(type: ServerEventType, listener: ServerEventListener): void {
+  const listeners = use(ServerEventsContext);
+  if (!listeners) throw new Error('useServerEvent must be called inside ServerEventsProvider');
+  const notifyListener = useEffectEvent(listener);
+
+  useEffect(() => {
+    const filterEvent: ServerEventListener = (event) => {
+      if (event.type === type) notifyListener(event);
+    };
+    listeners.add(filterEvent);
+    return () => void listeners.delete(filterEvent);
+  }, [listeners, type]);
+}
