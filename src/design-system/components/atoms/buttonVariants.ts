@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+
+import type { Theme } from '../../hooks';
+import { radii, shadows, sizes, type Tone } from '../../tokens';
+
+export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain';
+
+export const BUTTON_TONES: Record<ButtonVariant, Tone> = {
+  primary: 'onPrimary',
+  secondary: 'default',
+  danger: 'danger',
+  plain: 'accent',
+};
+
+const outline = {
+  borderRadius: radii.control,
+  borderWidth: sizes.border,
+  boxShadow: shadows.control,
+};
+
+export const createButtonVariantStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    primary: { ...outline, backgroundColor: colors.primary, borderColor: colors.primaryBorder },
+    secondary: { ...outline, backgroundColor: colors.raised, borderColor: colors.border },
+    danger: { ...outline, backgroundColor: colors.dangerFill, borderColor: colors.dangerBorder },
+    plain: {},
+  });

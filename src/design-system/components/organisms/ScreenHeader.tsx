@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../tokens';
+import { IconButton, Text } from '../atoms';
+
+export interface ScreenHeaderProps {
+  /** A large title, unless the header has a back or close button. */
+  title?: string;
+  subtitle?: string;
+  onBack?: () => void;
+  onClose?: () => void;
+  /** Plain icon buttons, whose glyphs align with the gutter. */
+  actions?: ReactNode;
+  /** Text or a bordered button, whose edge aligns with the gutter. */
+  trailing?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  onClose,
+  actions,
+  trailing,
+}: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const isLarge = !onBack && !onClose;
+  const smallVariant = subtitle === undefined ? 'title' : 'strong';
+
+  return (
+    <View style={styles.header}>
+      {onBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
+      {onClose && <IconButton icon="x" label={t('common.close')} onPress={onClose} />}
+      <View style={[styles.titles, isLarge && styles.largeTitles]}>
+        {!!title && (
+          <Text
+            role="heading"
+            variant={isLarge ? 'display' : smallVariant}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Text>
+        )}
+        {!!subtitle && (
+          <Text variant="caption" tone="secondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions}
+      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 52, padding: spacing.xs },
+  titles: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  largeTitles: { paddingHorizontal: spacing.md },
+  trailing: { maxWidth: '50%', paddingEnd: spacing.md },
+});

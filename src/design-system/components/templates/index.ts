@@ -1,0 +1,2 @@
+export * from './ScreenTemplate';
+export * from './ScrollTemplate';
