@@ -1,0 +1,123 @@
+package markup
+
+import (
+	"strings"
+	"unicode"
+
+	"golang.org/x/net/html"
+	"golang.org/x/net/html/atom"
+)
+
+// ExtractVisibleText returns the text that a reader of source sees, without hidden text. Lines
+// inside a blockquote start with "> ", as in plain text mail.
+func ExtractVisibleText(source string) string {
+	extractor := textExtractor{cascade: newCascade(), contexts: []textContext{{}}}
+	for token := range Balance(Tokenize(source)) {
+		switch {
+		case IsStylesheet(token):
+			extractor.cascade.addStylesheet(token.Data)
+		case token.Type == html.StartTagToken:
+			extractor.enterElement(token)
+		case token.Type == html.EndTagToken:
+			extractor.leaveElement(token.DataAtom)
+		default:
+			extractor.writeText(token.Data)
+		}
+	}
+	return extractor.output.String()
+}
+
+// textContext is the state of an open element.
+type textContext struct {
+	appearance
+	isQuoted       bool
+	isPreformatted bool
+}
+
+type textExtractor struct {
+	cascade  *cascade
+	contexts []textContext
+	output   strings.Builder
+	// Separators are written before the next word, so that the text neither starts nor ends with one.
+	pendingLineBreakCount int
+	hasPendingSpace       bool
+}
+
+func (extractor *textExtractor) getContext() textContext {
+	return extractor.contexts[len(extractor.contexts)-1]
+}
+
+func (extractor *textExtractor) enterElement(tag html.Token) {
+	parent := extractor.getContext()
+	context := textContext{
+		appearance:     extractor.cascade.getAppearance(parent.appearance, tag),
+		isQuoted:       parent.isQuoted || tag.DataAtom == atom.Blockquote,
+		isPreformatted: parent.isPreformatted || tag.DataAtom == atom.Pre,
+	}
+	extractor.contexts = append(extractor.contexts, context)
+	if tag.DataAtom == atom.Br && !context.isRemoved {
+		extractor.pendingLineBreakCount++
+	}
+	extractor.separateElement(tag.DataAtom)
+}
+
+func (extractor *textExtractor) leaveElement(element atom.Atom) {
+	extractor.separateElement(element)
+	extractor.contexts = extractor.contexts[:len(extractor.contexts)-1]
+}
+
+func (extractor *textExtractor) separateElement(element atom.Atom) {
+	switch {
+	case extractor.getContext().isRemoved:
+	case isParagraph(element):
+		extractor.pendingLineBreakCount = 2
+	case isBlock(element):
+		extractor.pendingLineBreakCount = max(extractor.pendingLineBreakCount, 1)
+	case element == atom.Td || element == atom.Th:
+		extractor.hasPendingSpace = true
+	}
+}
+
+func (extractor *textExtractor) writeText(text string) {
+	context := extractor.getContext()
+	if !extractor.cascade.isVisible(context.appearance) {
+		extractor.hasPendingSpace = extractor.hasPendingSpace || !context.isRemoved
+		return
+	}
+	for _, character := range text {
+		switch {
+		case character == '\n' && context.isPreformatted:
+			extractor.pendingLineBreakCount++
+		case unicode.IsSpace(character):
+			extractor.hasPendingSpace = true
+		case !extractor.isInvisibleCharacter(character):
+			extractor.writeSeparator(context.isQuoted)
+			extractor.output.WriteRune(character)
+		}
+	}
+}
+
+// isInvisibleCharacter matches the zero-width characters that pad a preheader or encode hidden
+// text. Joiners inside a word stay, because Persian, Indic scripts and emoji need them.
+func (extractor *textExtractor) isInvisibleCharacter(character rune) bool {
+	const graphemeJoiner, zeroWidthNonJoiner, zeroWidthJoiner = '\u034f', '\u200c', '\u200d'
+	if character == zeroWidthNonJoiner || character == zeroWidthJoiner {
+		return extractor.hasPendingSpace || extractor.pendingLineBreakCount > 0 || extractor.output.Len() == 0
+	}
+	return character > unicode.MaxASCII && (character == graphemeJoiner || unicode.Is(unicode.Cf, character))
+}
+
+func (extractor *textExtractor) writeSeparator(isQuoted bool) {
+	isFirstCharacter := extractor.output.Len() == 0
+	switch {
+	case isFirstCharacter:
+	case extractor.pendingLineBreakCount > 0:
+		extractor.output.WriteString("\n\n"[:min(extractor.pendingLineBreakCount, 2)])
+	case extractor.hasPendingSpace:
+		extractor.output.WriteByte(' ')
+	}
+	if isQuoted && (isFirstCharacter || extractor.pendingLineBreakCount > 0) {
+		extractor.output.WriteString("> ")
+	}
+	extractor.pendingLineBreakCount, extractor.hasPendingSpace = 0, false
+}
