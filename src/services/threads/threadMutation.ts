@@ -1,0 +1,110 @@
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+
+import { isConnectionError, isTemporaryError } from '../api/core/apiError';
+import type {
+  GetThreadCountsParams,
+  ListThreadsParams,
+  Mailbox,
+  Thread,
+  ThreadCounts,
+  ThreadDetail,
+  ThreadList,
+  ThreadUpdate,
+  User,
+} from '../api/endpoints/api.schemas';
+import { updateThread } from '../api/endpoints/threads';
+import { queryKeys } from '../query/queryKeys';
+import { adjustCounts } from './threadCounts';
+import type { FilterContext } from './threadFilter';
+import { reconcileThread } from './threadPages';
+
+export const UPDATE_THREAD_MUTATION_KEY = ['updateThread'];
+
+/** The variables of the mutation. `thread` is the state that the user saw before `update`. */
+export interface ThreadChange {
+  thread: Thread;
+  update: ThreadUpdate;
+}
+
+const MAX_SERVER_ERROR_RETRY_COUNT = 2;
+
+/** Predicts the result of `PATCH /threads/{id}`. */
+export function applyThreadUpdate<T extends Thread>(thread: T, update: ThreadUpdate): T {
+  const { lastSeenMessageId = thread.lastMessageId, ...fields } = update;
+  const { status, snoozeUntil, isRead, followUpState } = thread;
+  const hasNewerMessage = lastSeenMessageId !== thread.lastMessageId;
+  const merged = {
+    ...thread,
+    ...fields,
+    ...(hasNewerMessage && { status, snoozeUntil, isRead, followUpState }),
+  };
+
+  return {
+    ...merged,
+    snoozeUntil: merged.status === 'snoozed' ? merged.snoozeUntil : undefined,
+    assigneeUserId: merged.assigneeUserId ?? undefined,
+    followUpSnoozeUntil: merged.followUpSnoozeUntil ?? undefined,
+    isCategoryManual: thread.isCategoryManual || update.category !== undefined,
+    isPriorityManual: thread.isPriorityManual || update.priority !== undefined,
+  };
+}
+
+function storeUpdatedThread(queryClient: QueryClient, before: Thread, after: Thread): void {
+  const context: FilterContext = {
+    userId: queryClient.getQueryData<User>(queryKeys.currentUser)?.id,
+    mailboxes: queryClient.getQueryData<Mailbox[]>(queryKeys.mailboxes),
+  };
+
+  for (const [queryKey] of queryClient.getQueriesData({ queryKey: queryKeys.threadLists })) {
+    const filter = queryKey[1] as ListThreadsParams;
+    queryClient.setQueryData<InfiniteData<ThreadList>>(
+      queryKey,
+      (list) => list && { ...list, pages: reconcileThread(list.pages, after, filter, context) },
+    );
+  }
+  for (const [queryKey] of queryClient.getQueriesData({ queryKey: queryKeys.allThreadCounts })) {
+    const filter = queryKey[1] as GetThreadCountsParams;
+    queryClient.setQueryData<ThreadCounts>(
+      queryKey,
+      (counts) => counts && adjustCounts(counts, { before, after }, filter, context),
+    );
+  }
+  queryClient.setQueryData<ThreadDetail>(
+    queryKeys.thread(before.id),
+    (detail) =>
+      detail && {
+        ...after,
+        // lastMessageId must keep naming a cached message: the next update sends it as seen.
+        lastMessageId: detail.lastMessageId,
+        messages: detail.messages,
+        canUnsubscribe: detail.canUnsubscribe,
+      },
+  );
+
+  // This also cancels requests in flight, whose responses may predate the update.
+  for (const queryKey of [
+    queryKeys.threadLists,
+    queryKeys.allThreadCounts,
+    queryKeys.thread(before.id),
+  ]) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
+}
+
+/**
+ * Updates are sent one at a time, in order, and wait while the server is out of reach, also across
+ * a restart. The query cache holds confirmed state only. Hooks apply the pending updates on top of
+ * it when they read, so a refetch cannot undo one, and a failed one needs no rollback.
+ */
+export function registerThreadMutationDefaults(queryClient: QueryClient): void {
+  queryClient.setMutationDefaults(UPDATE_THREAD_MUTATION_KEY, {
+    mutationFn: ({ thread, update }: ThreadChange) => updateThread(thread.id, update),
+    networkMode: 'online',
+    scope: { id: 'updateThread' },
+    retry: (failureCount, error) =>
+      isConnectionError(error) ||
+      (isTemporaryError(error) && failureCount < MAX_SERVER_ERROR_RETRY_COUNT),
+    onSuccess: (updatedThread, { thread }) =>
+      storeUpdatedThread(queryClient, thread, updatedThread),
+  });
+}
