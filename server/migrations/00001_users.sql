@@ -13,6 +13,7 @@ CREATE TABLE users (
 );
 -- A deletion request releases the address at once.
 CREATE UNIQUE INDEX users_email ON users (email) WHERE deletion_requested_at IS NULL;
+CREATE INDEX users_deleted ON users (id) WHERE deletion_requested_at IS NOT NULL;
 
 CREATE TABLE sign_in_codes (
     id                   uuid PRIMARY KEY,
@@ -33,3 +34,4 @@ CREATE TABLE sessions (
     created_at    timestamptz NOT NULL
 );
 CREATE INDEX sessions_user_id ON sessions (user_id);
+CREATE INDEX sessions_push_token ON sessions USING hash (push_token) WHERE push_token <> '';

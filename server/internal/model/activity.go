@@ -24,4 +24,7 @@ type Activity struct {
 	ActorUserID    *uuid.UUID
 	AssigneeUserID *uuid.UUID
 	CreatedAt      time.Time
+
+	Actor    *User `gorm:"foreignKey:ActorUserID"`
+	Assignee *User `gorm:"foreignKey:AssigneeUserID"`
 }

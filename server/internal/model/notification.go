@@ -36,6 +36,8 @@ type Notification struct {
 	CreatedAt      time.Time
 	DeliveredAt    *time.Time
 	AcknowledgedAt *time.Time
+	// IsRelayed is true when the push relay has accepted it for the user's registered devices.
+	IsRelayed bool
 }
 
 // CreateNotifications stores a copy of template for each user who has none for its CauseID.

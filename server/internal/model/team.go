@@ -30,6 +30,8 @@ type Team struct {
 	Name      string
 	CreatedBy *uuid.UUID
 	CreatedAt time.Time
+
+	Memberships []Membership
 }
 
 // Membership is an invitation to Email, and after its acceptance the membership of UserID.
@@ -43,4 +45,8 @@ type Membership struct {
 	InvitedBy *uuid.UUID
 	CreatedAt time.Time
 	JoinedAt  *time.Time
+
+	Team    *Team
+	User    *User
+	Inviter *User `gorm:"foreignKey:InvitedBy"`
 }

@@ -24,7 +24,7 @@ const (
 
 // WorkerConfig sizes the worker pools of one process.
 type WorkerConfig struct {
-	PollInterval         time.Duration `env:"JOB_POLL_INTERVAL" envDefault:"2s"`
+	JobPollInterval      time.Duration `env:"JOB_POLL_INTERVAL" envDefault:"2s"`
 	WatcherConcurrency   int           `env:"WATCHER_CONCURRENCY" envDefault:"1000"`
 	FirstSyncConcurrency int           `env:"FIRST_SYNC_CONCURRENCY" envDefault:"4"`
 	TriageConcurrency    int           `env:"TRIAGE_CONCURRENCY" envDefault:"4"`
@@ -150,8 +150,8 @@ func (worker *Worker) runJob(ctx context.Context, job Job, id uuid.UUID) {
 }
 
 func (worker *Worker) pollDueWork(ctx context.Context, job Job) {
-	unique := asynq.Unique(max(time.Second, uniquePollCount*worker.config.PollInterval))
-	ticker := time.NewTicker(worker.config.PollInterval)
+	unique := asynq.Unique(max(time.Second, uniquePollCount*worker.config.JobPollInterval))
+	ticker := time.NewTicker(worker.config.JobPollInterval)
 	defer ticker.Stop()
 	for {
 		ids, err := job.FindDue(ctx)

@@ -10,7 +10,6 @@ import (
 
 	"github.com/aws/aws-sdk-go-v2/aws"
 	awshttp "github.com/aws/aws-sdk-go-v2/aws/transport/http"
-	"github.com/aws/aws-sdk-go-v2/credentials"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/google/uuid"
 	"golang.org/x/sync/errgroup"
@@ -48,7 +47,9 @@ func NewBucket(config Config) *Bucket {
 	client := s3.New(s3.Options{
 		BaseEndpoint: &config.Endpoint,
 		Region:       config.Region,
-		Credentials:  credentials.NewStaticCredentialsProvider(config.AccessKeyID, config.SecretAccessKey, ""),
+		Credentials: aws.CredentialsProviderFunc(func(context.Context) (aws.Credentials, error) {
+			return aws.Credentials{AccessKeyID: config.AccessKeyID, SecretAccessKey: config.SecretAccessKey}, nil
+		}),
 		UsePathStyle: true,
 		// Many S3-compatible stores reject the SDK's default checksum headers.
 		RequestChecksumCalculation: aws.RequestChecksumCalculationWhenRequired,
