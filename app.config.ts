@@ -82,6 +82,8 @@ const config: ExpoConfig = {
     [
       'expo-share-intent',
       {
+        // Also names an Xcode target, so it must differ from the app's name.
+        iosShareExtensionName: 'Dunlin Mail',
         iosActivationRules: {
           NSExtensionActivationSupportsText: true,
           NSExtensionActivationSupportsWebURLWithMaxCount: 1,
