@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '@/contexts/QueryProvider';
+import { Banner, BottomSheet, IconButton } from '@/design-system';
+import { useMailbox } from '@/hooks/useMailboxes';
+import type { Suggestion } from '@/services/api/endpoints/api.schemas';
+
+import { InstructionField } from './InstructionField';
+import { SuggestionResults } from './SuggestionResults';
+import { isThreadTarget, useSuggestions, type SuggestionTarget } from './useSuggestions';
+
+interface SuggestionsSheetProps {
+  visible: boolean;
+  target: SuggestionTarget;
+  /** Also called before `onPick`. */
+  onClose: () => void;
+  onPick: (suggestion: Suggestion) => void;
+}
+
+function getSuggestionKind(target: SuggestionTarget) {
+  if (!isThreadTarget(target)) return 'draft';
+  return target.followUpState === 'awaitingThem' ? 'nudge' : 'reply';
+}
+
+/** Keeps the instruction while it is closed, so give it a `key` when the thread can change. */
+export function SuggestionsSheet({ visible, target, onClose, onPick }: SuggestionsSheetProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const isAiEnabled = useMailbox(target.mailboxId)?.aiEnabled !== false;
+  const [typedText, setTypedText] = useState('');
+  const [instruction, setInstruction] = useState('');
+  const isAvailable = isOnline && isAiEnabled;
+  const query = useSuggestions(target, instruction, visible && isAvailable);
+
+  function submitInstruction(value: string) {
+    if (value === instruction) void query.refetch();
+    setInstruction(value);
+  }
+
+  function pickSuggestion(suggestion: Suggestion) {
+    onClose();
+    onPick(suggestion);
+  }
+
+  // A new email needs an instruction, so an emptied field repeats the previous one.
+  const nextInstruction = typedText.trim() || (isThreadTarget(target) ? '' : instruction);
+
+  return (
+    <BottomSheet
+      visible={visible}
+      title={t(`suggestions.title.${getSuggestionKind(target)}`)}
+      subtitle={t('suggestions.subtitle')}
+      onClose={onClose}
+      headerAction={
+        query.isEnabled && (
+          <IconButton
+            icon="refresh-cw"
+            label={t('suggestions.regenerate')}
+            disabled={query.isFetching}
+            onPress={() => submitInstruction(nextInstruction)}
+          />
+        )
+      }
+      footer={
+        isAvailable && (
+          <InstructionField
+            isRequired={!isThreadTarget(target)}
+            initialText={typedText}
+            onChangeText={setTypedText}
+            onSubmit={submitInstruction}
+          />
+        )
+      }
+    >
+      {isAvailable ? (
+        <SuggestionResults query={query} onPick={pickSuggestion} />
+      ) : (
+        <Banner
+          icon="zap-off"
+          title={isAiEnabled ? t('suggestions.offline') : t('errors.aiDisabled')}
+          message={t('suggestions.writeYourself')}
+        />
+      )}
+    </BottomSheet>
+  );
+}

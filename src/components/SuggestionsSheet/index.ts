@@ -1,0 +1,1 @@
+export { SuggestionsSheet } from './SuggestionsSheet';
