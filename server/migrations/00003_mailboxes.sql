@@ -22,6 +22,7 @@ CREATE TABLE mailboxes (
     smtp_use_tls            boolean NOT NULL,
     smtp_username           text NOT NULL,
     oauth_subject           text NOT NULL DEFAULT '',
+    is_delegated            boolean NOT NULL,
     connection_id           uuid NOT NULL,
     encrypted_credentials   bytea,
     revocable_credentials   bytea,

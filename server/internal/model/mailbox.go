@@ -53,6 +53,8 @@ type Mailbox struct {
 	IMAP         ServerSettings `gorm:"embedded;embeddedPrefix:imap_"`
 	SMTP         ServerSettings `gorm:"embedded;embeddedPrefix:smtp_"`
 	OAuthSubject string         `gorm:"column:oauth_subject"`
+	// IsDelegated marks a Microsoft 365 shared mailbox, opened with the account of a delegate.
+	IsDelegated bool
 	// ConnectionID changes each time a user supplies credentials.
 	ConnectionID uuid.UUID
 	// EncryptedCredentials is nil once the credentials are erased.

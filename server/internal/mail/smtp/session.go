@@ -42,8 +42,8 @@ func OpenSession(ctx context.Context, dialer mail.Dialer, endpoint mail.Endpoint
 	return openSession(ctx, dialer, endpoint, sessionOptions{helloName: anonymousHelloName})
 }
 
-// CheckConnection logs in and out. A failure is a *mail.ConnectionError.
-func CheckConnection(ctx context.Context, dialer mail.Dialer, endpoint mail.Endpoint) error {
+// TestConnection logs in and out. A failure is a *mail.ConnectionError.
+func TestConnection(ctx context.Context, dialer mail.Dialer, endpoint mail.Endpoint) error {
 	session, err := OpenSession(ctx, dialer, endpoint)
 	if err != nil {
 		return err
