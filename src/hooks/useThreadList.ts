@@ -40,11 +40,11 @@ export function useThreadList(filter: ListThreadsParams, options?: ThreadListOpt
   const threads = useOptimisticThreads(query.data?.pages, filter);
 
   async function loadNextPage() {
-    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    if (!query.isEnabled || !query.hasNextPage || query.isFetchingNextPage) return;
     // A query runs one fetch at a time, and the next page must not cancel a refetch.
     if (query.isFetching) await query.refetch({ cancelRefetch: false });
     await query.fetchNextPage({ cancelRefetch: false });
   }
 
-  return { query, threads, loadNextPage };
+  return { filter, query, threads, loadNextPage };
 }

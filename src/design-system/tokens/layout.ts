@@ -19,4 +19,4 @@ export const shadows = {
   floating: '0 4px 14px rgba(0, 0, 0, 0.16)',
 } as const;
 
-export const opacities = { disabled: 0.45, pressed: 0.8 } as const;
+export const opacities = { disabled: 0.45, inactive: 0.7 } as const;

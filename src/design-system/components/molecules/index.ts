@@ -1,5 +1,6 @@
 export * from './AttachmentTile';
 export * from './Banner';
+export * from './ChoiceGroup';
 export * from './EmptyState';
 export * from './ErrorState';
 export * from './ListRow';

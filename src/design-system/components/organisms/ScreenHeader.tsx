@@ -9,6 +9,8 @@ export interface ScreenHeaderProps {
   /** A large title, unless the header has a back or close button. */
   title?: string;
   subtitle?: string;
+  /** A control in the position of the title. */
+  titleControl?: ReactNode;
   onBack?: () => void;
   onClose?: () => void;
   /** Plain icon buttons, whose glyphs align with the gutter. */
@@ -20,6 +22,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   subtitle,
+  titleControl,
   onBack,
   onClose,
   actions,
@@ -34,6 +37,7 @@ export function ScreenHeader({
       {onBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
       {onClose && <IconButton icon="x" label={t('common.close')} onPress={onClose} />}
       <View style={[styles.titles, isLarge && styles.largeTitles]}>
+        {!!titleControl && <View style={styles.titleControl}>{titleControl}</View>}
         {!!title && (
           <Text
             role="heading"
@@ -60,5 +64,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 52, padding: spacing.xs },
   titles: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
   largeTitles: { paddingHorizontal: spacing.md },
+  titleControl: { paddingEnd: spacing.sm, paddingVertical: spacing.xs },
   trailing: { maxWidth: '50%', paddingEnd: spacing.md },
 });

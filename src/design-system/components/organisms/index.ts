@@ -5,4 +5,5 @@ export * from './FloatingActionBar';
 export * from './OptionSheet';
 export * from './OverlayProvider';
 export * from './ScreenHeader';
+export * from './SwipeableRow';
 export * from './TabBar';

@@ -1,0 +1,114 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type FlatList } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+
+import { Button, durations, spacing, Spinner } from '@/design-system';
+import type { ThreadListResult } from '@/hooks/useThreadList';
+import type { Thread, ThreadStatus } from '@/services/api/endpoints/api.schemas';
+
+import { MailRefreshControl } from '../MailRefreshControl';
+import { ThreadListFallback } from './ThreadListFallback';
+import { ThreadListSkeleton } from './ThreadListSkeleton';
+import { ThreadRow } from './ThreadRow';
+import { useRowDataBuilder } from './useRowDataBuilder';
+import type { ThreadSelection } from './useThreadSelection';
+
+interface ThreadFlatListProps {
+  list: ThreadListResult;
+  selection: ThreadSelection;
+  banners: ReactElement;
+  emptyState: ReactElement;
+  bottomPadding: number;
+  onMove: (threads: Thread[], status: ThreadStatus) => void;
+}
+
+const ROWS_PER_SCREEN = 7;
+const RENDERED_SCREEN_COUNT = 7;
+const PRELOAD_SCREEN_COUNT = 2;
+const ROW_TRANSITION = LinearTransition.duration(durations.pop);
+
+export function ThreadFlatList({
+  list,
+  selection,
+  banners,
+  emptyState,
+  bottomPadding,
+  onMove,
+}: ThreadFlatListProps) {
+  const navigation = useNavigation();
+  const buildRowData = useRowDataBuilder();
+  const listRef = useRef<FlatList<Thread>>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
+  const openThread = useCallback(
+    ({ id }: Thread) => navigation.navigate('Thread', { threadId: id }),
+    [navigation],
+  );
+  useScrollToTop(listRef);
+
+  return (
+    <Animated.FlatList
+      ref={listRef}
+      testID="thread-list"
+      data={list.threads}
+      keyExtractor={(thread) => thread.id}
+      renderItem={({ item: thread }) => (
+        <ThreadRow
+          {...buildRowData(thread)}
+          isSelected={selection.isSelecting ? selection.selectedIds.has(thread.id) : undefined}
+          onOpen={openThread}
+          onMove={onMove}
+          onToggleSelection={selection.toggleThread}
+          onSwipingChange={setIsSwiping}
+        />
+      )}
+      itemLayoutAnimation={ROW_TRANSITION}
+      ListHeaderComponent={banners}
+      ListEmptyComponent={
+        list.threads ? (
+          emptyState
+        ) : (
+          <ThreadListFallback query={list.query} skeleton={<ThreadListSkeleton />} />
+        )
+      }
+      ListFooterComponent={<NextPageStatus list={list} />}
+      refreshControl={<MailRefreshControl />}
+      onEndReached={() => !list.query.isFetchNextPageError && void list.loadNextPage()}
+      onEndReachedThreshold={PRELOAD_SCREEN_COUNT}
+      initialNumToRender={ROWS_PER_SCREEN}
+      maxToRenderPerBatch={ROWS_PER_SCREEN}
+      windowSize={RENDERED_SCREEN_COUNT}
+      scrollEnabled={!isSwiping}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
+    />
+  );
+}
+
+function NextPageStatus({ list }: Pick<ThreadFlatListProps, 'list'>) {
+  const { t } = useTranslation();
+  const { isFetchingNextPage, isFetchNextPageError } = list.query;
+  if (!isFetchingNextPage && !isFetchNextPageError) return null;
+
+  return (
+    <View style={styles.footer}>
+      {isFetchingNextPage ? (
+        <Spinner label={t('common.loading')} />
+      ) : (
+        <Button
+          variant="secondary"
+          icon="refresh-cw"
+          label={t('common.retry')}
+          onPress={() => void list.loadNextPage()}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  footer: { alignItems: 'center', padding: spacing.lg },
+});

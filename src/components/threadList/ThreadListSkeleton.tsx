@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, Skeleton, spacing } from '@/design-system';
+
+import { ROW_AVATAR_SIZE } from './ThreadRowContent';
+
+const SUBJECT_WIDTHS = ['72%', '58%', '80%', '50%', '66%', '76%'] as const;
+
+export function ThreadListSkeleton() {
+  const { t } = useTranslation();
+
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
+      {SUBJECT_WIDTHS.map((subjectWidth) => (
+        <View key={subjectWidth} style={styles.row}>
+          <Skeleton width={ROW_AVATAR_SIZE} height={ROW_AVATAR_SIZE} radius={radii.pill} />
+          <View style={styles.lines}>
+            <Skeleton width="38%" />
+            <Skeleton width={subjectWidth} />
+            <Skeleton width="90%" />
+            <Skeleton width={56} height={18} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+  },
+  lines: { flex: 1, gap: 9, paddingTop: spacing.xs },
+});

@@ -1,0 +1,132 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, Icon, PriorityDot, Pulse, radii, spacing, Text, useTheme } from '@/design-system';
+import { useFormatters } from '@/i18n/useFormatters';
+
+import { CategoryChip } from '../CategoryChip';
+import {
+  getCorrespondentName,
+  getPreviewText,
+  isClassified,
+  isSummarizing,
+  type ThreadRowData,
+} from './threadRowText';
+
+export const ROW_AVATAR_SIZE = 40;
+
+export function ThreadRowContent({ isSelected, ...row }: ThreadRowData & { isSelected?: boolean }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { thread } = row;
+
+  return (
+    <View style={styles.row}>
+      {isSelected ? (
+        <View style={[styles.checkMark, { backgroundColor: colors.accent }]}>
+          <Icon name="check" size={20} tone="onAccent" />
+        </View>
+      ) : (
+        <Avatar {...thread.correspondent} size={ROW_AVATAR_SIZE} />
+      )}
+      <View style={styles.lines}>
+        <SenderLine {...row} />
+        <Text variant={thread.isRead ? 'labelRegular' : 'labelStrong'} numberOfLines={1}>
+          {thread.subject || t('common.noSubject')}
+        </Text>
+        <PreviewLine {...row} />
+        <DetailLine {...row} />
+      </View>
+    </View>
+  );
+}
+
+function SenderLine({ thread, timeText }: ThreadRowData) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const isSnoozed = thread.status === 'snoozed';
+  const arrivalTone = thread.isRead ? 'secondary' : 'accent';
+
+  return (
+    <View style={styles.line}>
+      <Text variant={thread.isRead ? 'name' : 'strong'} numberOfLines={1} style={styles.shrinking}>
+        {getCorrespondentName(t, thread)}
+      </Text>
+      {thread.messageCount > 1 && (
+        <Text variant="caption" tone="secondary">
+          {formatNumber(thread.messageCount)}
+        </Text>
+      )}
+      {isClassified(thread) && <PriorityDot priority={thread.priority} />}
+      <View style={styles.time}>
+        {isSnoozed && <Icon name="clock" size={12} tone="orange" />}
+        <Text
+          variant={thread.isRead ? 'caption' : 'captionStrong'}
+          tone={isSnoozed ? 'orange' : arrivalTone}
+          maxFontSizeMultiplier={1.4}
+        >
+          {timeText}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function PreviewLine(row: ThreadRowData) {
+  const { t } = useTranslation();
+  const previewText = getPreviewText(t, row);
+
+  if (!isSummarizing(row)) {
+    return (
+      <Text variant="smallBody" tone="secondary" numberOfLines={1}>
+        {previewText}
+      </Text>
+    );
+  }
+  return (
+    <View style={styles.line}>
+      <Pulse minOpacity={0.2}>
+        <Icon name="zap" size={13} tone="accent" />
+      </Pulse>
+      <Text variant="smallBody" tone="accent" numberOfLines={1} style={styles.shrinking}>
+        {previewText}
+      </Text>
+    </View>
+  );
+}
+
+function DetailLine({ thread, assignee, mailboxLabel }: ThreadRowData) {
+  return (
+    <View style={[styles.line, styles.details]}>
+      {isClassified(thread) && <CategoryChip category={thread.category} />}
+      {assignee && <Avatar address={assignee.email} name={assignee.displayName} size={20} />}
+      {!!mailboxLabel && (
+        <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.shrinking}>
+          {mailboxLabel}
+        </Text>
+      )}
+      {thread.hasAttachments && <Icon name="paperclip" size={12} tone="secondary" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+  },
+  checkMark: {
+    width: ROW_AVATAR_SIZE,
+    height: ROW_AVATAR_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  lines: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  shrinking: { flexShrink: 1 },
+  time: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginStart: 'auto' },
+  details: { minHeight: spacing.xl, marginTop: spacing.xs },
+});

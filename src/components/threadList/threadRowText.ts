@@ -1,0 +1,54 @@
+import type { TFunction } from 'i18next';
+
+import type { Membership, Thread } from '@/services/api/endpoints/api.schemas';
+import { getMemberName } from '@/utils/memberNames';
+
+export interface ThreadRowData {
+  thread: Thread;
+  /** When the last message arrived or, for a snoozed thread, when it returns. */
+  timeText: string;
+  mailboxLabel: string | undefined;
+  assignee: Membership | undefined;
+  summariesEnabled: boolean;
+}
+
+export function getCorrespondentName(t: TFunction, { correspondent }: Thread): string {
+  return correspondent.name || correspondent.address || t('inbox.row.unknownSender');
+}
+
+export function isSummarizing({ thread, summariesEnabled }: ThreadRowData): boolean {
+  return summariesEnabled && thread.triageState === 'pending';
+}
+
+export function getPreviewText(t: TFunction, row: ThreadRowData): string {
+  if (isSummarizing(row)) return t('inbox.row.summarizing');
+  const { summary, snippet, triageState } = row.thread;
+  return row.summariesEnabled && triageState === 'done' && summary ? summary : snippet;
+}
+
+/** False while `category` and `priority` hold the defaults of a thread that was never triaged. */
+export function isClassified(thread: Thread): boolean {
+  const isTriaged = thread.triageState === 'done' || thread.triageState === 'failed';
+  return isTriaged || !!thread.summary || thread.isCategoryManual || thread.isPriorityManual;
+}
+
+/** Lists for screen readers everything that the row shows by text, colour or icon. */
+export function describeRow(t: TFunction, row: ThreadRowData): string {
+  const { thread, assignee } = row;
+  const priority = t(`common.priority.${thread.priority}`);
+
+  return [
+    !thread.isRead && t('inbox.row.unread'),
+    getCorrespondentName(t, thread),
+    thread.subject || t('common.noSubject'),
+    getPreviewText(t, row),
+    isClassified(thread) && t(`common.category.${thread.category}`),
+    isClassified(thread) && t('inbox.row.priority', { priority }),
+    assignee && t('inbox.row.assignee', { name: getMemberName(assignee) }),
+    row.mailboxLabel,
+    thread.hasAttachments && t('inbox.row.hasAttachments'),
+    row.timeText,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

@@ -1,0 +1,35 @@
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useMailboxes } from '@/hooks/useMailboxes';
+import { useTeams } from '@/hooks/useTeams';
+import { useFormatters } from '@/i18n/useFormatters';
+import type { Thread } from '@/services/api/endpoints/api.schemas';
+import { formatUpcomingTime } from '@/utils/formatUpcomingTime';
+
+import type { ThreadRowData } from './threadRowText';
+
+/** Subscribes to the shared queries once for a list, so that its rows need not. */
+export function useRowDataBuilder(): (thread: Thread) => ThreadRowData {
+  const formatters = useFormatters();
+  const now = useCurrentTime();
+  const summariesEnabled = useCurrentUser().data?.summariesEnabled ?? true;
+  const mailboxes = useMailboxes().data ?? [];
+  const members = useTeams().data?.flatMap((team) => team.members) ?? [];
+
+  return (thread) => {
+    const { status, snoozeUntil, assigneeUserId } = thread;
+    const mailbox = mailboxes.find(({ id }) => id === thread.mailboxId);
+    return {
+      thread,
+      summariesEnabled,
+      timeText:
+        status === 'snoozed' && snoozeUntil
+          ? formatUpcomingTime(formatters, snoozeUntil)
+          : formatters.formatListTime(thread.lastMessageAt, now),
+      mailboxLabel: mailboxes.length > 1 ? mailbox?.label : undefined,
+      assignee: assigneeUserId
+        ? members.find(({ userId }) => userId === assigneeUserId)
+        : undefined,
+    };
+  };
+}

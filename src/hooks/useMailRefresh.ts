@@ -1,0 +1,26 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { requestSync } from '@/services/api/endpoints/mailboxes';
+import { queryKeys } from '@/services/query/queryKeys';
+
+const REFRESHED_QUERY_KEYS = [
+  queryKeys.currentUser,
+  queryKeys.mailboxes,
+  queryKeys.teams,
+  queryKeys.threadLists,
+  queryKeys.allThreadCounts,
+];
+
+/** Requests a sync of each mailbox and refetches the lists. `ConnectionBanner` reports a failure. */
+export function useMailRefresh() {
+  const queryClient = useQueryClient();
+  const { isPending, mutate } = useMutation({
+    mutationFn: () =>
+      Promise.all([
+        requestSync(),
+        ...REFRESHED_QUERY_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
+      ]),
+  });
+
+  return { isRefreshing: isPending, refreshMail: () => mutate() };
+}

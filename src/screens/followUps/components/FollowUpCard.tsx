@@ -1,0 +1,107 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { getCorrespondentName } from '@/components/threadList/threadRowText';
+import { WaitingChip } from '@/components/WaitingChip';
+import {
+  Avatar,
+  Button,
+  Card,
+  IconButton,
+  PressableScale,
+  pressScales,
+  radii,
+  spacing,
+  Text,
+} from '@/design-system';
+import type { Thread } from '@/services/api/endpoints/api.schemas';
+import type { AwaitingState } from '@/services/threads/threadCounts';
+
+import { getWaitingSince } from '../hooks/useFollowUps';
+
+interface FollowUpCardProps {
+  thread: Thread;
+  state: AwaitingState;
+  isAiAvailable: boolean;
+  onOpen: () => void;
+  onDraft: () => void;
+  onSnooze: () => void;
+  onComplete: () => void;
+}
+
+const AVATAR_SIZE = 36;
+// On a narrower screen, the buttons also use the space below the avatar.
+const MIN_INDENTED_WIDTH = 375;
+
+export function FollowUpCard({
+  thread,
+  state,
+  isAiAvailable,
+  onOpen,
+  onDraft,
+  onSnooze,
+  onComplete,
+}: FollowUpCardProps) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const subject = thread.subject || t('common.noSubject');
+
+  return (
+    <Card role="group" aria-label={subject} style={styles.card}>
+      <PressableScale pressScale={pressScales.row} onPress={onOpen} style={styles.summary}>
+        <Avatar {...thread.correspondent} size={AVATAR_SIZE} />
+        <View style={styles.flexible}>
+          <View style={styles.nameLine}>
+            <Text variant="strong" numberOfLines={1} style={styles.flexible}>
+              {getCorrespondentName(t, thread)}
+            </Text>
+            <WaitingChip since={getWaitingSince(thread)} />
+          </View>
+          <Text variant="smallBody" tone="secondary" numberOfLines={2}>
+            {thread.openQuestions[0] ?? subject}
+          </Text>
+        </View>
+      </PressableScale>
+      <View style={[styles.actions, width / fontScale >= MIN_INDENTED_WIDTH && styles.indented]}>
+        <Button
+          compact
+          variant="secondary"
+          icon={isAiAvailable ? 'zap' : 'zap-off'}
+          label={t(`followUps.draft.${state}`)}
+          disabled={!isAiAvailable}
+          onPress={onDraft}
+          style={styles.draftButton}
+        />
+        <IconButton
+          compact
+          variant="secondary"
+          icon="clock"
+          label={t('inbox.moveTo.snoozed')}
+          onPress={onSnooze}
+        />
+        <IconButton
+          compact
+          variant="secondary"
+          icon="check"
+          label={t('followUps.markDone')}
+          onPress={onComplete}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.xs,
+    padding: spacing.md,
+    paddingBottom: spacing.sm,
+    borderRadius: radii.row,
+  },
+  summary: { flexDirection: 'row', gap: spacing.md },
+  flexible: { flex: 1 },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginEnd: -2 },
+  indented: { marginStart: AVATAR_SIZE + spacing.md },
+  draftButton: { flexShrink: 1, marginEnd: 'auto' },
+});

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { CATEGORY_TINTS } from '@/components/CategoryChip';
+import { STATUS_ICONS } from '@/components/threadList/threadMoves';
+import {
+  BottomSheet,
+  ChoiceGroup,
+  getAddressTint,
+  SectionHeader,
+  type Choice,
+} from '@/design-system';
+import { useMailboxes } from '@/hooks/useMailboxes';
+import { Category } from '@/services/api/endpoints/api.schemas';
+
+import type { InboxFilter, InboxView } from '../hooks/useInboxFilter';
+
+interface FilterSheetProps {
+  visible: boolean;
+  filter: InboxFilter;
+  onClose: () => void;
+}
+
+const VIEW_CHOICES: Omit<Choice<InboxView | 'drafts'>, 'label'>[] = [
+  { value: 'inbox', ...STATUS_ICONS.open },
+  { value: 'snoozed', ...STATUS_ICONS.snoozed },
+  { value: 'sent', icon: 'send', tint: 'purple' },
+  { value: 'archived', ...STATUS_ICONS.archived },
+  { value: 'spam', ...STATUS_ICONS.spam },
+  { value: 'trashed', ...STATUS_ICONS.trashed },
+  { value: 'drafts', icon: 'edit-3', tint: 'gray' },
+];
+
+export function FilterSheet({ visible, filter, onClose }: FilterSheetProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const mailboxes = useMailboxes().data ?? [];
+
+  const mailboxChoices = mailboxes.map<Choice<string>>(({ id, label, address, teamId }) => ({
+    value: id,
+    label,
+    icon: teamId ? 'users' : 'at-sign',
+    tint: getAddressTint(address),
+  }));
+  const categoryChoices = Object.values(Category).map<Choice<Category>>((category) => ({
+    value: category,
+    label: t(`common.category.${category}`),
+    icon: 'tag',
+    tint: CATEGORY_TINTS[category],
+  }));
+
+  const applyChange: InboxFilter['updateFilter'] = (change) => {
+    onClose();
+    filter.updateFilter(change);
+  };
+
+  function openDrafts() {
+    onClose();
+    navigation.navigate('Drafts');
+  }
+
+  return (
+    <BottomSheet visible={visible} title={t('inbox.filter.title')} onClose={onClose}>
+      <ChoiceGroup
+        grid
+        label={t('inbox.filter.view')}
+        choices={VIEW_CHOICES.map((choice) => ({
+          ...choice,
+          label: t(`inbox.views.${choice.value}`),
+        }))}
+        value={filter.view}
+        onChange={(view) => (view === 'drafts' ? openDrafts() : applyChange({ view }))}
+      />
+      <SectionHeader title={t('inbox.filter.mailbox')} />
+      <ChoiceGroup
+        label={t('inbox.filter.mailbox')}
+        choices={[{ value: undefined, label: t('inbox.filter.allMailboxes') }, ...mailboxChoices]}
+        value={filter.mailbox?.id}
+        onChange={(mailboxId) => applyChange({ mailboxId })}
+      />
+      <SectionHeader title={t('inbox.filter.category')} />
+      <ChoiceGroup
+        label={t('inbox.filter.category')}
+        choices={[{ value: undefined, label: t('inbox.filter.allCategories') }, ...categoryChoices]}
+        value={filter.category}
+        onChange={(category) => applyChange({ category })}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,41 @@
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useDevice } from '@/contexts/DeviceContext';
+import { useConnectionStatus } from '@/hooks/useConnectionStatus';
+import type { Thread, ThreadTab } from '@/services/api/endpoints/api.schemas';
+import { getThreadListOptions } from '@/services/threads/threadListQuery';
+import { prefetchThread } from '@/services/threads/threadQuery';
+
+const PREFETCHED_THREAD_COUNT = 25;
+// A burst of list updates, as during a first sync, postpones the downloads.
+const PREFETCH_DELAY_MS = 500;
+
+/** Keeps the list of `tab` current and stores its newest threads, so that both open offline. */
+export function TabPrefetcher({ tab }: { tab: ThreadTab }) {
+  const queryClient = useQueryClient();
+  const { fileStore } = useDevice();
+  const isOnline = useConnectionStatus() === 'online';
+  const firstPage = useInfiniteQuery(getThreadListOptions({ tab })).data?.pages[0];
+
+  useEffect(() => {
+    if (!isOnline || !firstPage) return;
+    let isCancelled = false;
+
+    async function prefetchThreads(threads: Thread[]) {
+      for (const thread of threads) {
+        if (isCancelled) return;
+        await prefetchThread(queryClient, fileStore, thread);
+      }
+    }
+
+    const newestThreads = firstPage.items.slice(0, PREFETCHED_THREAD_COUNT);
+    const timeoutId = setTimeout(() => void prefetchThreads(newestThreads), PREFETCH_DELAY_MS);
+    return () => {
+      isCancelled = true;
+      clearTimeout(timeoutId);
+    };
+  }, [isOnline, firstPage, queryClient, fileStore]);
+
+  return null;
+}
