@@ -1,0 +1,40 @@
+import type { Draft } from '../api/endpoints/api.schemas';
+import { retryDraft, saveDraft, sendDraft } from '../api/endpoints/drafts';
+import type { FileStore } from '../device';
+import { toDraftInput } from './draftMapping';
+import type { DraftStore } from './DraftStore';
+import type { LocalDraft } from './localDraft';
+import { uploadAttachment } from './uploadAttachment';
+
+interface SubmitOptions {
+  store: DraftStore;
+  fileStore: FileStore;
+  signal: AbortSignal;
+}
+
+/**
+ * Hands a draft to the server and resolves to the server's copy. It is safe to repeat after an
+ * interruption at any point: the first request reveals what an earlier attempt achieved.
+ */
+export async function submitDraft(
+  { id, content, sendAt, failure }: LocalDraft,
+  { store, fileStore, signal }: SubmitOptions,
+): Promise<Draft> {
+  const serverDraft = await saveDraft(id, toDraftInput(content));
+
+  // The user's Retry covers the failure that they saw, never a later "may have been sent".
+  if (serverDraft.sendState === 'failed' && serverDraft.updatedAt === failure?.reportedAt) {
+    return retryDraft(id, { signal });
+  }
+  if (serverDraft.sendState !== 'editing') return serverDraft;
+
+  await store.updateItem(id, { serverStage: 'saved' });
+  const uploads = content.attachments.filter(({ isForwarded }) => !isForwarded);
+  for (const attachment of uploads) {
+    await uploadAttachment(fileStore, id, attachment, signal);
+  }
+
+  if (signal.aborted) throw new Error(`submit draft ${id}: aborted before the send request`);
+  await store.updateItem(id, { serverStage: 'sendRequested' });
+  return sendDraft(id, { sendAt, attachmentIds: uploads.map((upload) => upload.id) }, { signal });
+}
