@@ -7,8 +7,7 @@ import { deleteAttachmentFiles } from './attachmentFiles';
 import type { LocalDraft, SendFailure } from './localDraft';
 
 export type SendOutcome =
-  | { type: 'sent'; draft: LocalDraft }
-  | { type: 'failed'; draft: LocalDraft; failure: SendFailure };
+  { type: 'sent'; draft: LocalDraft } | { type: 'failed'; draft: LocalDraft; failure: SendFailure };
 
 /** One user's drafts on this device, with the transitions that end a send. */
 export class DraftStore extends PersistedCollection<LocalDraft> {
