@@ -54,6 +54,7 @@ type Account struct {
 	imapMailboxes []IMAPMailbox
 	imapHook      IMAPHook
 	sessions      map[*imapSession]struct{}
+	smtpState
 }
 
 func newAccount(server *Server, address, password string, imapMailboxes []IMAPMailbox) *Account {

@@ -25,6 +25,8 @@ const Host = "127.0.0.1"
 type Config struct {
 	IMAPPort         int
 	IMAPStartTLSPort int
+	SMTPPort         int
+	SMTPStartTLSPort int
 	// CheckAccessToken reports whether an XOAUTH2 token is valid for username. Nil rejects every token.
 	CheckAccessToken func(username, accessToken string) bool
 	// HiddenCapabilities may name MOVE, UIDPLUS, IDLE and SPECIAL-USE.
@@ -45,14 +47,14 @@ type Server struct {
 	accounts map[string]*Account
 }
 
-// Start listens for IMAP connections until Close is called.
+// Start listens for IMAP and SMTP connections until Close is called.
 func Start(config Config) (*Server, error) {
 	certificate, err := NewCertificate()
 	if err != nil {
 		return nil, err
 	}
 	server := &Server{Config: config, Certificate: certificate, masterPassword: rand.Text(), accounts: map[string]*Account{}}
-	if err := server.startIMAP(); err != nil {
+	if err := errors.Join(server.startIMAP(), server.startSMTP()); err != nil {
 		return nil, errors.Join(err, server.Close())
 	}
 	return server, nil
