@@ -41,12 +41,23 @@ CREATE TABLE thread_aliases (
 );
 CREATE INDEX thread_aliases_thread_id ON thread_aliases (thread_id);
 
+-- One row per Message-ID that a thread's messages have or cite. The ID hashes it with the mailbox ID.
+CREATE TABLE thread_keys (
+    id        uuid PRIMARY KEY,
+    thread_id uuid NOT NULL REFERENCES threads ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
+);
+CREATE INDEX thread_keys_thread_id ON thread_keys (thread_id);
+
 CREATE TABLE messages (
     id                        uuid PRIMARY KEY,
     mailbox_id                uuid NOT NULL,
-    thread_id                 uuid NOT NULL REFERENCES threads ON DELETE CASCADE,
+    -- Deferred because a new thread's row is derived from its stored messages.
+    thread_id                 uuid NOT NULL REFERENCES threads ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
     content_hash              bytea NOT NULL,
+    header_hash               bytea,
+    size                      bigint NOT NULL DEFAULT 0,
     provider_message_id       text NOT NULL,
+    alternate_message_ids     jsonb NOT NULL DEFAULT '[]',
     referenced_message_ids    jsonb NOT NULL,
     draft_id                  uuid,
     direction                 text NOT NULL,
@@ -70,6 +81,7 @@ CREATE TABLE messages (
     UNIQUE (mailbox_id, content_hash)
 );
 CREATE INDEX messages_thread_id ON messages (thread_id, sent_at);
+CREATE INDEX messages_header_hash ON messages (header_hash);
 
 CREATE TABLE attachments (
     id          uuid PRIMARY KEY,

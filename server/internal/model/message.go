@@ -17,11 +17,16 @@ const (
 
 // Message is one email, identified within its mailbox by ContentHash.
 type Message struct {
-	ID                uuid.UUID
-	MailboxID         uuid.UUID
-	ThreadID          uuid.UUID
-	ContentHash       []byte
+	ID          uuid.UUID
+	MailboxID   uuid.UUID
+	ThreadID    uuid.UUID
+	ContentHash []byte
+	// HeaderHash and Size recognize a moved message without a download of its body.
+	HeaderHash        []byte
+	Size              int64
 	ProviderMessageID string
+	// AlternateMessageIDs are the IDs that the message had before a provider replaced them.
+	AlternateMessageIDs List[string] `gorm:"column:alternate_message_ids"`
 	// ReferencedMessageIDs is the References header followed by In-Reply-To, oldest first.
 	ReferencedMessageIDs List[string] `gorm:"column:referenced_message_ids"`
 	DraftID              *uuid.UUID
