@@ -1,0 +1,37 @@
+# The first language of each script is its default.
+- { tag: en, script: Latin, words: the and you your is are to of for with this that have will can we it on in at be a i me do has please thanks hi }
+- { tag: de, script: Latin, words: der die das und ist nicht ich wir sie mit für auf ein eine den dem bitte danke bis von zu du ihre hallo grüße }
+- { tag: fr, script: Latin, words: le la les et est vous nous je pour avec une des du de que pas à au votre merci bonjour dans sur ce tu }
+- { tag: es, script: Latin, words: el la los las y es que de para con una por del en su te está gracias hola puedes muy se al saludos }
+- { tag: it, script: Latin, words: il la le gli e è che di per con una non del della sono ho ti grazie ciao buongiorno alle puoi saluti }
+- { tag: pt, script: Latin, words: o os as e é que de para com uma não do da em você obrigado obrigada olá está até ao seu já na }
+- { tag: nl, script: Latin, words: de het een en is niet ik wij we je met voor op van dat zijn naar graag bedankt hoi groeten kun uw }
+- { tag: sv, script: Latin, words: och är inte jag vi du med för på att det en ett tack hej kan till har }
+- { tag: da, script: Latin, words: og er ikke jeg vi du med for på at det en af tak hej kan til har hvad mig }
+- { tag: nb, script: Latin, words: og er ikke jeg vi du med for på å det en av takk hei kan til har hva meg }
+- { tag: fi, script: Latin, words: ja on ei että se minä olen kiitos hei voitko kanssa mutta tämä ovat terveisin }
+- { tag: pl, script: Latin, words: i w nie się na jest że z do czy dziękuję proszę cześć dla pozdrawiam }
+- { tag: cs, script: Latin, words: a v je se na že to pro děkuji prosím dobrý den jsem můžete nebo }
+- { tag: ro, script: Latin, words: și în este nu cu pentru la să mulțumesc bună vă pe din }
+- { tag: hu, script: Latin, words: a az és hogy nem egy van köszönöm kérem szia meg már üdvözlettel }
+- { tag: tr, script: Latin, words: ve bir bu için ile değil merhaba teşekkürler lütfen mi misiniz çok kadar }
+- { tag: id, script: Latin, words: dan yang di untuk dengan tidak saya anda ini terima kasih kami bisa }
+- { tag: vi, script: Latin, words: và là của không tôi bạn có cho được cảm ơn chào với }
+- { tag: ru, script: Cyrillic, words: и не что это вы мы с как спасибо пожалуйста здравствуйте привет }
+- { tag: uk, script: Cyrillic, words: і не що це ви ми з як дякую будь ласка привіт }
+- { tag: bg, script: Cyrillic, words: и не че това ще да се е благодаря моля здравейте }
+- { tag: ar, script: Arabic, words: في من على إلى هل هذا أن مع }
+- { tag: fa, script: Arabic, words: در از به که را است این سلام }
+- { tag: ur, script: Arabic, words: ہے میں کے کی اور آپ سے ہیں }
+- { tag: hi, script: Devanagari, words: है में के और आप हैं को }
+- { tag: mr, script: Devanagari, words: आहे आणि मी तुम्ही आहेत नाही }
+- { tag: ja, script: Hiragana }
+- { tag: ja, script: Katakana }
+- { tag: zh, script: Han }
+- { tag: ko, script: Hangul }
+- { tag: el, script: Greek }
+- { tag: he, script: Hebrew }
+- { tag: th, script: Thai }
+- { tag: bn, script: Bengali }
+- { tag: ta, script: Tamil }
+- { tag: te, script: Telugu }
