@@ -3,8 +3,8 @@ package mailbox
 import (
 	"cmp"
 	"context"
+	"net"
 	"net/netip"
-	"net/url"
 	"strings"
 	"unicode"
 
@@ -93,24 +93,22 @@ func parseSettings(settings api.ConnectionSettings) (connection, error) {
 // parseHost accepts a host as providers' help pages print it, such as "ssl://IMAP.example.com:993/".
 // A port in value is ignored, because the port has its own field.
 func parseHost(field, value string) (string, error) {
-	errInvalidHost := apperror.NewInvalidField(field, api.ErrorCodeInvalidHost, "must be a host name or an IP address")
-	authority := strings.TrimFunc(norm.NFKC.String(value), func(character rune) bool {
+	host := strings.TrimFunc(norm.NFKC.String(value), func(character rune) bool {
 		return unicode.In(character, unicode.White_Space, unicode.Cf)
 	})
-	if _, afterScheme, hasScheme := strings.Cut(authority, "://"); hasScheme {
-		authority = afterScheme
+	if _, afterScheme, hasScheme := strings.Cut(host, "://"); hasScheme {
+		host = afterScheme
 	}
-	if address, err := netip.ParseAddr(strings.Trim(authority, "[]")); err == nil {
+	host, _, _ = strings.Cut(host, "/")
+	if withoutPort, _, err := net.SplitHostPort(host); err == nil {
+		host = withoutPort
+	}
+	if address, err := netip.ParseAddr(strings.Trim(host, "[]")); err == nil {
 		return address.String(), nil
 	}
-	parsed, err := url.Parse("//" + authority)
-	if err != nil || parsed.User != nil {
-		return "", errInvalidHost
-	}
-	profile := idna.New(idna.MapForLookup(), idna.VerifyDNSLength(true))
-	host, err := profile.ToASCII(strings.TrimSuffix(parsed.Hostname(), "."))
+	host, err := idna.New(idna.MapForLookup(), idna.VerifyDNSLength(true)).ToASCII(strings.TrimSuffix(host, "."))
 	if err != nil {
-		return "", errInvalidHost
+		return "", apperror.NewInvalidField(field, api.ErrorCodeInvalidHost, "must be a host name or an IP address")
 	}
 	return host, nil
 }

@@ -26,9 +26,9 @@ var adminApprovalPattern = regexp.MustCompile(`AADSTS(65001|90094|90095)\b`)
 // or token response. The description is left out, because it can quote the request.
 func ClassifyError(code, description string) error {
 	switch {
-	case adminApprovalPattern.MatchString(description), code == "consent_required", code == "admin_policy_enforced":
+	case adminApprovalPattern.MatchString(description), code == "admin_policy_enforced":
 		return ErrAdminApprovalRequired
-	case code == "access_denied":
+	case code == "access_denied", code == "consent_required":
 		return ErrCancelled
 	case code == "invalid_grant", code == "interaction_required":
 		return ErrGrantInvalid
