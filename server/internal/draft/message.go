@@ -1,0 +1,110 @@
+package draft
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"time"
+
+	"dunlin/server/api"
+	"dunlin/server/internal/mail"
+	"dunlin/server/internal/mail/smtp"
+	"dunlin/server/internal/model"
+)
+
+// maxReferenceCount bounds the References header of a long thread.
+const maxReferenceCount = 20
+
+// sender is how the author appears to recipients.
+type sender struct {
+	Name   string
+	Locale string
+}
+
+// buildMessage returns the draft as an email dated submittedAt, with the content of its files.
+func (service *Service) buildMessage(ctx context.Context, draft Draft, submittedAt time.Time) (smtp.Message, error) {
+	author, err := service.loadSender(ctx, draft)
+	if err != nil {
+		return smtp.Message{}, err
+	}
+	message := smtp.Message{
+		MessageID: draft.ProviderMessageID,
+		Date:      submittedAt.UTC(),
+		From:      mail.Address{Name: author.Name, Address: draft.FromAddress},
+		To:        convertAddresses(draft.ToRecipients),
+		Cc:        convertAddresses(draft.CcRecipients),
+		Bcc:       convertAddresses(draft.BccRecipients),
+		Subject:   draft.Subject,
+		Text:      draft.Body,
+	}
+	var source model.Message
+	if draft.SourceMessageID != nil {
+		if err := service.DB.WithContext(ctx).Preload("Attachments").Take(&source, "id = ?", draft.SourceMessageID).Error; err != nil {
+			return smtp.Message{}, fmt.Errorf("load source message %s: %w", draft.SourceMessageID, err)
+		}
+		message.InReplyTo, message.References = source.ProviderMessageID, listReferences(source)
+		message.Text, message.HTML = appendQuote(draft.Content, source, service.Catalog.GetTranslator(author.Locale))
+	}
+	message.Attachments, err = service.readAttachments(ctx, listFiles(draft, source))
+	return message, err
+}
+
+func (service *Service) loadSender(ctx context.Context, draft Draft) (sender, error) {
+	var author sender
+	err := service.DB.WithContext(ctx).Raw(`
+		SELECT COALESCE(NULLIF(mailboxes.sender_name, ''), teams.name, users.display_name) AS name, users.locale
+		FROM users, mailboxes LEFT JOIN teams ON teams.id = mailboxes.team_id
+		WHERE users.id = ? AND mailboxes.id = ?`, draft.AuthorUserID, draft.MailboxID,
+	).Take(&author).Error
+	if err != nil {
+		return sender{}, fmt.Errorf("load sender of draft %s: %w", draft.ID, err)
+	}
+	return author, nil
+}
+
+// listReferences follows RFC 5322 section 3.6.4, keeping the root and the newest ancestors.
+func listReferences(parent model.Message) []string {
+	references := append(slices.Clone(parent.ReferencedMessageIDs), parent.ProviderMessageID)
+	if excessCount := len(references) - maxReferenceCount; excessCount > 0 {
+		references = slices.Delete(references, 1, 1+excessCount)
+	}
+	return references
+}
+
+// listFiles returns the inline images of a forwarded message, its chosen files and the uploads.
+func listFiles(draft Draft, source model.Message) []model.Attachment {
+	var files []model.Attachment
+	for _, attachment := range source.Attachments {
+		if draft.Kind == api.DraftKindForward && (attachment.IsInline || slices.Contains(draft.ForwardedAttachmentIDs, attachment.ID)) {
+			files = append(files, attachment)
+		}
+	}
+	slices.SortFunc(files, func(left, right model.Attachment) int { return left.PartIndex - right.PartIndex })
+	for _, upload := range draft.Uploads {
+		files = append(files, model.Attachment{Name: upload.Name, Mime: upload.Mime, StorageKey: upload.StorageKey})
+	}
+	return files
+}
+
+func (service *Service) readAttachments(ctx context.Context, files []model.Attachment) ([]smtp.Attachment, error) {
+	attachments := make([]smtp.Attachment, len(files))
+	for index, file := range files {
+		content, err := service.Storage.ReadObject(ctx, file.StorageKey)
+		if err != nil {
+			return nil, err
+		}
+		attachments[index] = smtp.Attachment{Name: file.Name, Mime: file.Mime, Content: content}
+		if file.IsInline {
+			attachments[index].ContentID = file.ContentID
+		}
+	}
+	return attachments, nil
+}
+
+func convertAddresses(addresses []model.Address) []mail.Address {
+	converted := make([]mail.Address, len(addresses))
+	for index, address := range addresses {
+		converted[index] = mail.Address(address)
+	}
+	return converted
+}

@@ -1,0 +1,102 @@
+package draft
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"dunlin/server/api"
+	"dunlin/server/internal/platform/queue"
+)
+
+// queryQueueHeads selects the first unsent draft of each mailbox, if its next attempt is due.
+func (service *Service) queryQueueHeads(ctx context.Context) *gorm.DB {
+	db, now := service.DB.WithContext(ctx), service.Clock.Now()
+	heads := db.Model(&Draft{}).Select("DISTINCT ON (mailbox_id) id, mailbox_id, next_attempt_at").
+		Where("next_attempt_at IS NOT NULL AND send_state <> ? AND due_at <= ?", api.SendStateSent, now).
+		Order("mailbox_id, due_at, submission_id")
+	return db.Table("(?) AS heads", heads).Where("next_attempt_at <= ?", now)
+}
+
+func (service *Service) findDraftIDsToSend(ctx context.Context) ([]uuid.UUID, error) {
+	return pluckDraftIDs(service.queryQueueHeads(ctx).Scopes(queue.WithoutLease(queue.SendDraft, "heads.mailbox_id")))
+}
+
+// findQueueHeadID returns at most one ID.
+func (service *Service) findQueueHeadID(ctx context.Context, mailboxID uuid.UUID) ([]uuid.UUID, error) {
+	return pluckDraftIDs(service.queryQueueHeads(ctx).Where("mailbox_id = ?", mailboxID))
+}
+
+func pluckDraftIDs(query *gorm.DB) ([]uuid.UUID, error) {
+	var draftIDs []uuid.UUID
+	if err := query.Pluck("id", &draftIDs).Error; err != nil {
+		return nil, fmt.Errorf("find due drafts: %w", err)
+	}
+	return draftIDs, nil
+}
+
+// processSendQueue handles the first draft in the queue that draftID belongs to. The lease is on
+// the mailbox, so its drafts leave in order, on one connection at a time.
+func (service *Service) processSendQueue(ctx context.Context, draftID uuid.UUID) error {
+	var draft Draft
+	if err := service.DB.WithContext(ctx).Select("mailbox_id").Take(&draft, "id = ?", draftID).Error; err != nil {
+		return ignoreObsolete(err)
+	}
+	var processedIDs []uuid.UUID
+	err := queue.RunWithLease(ctx, service.DB, queue.SendDraft, draft.MailboxID, func(ctx context.Context) (err error) {
+		if processedIDs, err = service.findQueueHeadID(ctx, draft.MailboxID); len(processedIDs) == 0 {
+			return err
+		}
+		return ignoreObsolete(service.processDraft(ctx, processedIDs[0]))
+	})
+	if err != nil || len(processedIDs) == 0 {
+		return err
+	}
+	// The tasks of the drafts behind this one found the lease taken.
+	nextIDs, err := service.findQueueHeadID(ctx, draft.MailboxID)
+	service.Queue.Enqueue(ctx, queue.SendDraft, nextIDs...)
+	return err
+}
+
+// processDraft runs under the lease, so a draft that it finds sending has no attempt in progress:
+// its connection broke after the data, or its process died.
+func (service *Service) processDraft(ctx context.Context, draftID uuid.UUID) error {
+	draft, err := findDraft(service.DB.WithContext(ctx), draftID, service.dueIn(api.SendStateQueued, api.SendStateSending))
+	if err != nil {
+		return err
+	}
+	switch {
+	case draft.IsAccepted, draft.SubmittedAt != nil && service.isInSent(ctx, draft):
+		return service.markSent(ctx, &draft)
+	case draft.SendState == api.SendStateSending:
+		return service.markFailed(ctx, &draft, sendFailure{code: api.ErrorCodeMayHaveBeenSent})
+	default:
+		return service.attemptDelivery(ctx, &draft)
+	}
+}
+
+// dueIn is a scope for drafts in one of sendStates whose next attempt is due.
+func (service *Service) dueIn(sendStates ...api.SendState) func(*gorm.DB) *gorm.DB {
+	return func(db *gorm.DB) *gorm.DB {
+		return db.Where("send_state IN ? AND next_attempt_at <= ?", sendStates, service.Clock.Now())
+	}
+}
+
+func (service *Service) isInSent(ctx context.Context, draft Draft) bool {
+	isFound, err := service.SentMailbox.HasSentMessage(ctx, draft.MailboxID, draft.ProviderMessageID)
+	if err != nil {
+		service.Logger.WarnContext(ctx, "search Sent for a submission with an unknown outcome", "draftId", draft.ID, "error", err)
+	}
+	return isFound
+}
+
+// ignoreObsolete drops the errors of a job whose draft was deleted or changed after it was enqueued.
+func ignoreObsolete(err error) error {
+	if errors.Is(err, gorm.ErrRecordNotFound) || errors.Is(err, errSuperseded) {
+		return nil
+	}
+	return err
+}
