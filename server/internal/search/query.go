@@ -30,3 +30,25 @@ func formatQueryWord(word word) string {
 	fullTermCount := min(len(terms)-gramRuneCount+1, maxTermRuneCount)
 	return "'" + strings.Join(terms[:fullTermCount], "' & '") + "'"
 }
+
+// NewMatcher returns a function that reports whether each word of query starts a word of a text,
+// or occurs in a run of an unspaced script. It applies the rules of ParseQuery in memory.
+func NewMatcher(query string) func(text string) bool {
+	queryWords := slices.Collect(splitWords(query))
+	return func(text string) bool {
+		textWords := slices.Collect(splitWords(text))
+		for _, queryWord := range queryWords {
+			if !slices.ContainsFunc(textWords, queryWord.isFoundIn) {
+				return false
+			}
+		}
+		return true
+	}
+}
+
+func (word word) isFoundIn(textWord word) bool {
+	if word.class == classUnspaced {
+		return strings.Contains(textWord.text, word.text)
+	}
+	return strings.HasPrefix(textWord.text, word.text)
+}

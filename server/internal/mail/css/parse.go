@@ -141,6 +141,9 @@ func isSafeToken(token css.Token, precedingText string) bool {
 	case css.LeftParenthesisToken:
 		// Directly after a name, a parenthesis would turn that name into a function.
 		return precedingText == "" || strings.ContainsAny(precedingText[len(precedingText)-1:], " (,/*")
+	case css.DimensionToken:
+		// The app sizes the viewport to the content, so a height relative to it would grow without end.
+		return !strings.HasSuffix(strings.ToLower(string(data)), "vh") && data[len(data)-1] != '\\'
 	case css.StringToken:
 		return len(data) >= 2 && data[len(data)-1] == data[0] && data[len(data)-2] != '\\'
 	case css.BadStringToken, css.BadURLToken, css.AtKeywordToken, css.LeftBraceToken, css.RightBraceToken:

@@ -44,14 +44,14 @@ func (stack *elementStack) emit(token html.Token) {
 }
 
 func (stack *elementStack) openElement(tag html.Token) {
-	// An unknown element, such as Word's <o:p>, has no effect on the layout.
-	if tag.DataAtom == 0 || tag.DataAtom == atom.Html || tag.DataAtom == atom.Head {
+	// These and unknown elements, such as Word's <o:p>, have no effect on the layout.
+	if tag.DataAtom == 0 || tag.DataAtom == atom.Html || tag.DataAtom == atom.Head || tag.DataAtom == atom.Form {
 		return
 	}
 	stack.closeImpliedElements(tag.DataAtom)
-	if len(stack.elements) >= maxDepth && !IsVoid(tag.DataAtom) {
+	if len(stack.elements) >= maxDepth && !IsVoid(tag.DataAtom) && tag.DataAtom != atom.A {
 		if isBlock(tag.DataAtom) {
-			stack.emit(html.Token{Type: html.TextToken, Data: "\n"})
+			stack.addLineBreak()
 		}
 		return
 	}
@@ -60,6 +60,10 @@ func (stack *elementStack) openElement(tag html.Token) {
 	if IsVoid(tag.DataAtom) {
 		stack.closeFrom(len(stack.elements) - 1)
 	}
+}
+
+func (stack *elementStack) addLineBreak() {
+	stack.openElement(html.Token{Type: html.StartTagToken, DataAtom: atom.Br, Data: "br"})
 }
 
 func (stack *elementStack) closeImpliedElements(opening atom.Atom) {
@@ -82,7 +86,7 @@ func (stack *elementStack) closeElement(element atom.Atom) {
 	switch element {
 	case atom.Br:
 		// Browsers read </br> as <br>.
-		stack.openElement(html.Token{Type: html.StartTagToken, DataAtom: atom.Br, Data: "br"})
+		stack.addLineBreak()
 	case atom.Body:
 		stack.closeNearest(atom.Body)
 	default:

@@ -8,23 +8,45 @@ import (
 	"golang.org/x/net/html/atom"
 )
 
+// imagePlaceholder is the object replacement character.
+const imagePlaceholder = "\ufffc"
+
 // ExtractVisibleText returns the text that a reader of source sees, without hidden text. Lines
 // inside a blockquote start with "> ", as in plain text mail.
 func ExtractVisibleText(source string) string {
-	extractor := textExtractor{cascade: newCascade(), contexts: []textContext{{}}}
+	extractor := newTextExtractor()
 	for token := range Balance(Tokenize(source)) {
-		switch {
-		case IsStylesheet(token):
-			extractor.cascade.addStylesheet(token.Data)
-		case token.Type == html.StartTagToken:
-			extractor.enterElement(token)
-		case token.Type == html.EndTagToken:
-			extractor.leaveElement(token.DataAtom)
-		default:
-			extractor.writeText(token.Data)
-		}
+		extractor.addToken(token)
 	}
 	return extractor.output.String()
+}
+
+// Span is a range of byte offsets.
+type Span struct {
+	Start, End int
+}
+
+// MapVisibleText is ExtractVisibleText with a placeholder character for each image. The span at
+// index i is the text inside the element or text node that token i of Balance(Tokenize(source)) starts.
+func MapVisibleText(source string) (text string, spans []Span) {
+	extractor := newTextExtractor()
+	var openIndexes []int
+	for token := range Balance(Tokenize(source)) {
+		start := extractor.output.Len()
+		extractor.addToken(token)
+		switch {
+		case token.Type == html.EndTagToken:
+			spans[openIndexes[len(openIndexes)-1]].End = start
+			openIndexes = openIndexes[:len(openIndexes)-1]
+		case token.Type == html.StartTagToken && !IsStylesheet(token):
+			openIndexes = append(openIndexes, len(spans))
+			if token.DataAtom == atom.Img {
+				extractor.writeText(imagePlaceholder)
+			}
+		}
+		spans = append(spans, Span{Start: start, End: extractor.output.Len()})
+	}
+	return extractor.output.String(), spans
 }
 
 // textContext is the state of an open element.
@@ -41,6 +63,23 @@ type textExtractor struct {
 	// Separators are written before the next word, so that the text neither starts nor ends with one.
 	pendingLineBreakCount int
 	hasPendingSpace       bool
+}
+
+func newTextExtractor() *textExtractor {
+	return &textExtractor{cascade: newCascade(), contexts: []textContext{{}}}
+}
+
+func (extractor *textExtractor) addToken(token html.Token) {
+	switch {
+	case IsStylesheet(token):
+		extractor.cascade.addStylesheet(token.Data)
+	case token.Type == html.StartTagToken:
+		extractor.enterElement(token)
+	case token.Type == html.EndTagToken:
+		extractor.leaveElement(token.DataAtom)
+	default:
+		extractor.writeText(token.Data)
+	}
 }
 
 func (extractor *textExtractor) getContext() textContext {

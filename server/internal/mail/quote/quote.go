@@ -24,8 +24,13 @@ func GetVisibleText(bodyText, bodyHTML string) string {
 // RemoveHistory returns text without the quoted or forwarded emails in it. Quotations that the
 // sender answers one by one stay, and so does all of a text that has no other content.
 func RemoveHistory(text string) string {
+	return JoinNewText(SplitSections(text))
+}
+
+// JoinNewText concatenates the sections that are not history.
+func JoinNewText(sections []Section) string {
 	var newText strings.Builder
-	for _, section := range SplitSections(text) {
+	for _, section := range sections {
 		if !section.IsHistory {
 			newText.WriteString(section.Text)
 		}

@@ -1,0 +1,85 @@
+package thread
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"dunlin/server/api"
+	"dunlin/server/internal/model"
+	"dunlin/server/internal/search"
+)
+
+const (
+	defaultPageSize = 50
+	newestFirst     = "last_message_at DESC, id DESC"
+)
+
+// Page is one page of a list. NextCursor is empty on the last one.
+type Page struct {
+	Threads    []model.Thread
+	NextCursor string
+}
+
+// ListThreads returns the threads that match every given filter, newest first.
+func (service *Service) ListThreads(ctx context.Context, userID uuid.UUID, params api.ListThreadsParams) (Page, error) {
+	selection, err := service.selectThreads(ctx, userID, params)
+	if err != nil || len(selection.mailboxIDs) == 0 {
+		return Page{}, err
+	}
+	pageSize := defaultPageSize
+	if params.Limit != nil {
+		pageSize = *params.Limit
+	}
+
+	// One extra row tells whether another page follows.
+	var threads []model.Thread
+	if params.Query != nil && strings.TrimSpace(*params.Query) != "" {
+		threads, err = selection.searchThreads(search.ParseQuery(*params.Query), pageSize+1)
+	} else {
+		err = selection.queryNewest(pageSize + 1).Find(&threads).Error
+	}
+	if err != nil {
+		return Page{}, fmt.Errorf("list threads of user %s: %w", userID, err)
+	}
+	if len(threads) <= pageSize {
+		return Page{Threads: threads}, nil
+	}
+	return Page{Threads: threads[:pageSize], NextCursor: encodeCursor(threads[pageSize-1])}, nil
+}
+
+// selection is the set of threads that pass the filters and follow the cursor.
+type selection struct {
+	db         *gorm.DB
+	mailboxIDs []uuid.UUID
+	// filtered has every condition except the one on mailboxIDs.
+	filtered *gorm.DB
+}
+
+func (service *Service) selectThreads(ctx context.Context, userID uuid.UUID, params api.ListThreadsParams) (selection, error) {
+	db := service.DB.WithContext(ctx)
+	filtered := queryFilteredThreads(db, userID, params, service.Clock.Now())
+	if params.Cursor != nil {
+		lastMessageAt, threadID, err := decodeCursor(*params.Cursor)
+		if err != nil {
+			return selection{}, err
+		}
+		filtered = filtered.Where("(last_message_at, id) < (?, ?)", lastMessageAt, threadID).Session(&gorm.Session{})
+	}
+	mailboxIDs, err := listMailboxIDs(db, userID, params)
+	return selection{db: db, mailboxIDs: mailboxIDs, filtered: filtered}, err
+}
+
+// queryNewest merges one ordered index range per mailbox. With "mailbox_id IN" PostgreSQL would
+// sort all their threads.
+func (selection selection) queryNewest(limit int) *gorm.DB {
+	ranges := make([]any, len(selection.mailboxIDs))
+	for index, mailboxID := range selection.mailboxIDs {
+		ranges[index] = selection.filtered.Where("mailbox_id = ?", mailboxID).Order(newestFirst).Limit(limit)
+	}
+	union := "((?)" + strings.Repeat(" UNION ALL (?)", len(ranges)-1) + ") AS threads"
+	return selection.db.Table(union, ranges...).Order(newestFirst).Limit(limit)
+}
