@@ -6,7 +6,9 @@ import (
 	"bytes"
 	"errors"
 	"io"
+	"strings"
 	"time"
+	"unicode/utf8"
 
 	"github.com/jhillyerd/enmime/v2"
 	"github.com/jhillyerd/enmime/v2/mediatype"
@@ -66,7 +68,7 @@ type Message struct {
 // Parse reads a whole email. The result shares no memory with raw.
 func Parse(raw []byte) Message {
 	header, body := splitHeader(raw)
-	message := parseHeaderFields(readHeader(header))
+	message := ParseHeader(header)
 	if len(raw) > MaxMessageSize {
 		message.Notice = NoticeTooLarge
 		return message
@@ -88,7 +90,15 @@ func Parse(raw []byte) Message {
 // ParseHeader reads only the header fields of raw, which need not have a body.
 func ParseHeader(raw []byte) Message {
 	header, _ := splitHeader(raw)
-	return parseHeaderFields(readHeader(header))
+	fields := readHeader(header)
+	// Old clients write header fields in the body's charset without encoding them.
+	if !utf8.Valid(header) {
+		_, parameters, _, _ := parseMediaType(fields.Get("Content-Type"))
+		if charset := strings.ToLower(parameters["charset"]); charset != "" && !strings.HasPrefix(charset, "utf") {
+			fields = readHeader(convertToUTF8(header, charset))
+		}
+	}
+	return parseHeaderFields(fields)
 }
 
 func newPartParser() *enmime.Parser {
@@ -107,7 +117,9 @@ func newPartParser() *enmime.Parser {
 
 // parseMediaType treats an invalid media type as a missing one, so that its part is not lost.
 func parseMediaType(value string) (mediaType string, parameters map[string]string, invalidParameters []string, err error) {
-	if mediaType, parameters, _, err := mediatype.Parse(value[:min(len(value), maxMediaTypeLength)]); err == nil {
+	// enmime takes the remaining parameters for part of a file name that is folded after its "=".
+	value = strings.ReplaceAll(truncateText(cleanText(value), maxMediaTypeLength), `name= "`, `name="`)
+	if mediaType, parameters, _, err := mediatype.Parse(value); err == nil {
 		return mediaType, parameters, nil, nil
 	}
 	return "", nil, nil, nil

@@ -1,6 +1,7 @@
 package mime
 
 import (
+	"regexp"
 	"strings"
 	"unicode/utf8"
 
@@ -15,6 +16,8 @@ const (
 	maxSnippetRuneCount  = 200
 	maxSnippetSourceSize = 8_000
 )
+
+var encodedWordPattern = regexp.MustCompile(`=\?[\w-]+(\?[BbQq]\?[^? ]*\?=)`)
 
 // cleanText returns valid UTF-8 whose only ASCII control characters are tab and line feed. An
 // invalid byte is read as Windows-1252, the usual charset of undeclared text.
@@ -46,8 +49,13 @@ func cleanLine(text string, maxSize int) string {
 	return truncateText(strings.Join(strings.Fields(cleanText(text)), " "), maxSize)
 }
 
+// decodeHeaderText decodes RFC 2047 words, and reads those in an unknown charset as UTF-8.
 func decodeHeaderText(value string, maxSize int) string {
-	return cleanLine(enmime.DecodeRFC2047(truncateText(cleanText(value), maxFieldSize)), maxSize)
+	decoded := enmime.DecodeRFC2047(truncateText(cleanText(value), maxFieldSize))
+	if strings.Contains(decoded, "=?") {
+		decoded = enmime.DecodeRFC2047(encodedWordPattern.ReplaceAllString(decoded, "=?utf-8$1"))
+	}
+	return cleanLine(decoded, maxSize)
 }
 
 // truncateText cuts text to at most maxSize bytes at a rune boundary.

@@ -20,6 +20,7 @@ var (
 	openingPattern    = regexp.MustCompile(`^(-+ ?)?(On|Am|Le|El|Il|Op|Den|Em|Dnia|Dne|W dniu|På|Pe|Pada|Vào) .*\d`)
 	yearPattern       = regexp.MustCompile(`(^|\D)(19|20)\d\d(\D|$)|\b\d\d?[./]\d\d?[./]\d\d\b`)
 	clockTimePattern  = regexp.MustCompile(`\d:\d\d|[ ,]\d\d?\.\d\d[ ,]`)
+	inlinePattern     = regexp.MustCompile(`(-+ )?\bOn (Mon|Tue|Wed|Thu|Fri|Sat|Sun)[a-z]*, `)
 	// finalAddressPattern matches the form without a verb, which Gmail uses in many languages.
 	finalAddressPattern = regexp.MustCompile(`@[^\s@]+ ?>[\s\p{Zs}]*[:：]?$`)
 )
@@ -67,6 +68,17 @@ func findAttribution(lines []string, isMatch func(sentence string) bool) (start 
 		}
 	}
 	return start, isFound
+}
+
+// findInlineAttribution returns the offset in line at which an English attribution starts, or 0.
+func findInlineAttribution(line string) int {
+	if isQuoted(line) || !strings.HasSuffix(strings.TrimSpace(line), "wrote:") {
+		return 0
+	}
+	if matches := inlinePattern.FindAllStringIndex(line, -1); len(matches) > 0 {
+		return matches[len(matches)-1][0]
+	}
+	return 0
 }
 
 func canEndAttribution(line string) bool {

@@ -46,7 +46,7 @@ type Section struct {
 
 // SplitSections divides text into new text and history. The sections concatenate to text.
 func SplitSections(text string) []Section {
-	rawLines := strings.SplitAfterN(text, "\n", maxLineCount)
+	rawLines := splitLines(text)
 	lines := make([]string, len(rawLines))
 	for index, rawLine := range rawLines {
 		lines[index] = strings.TrimSpace(rawLine)
@@ -65,6 +65,18 @@ func SplitSections(text string) []Section {
 		return []Section{{Text: text}}
 	}
 	return sections
+}
+
+// splitLines keeps the line breaks, and also splits before an attribution that follows new text on its line.
+func splitLines(text string) []string {
+	var lines []string
+	for _, line := range strings.SplitAfterN(text, "\n", maxLineCount) {
+		if offset := findInlineAttribution(line); offset > 0 {
+			lines, line = append(lines, line[:offset]), line[offset:]
+		}
+		lines = append(lines, line)
+	}
+	return lines
 }
 
 func hasNewText(section Section) bool {
