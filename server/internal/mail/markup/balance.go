@@ -127,7 +127,7 @@ func IsVoid(element atom.Atom) bool {
 
 func isBlock(element atom.Atom) bool {
 	switch element {
-	case atom.Address, atom.Article, atom.Aside, atom.Center, atom.Dd, atom.Div, atom.Dl, atom.Dt, atom.Figure,
+	case atom.Address, atom.Article, atom.Aside, atom.Body, atom.Center, atom.Dd, atom.Div, atom.Dl, atom.Dt, atom.Figure,
 		atom.Footer, atom.Header, atom.Li, atom.Main, atom.Nav, atom.Section, atom.Table, atom.Tr:
 		return true
 	default:
