@@ -26,6 +26,7 @@ type Client struct {
 	changes      chan struct{}
 	// namespacePrefix starts the name of each IMAP mailbox that the client creates.
 	namespacePrefix string
+	isIdleRejected  bool
 	selectedRole    Role
 	selection       Selection
 }

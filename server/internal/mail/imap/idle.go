@@ -9,7 +9,7 @@ import (
 // a change since the last Select, and the end of the connection. Without the IDLE capability no change
 // is pushed, so wait must also end by a timer.
 func (client *Client) Idle(wait func(changed, closed <-chan struct{})) error {
-	if !client.capabilities.Has(goimap.CapIdle) {
+	if !client.capabilities.Has(goimap.CapIdle) || client.isIdleRejected {
 		wait(client.changes, client.protocol.Closed())
 		return nil
 	}
@@ -18,6 +18,10 @@ func (client *Client) Idle(wait func(changed, closed <-chan struct{})) error {
 		command, err = client.protocol.Idle()
 		return err
 	})
+	if IsRejected(err) {
+		client.isIdleRejected = true
+		return client.Idle(wait)
+	}
 	if err != nil {
 		return err
 	}

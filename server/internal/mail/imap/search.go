@@ -18,8 +18,13 @@ func (client *Client) ListUIDs(firstUID UID) ([]UID, error) {
 		return nil, nil
 	}
 	// The range is closed because "n:*" includes the last message even when its UID is below n.
-	uidRange := goimap.UIDSet{{Start: firstUID, Stop: client.selection.NextUID - 1}}
-	return client.searchUIDs(goimap.SearchCriteria{UID: []goimap.UIDSet{uidRange}, NotFlag: client.listHidingFlags()})
+	return client.searchVisibleUIDs(goimap.UIDSet{{Start: firstUID, Stop: client.selection.NextUID - 1}})
+}
+
+// FilterUIDs returns those of uids that ListUIDs would list. Servers report success for a command
+// on a UID that no longer exists, so a caller who needs to know must ask first.
+func (client *Client) FilterUIDs(uids []UID) ([]UID, error) {
+	return client.searchVisibleUIDs(goimap.UIDSetNum(uids...))
 }
 
 // CountDeletedMessages returns the number of messages that are flagged \Deleted and not yet expunged.
@@ -45,11 +50,12 @@ func (client *Client) HasMessageID(messageID string) (bool, error) {
 	return false, nil
 }
 
-func (client *Client) listHidingFlags() []goimap.Flag {
+func (client *Client) searchVisibleUIDs(uids goimap.UIDSet) ([]UID, error) {
+	hidingFlags := []goimap.Flag{goimap.FlagDeleted}
 	if client.selectedRole == RoleTrash || client.selectedRole == RoleAllMail {
-		return []goimap.Flag{goimap.FlagDeleted, goimap.FlagDraft}
+		hidingFlags = append(hidingFlags, goimap.FlagDraft)
 	}
-	return []goimap.Flag{goimap.FlagDeleted}
+	return client.searchUIDs(goimap.SearchCriteria{UID: []goimap.UIDSet{uids}, NotFlag: hidingFlags})
 }
 
 func (client *Client) searchUIDs(criteria goimap.SearchCriteria) ([]UID, error) {
