@@ -13,6 +13,7 @@ import { setApiCredentials } from '@/services/api/core/client';
 import type { Session } from '@/services/api/endpoints/api.schemas';
 import { queryKeys } from '@/services/query/queryKeys';
 import { deleteSession, loadSession, saveSession, type StoredSession } from '@/services/session';
+import { retainThreadFiles } from '@/services/threads/threadFiles';
 
 import { useDevice } from './DeviceContext';
 
@@ -32,7 +33,7 @@ const SessionContext = createContext<SessionContextValue | undefined>(undefined)
 
 /** Renders its children once the stored session and the query cache are loaded. */
 export function SessionProvider({ children }: PropsWithChildren) {
-  const { secureStorage } = useDevice();
+  const { secureStorage, fileStore } = useDevice();
   const queryClient = useQueryClient();
   const isRestoring = useIsRestoring();
   const [session, setSession] = useState<StoredSession | null>();
@@ -75,8 +76,10 @@ export function SessionProvider({ children }: PropsWithChildren) {
 
   // As an effect, this runs after the signed-in screens have unmounted, so none of them refetches.
   useEffect(() => {
-    if (session === null && !isRestoring) queryClient.clear();
-  }, [session, isRestoring, queryClient]);
+    if (session !== null || isRestoring) return;
+    queryClient.clear();
+    void retainThreadFiles(fileStore, []);
+  }, [session, isRestoring, queryClient, fileStore]);
 
   const value = useMemo(
     () => (session === undefined ? undefined : { session, signOutReason, signIn, signOut }),

@@ -1,15 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import type { Mailbox } from '@/services/api/endpoints/api.schemas';
 import { listMailboxes } from '@/services/api/endpoints/mailboxes';
 import { queryKeys } from '@/services/query/queryKeys';
 
+export const mailboxesQueryOptions = queryOptions({
+  queryKey: queryKeys.mailboxes,
+  queryFn: async () => (await listMailboxes()).items,
+});
+
 /** The user's own and shared mailboxes, oldest first. */
 export function useMailboxes() {
-  return useQuery({
-    queryKey: queryKeys.mailboxes,
-    queryFn: async () => (await listMailboxes()).items,
-  });
+  return useQuery(mailboxesQueryOptions);
 }
 
 export function useMailbox(mailboxId: string | undefined): Mailbox | undefined {

@@ -8,12 +8,20 @@ export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export type AppearancePreference = (typeof APPEARANCES)[number];
 
+export interface CodeRequest {
+  email: string;
+  /** Milliseconds since the Unix epoch. */
+  requestedAt: number;
+}
+
 /** Settings of this device, which outlast a session. */
 export interface Preferences {
   appearance: AppearancePreference;
   hasSeenOnboarding: boolean;
   /** The locale of the last signed-in account. Absent means the device's language. */
   localeTag?: LocaleTag;
+  /** Stored because the system may end the app while the user fetches the code. */
+  codeRequest?: CodeRequest | null;
 }
 
 const DEFAULT_PREFERENCES: Preferences = { appearance: 'system', hasSeenOnboarding: false };

@@ -40,8 +40,6 @@ function getStaleQueryKeys(event: ServerEvent): QueryKey[] {
       ];
     case 'mailboxChanged':
       return [queryKeys.mailboxes];
-    case 'draftChanged':
-      return [queryKeys.drafts];
     case 'contactChanged':
       return [queryKeys.contacts];
     case 'notificationCreated':

@@ -10,7 +10,6 @@ const DERIVED_QUERY_KEYS = [
   queryKeys.allActivities,
   queryKeys.allRecipients,
   queryKeys.contacts,
-  queryKeys.drafts,
   queryKeys.teamWorkloads,
 ];
 

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { isTemporaryError } from '../api/core/apiError';
+import { registerThreadMutationDefaults } from '../threads/threadMutation';
 import { PERSISTED_QUERY_KEYS } from './persistence';
 import { registerUserMutationDefaults } from './userMutation';
 
@@ -23,6 +24,7 @@ export function createQueryClient(): QueryClient {
     // Garbage collection would also remove the query from the offline cache.
     queryClient.setQueryDefaults(queryKey, { gcTime: Infinity });
   }
+  registerThreadMutationDefaults(queryClient);
   registerUserMutationDefaults(queryClient);
   return queryClient;
 }

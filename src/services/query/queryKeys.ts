@@ -24,11 +24,14 @@ export const queryKeys = {
   allComments: ['comments'],
   comments: (threadId: string) => ['comments', threadId] as const,
 
+  allCommentDrafts: ['commentDrafts'],
+  commentDraft: (threadId: string) => ['commentDrafts', threadId] as const,
+
+  suggestions: (target: unknown, instruction: string) =>
+    ['suggestions', target, instruction] as const,
+
   allActivities: ['activities'],
   activities: (threadId: string) => ['activities', threadId] as const,
-
-  drafts: ['drafts'],
-  draft: (draftId: string) => ['drafts', draftId] as const,
 
   contacts: ['contacts'],
   contact: (mailboxId: string, address: string) => ['contacts', mailboxId, address] as const,

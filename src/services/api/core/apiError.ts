@@ -39,6 +39,11 @@ export function parseErrorResponse(status: number, body: unknown): ApiError {
   return new ApiError(code, { message: `HTTP status ${status} without an error body`, status });
 }
 
+/** Returns the code for `fieldName` when the error has one, else the error's own. */
+export function getErrorCode(error: unknown, fieldName = ''): ApiErrorCode {
+  return error instanceof ApiError ? (error.fields[fieldName] ?? error.code) : 'internal';
+}
+
 export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }

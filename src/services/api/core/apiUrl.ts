@@ -4,5 +4,5 @@ export function requireHttpsApiUrl(value: string | undefined): string {
   if (!/^https:\/\/[^/\s]+/.test(apiUrl)) {
     throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL, received "${apiUrl}"`);
   }
-  return apiUrl;
+  return apiUrl.replace(/\/+$/, '');
 }

@@ -1,0 +1,30 @@
+import { TextInput } from 'react-native';
+
+// React Native behavior that react-native-web lacks.
+
+const MIRRORED_ALIGNMENTS: Partial<Record<string, string>> = { left: 'right', right: 'left' };
+
+/** @gorhom/bottom-sheet calls this getter, which react-native-web has under its former name. */
+export function defineFocusedInputGetter(): void {
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+  });
+}
+
+/** Swaps `textAlign` left and right, as a phone does in a right-to-left layout. Returns the undo. */
+export function mirrorTextAlignment(): () => void {
+  const style = document.createElement('style');
+  style.textContent = [...document.styleSheets]
+    .flatMap((sheet) => [...sheet.cssRules])
+    .filter((rule) => rule instanceof CSSStyleRule)
+    .flatMap((rule) => {
+      const alignment = MIRRORED_ALIGNMENTS[rule.style.textAlign];
+      // A phone does not mirror the alignment of a text input.
+      return alignment
+        ? `${rule.selectorText}:not(input, textarea) { text-align: ${alignment} }`
+        : [];
+    })
+    .join('\n');
+  document.head.append(style);
+  return () => style.remove();
+}

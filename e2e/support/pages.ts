@@ -1,0 +1,41 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import type { Preferences } from '@/services/preferences';
+import type { StoredSession } from '@/services/session';
+
+import type { TestUser } from './users';
+
+const BLANK_PATH = '/blank';
+
+/** Starts the app after onboarding, signed in when `user` is given. `page.reload()` restarts it. */
+export async function openApp(page: Page, user?: TestUser): Promise<void> {
+  const preferences: Partial<Preferences> = { hasSeenOnboarding: true };
+  const session: StoredSession | null = user ? { token: user.token, userId: user.id } : null;
+
+  // The preview's storage is localStorage, which only a page of its origin can write.
+  await page.route(BLANK_PATH, (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
+    times: 1,
+  });
+  await page.goto(BLANK_PATH);
+  await page.evaluate(
+    (entries) =>
+      entries.forEach(([key, value]) => localStorage.setItem(key, JSON.stringify(value))),
+    Object.entries({ preferences, session }),
+  );
+  await page.goto('/');
+}
+
+/** Fails on a serious or critical WCAG violation. It retries, since a fade lowers the contrast. */
+export async function expectAccessible(page: Page): Promise<void> {
+  async function findViolations() {
+    // Frames hold the senders' own HTML, and their sandbox blocks the checker's script.
+    const { violations } = await new AxeBuilder({ page }).exclude('iframe').analyze();
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) =>
+        nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })),
+      );
+  }
+  await expect.poll(findViolations).toEqual([]);
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { Banner } from '@/design-system';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useReconnectMailbox } from '@/hooks/useReconnectMailbox';
+import { describeErrorCode } from '@/i18n/describeError';
+import { useFormatters } from '@/i18n/useFormatters';
+import type { Mailbox } from '@/services/api/endpoints/api.schemas';
+import { getStaleSyncTime } from '@/utils/mailboxRules';
+
+interface MailboxAlertProps {
+  mailbox: Mailbox;
+  /** Adds the mailbox's name and its stale time, for use away from its card. */
+  showLabel?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function hasSyncError({ syncState }: Mailbox): boolean {
+  return syncState === 'authError' || syncState === 'error';
+}
+
+/** Says why a mailbox does not sync, with Reconnect where that helps. Nothing for a healthy one. */
+export function MailboxAlert({ mailbox, showLabel = false, style }: MailboxAlertProps) {
+  const { t } = useTranslation();
+  const { formatRelativeTime } = useFormatters();
+  const reconnectMailbox = useReconnectMailbox();
+  const staleTime = getStaleSyncTime(mailbox, useCurrentTime());
+  const staleText = staleTime && t('accounts.lastSynced', { time: formatRelativeTime(staleTime) });
+  const message = showLabel ? [mailbox.address, staleText].filter(Boolean).join(' · ') : undefined;
+
+  if (mailbox.syncState === 'authError') {
+    const action = { label: t('accounts.reconnect'), onPress: () => reconnectMailbox(mailbox) };
+    return (
+      <Banner
+        variant="danger"
+        icon="alert-circle"
+        title={mailbox.canManage ? t('accounts.signInExpired') : t('accounts.askAdmin')}
+        message={message}
+        action={mailbox.canManage ? action : undefined}
+        style={style}
+      />
+    );
+  }
+  if (mailbox.syncState === 'error') {
+    const cause = describeErrorCode(t, mailbox.syncErrorCode ?? 'internal');
+    return (
+      <Banner
+        icon="refresh-cw"
+        title={t('accounts.retrying')}
+        message={message ?? cause}
+        style={style}
+      />
+    );
+  }
+  if (showLabel && staleText) {
+    return <Banner icon="clock" title={staleText} message={mailbox.address} style={style} />;
+  }
+  return null;
+}

@@ -1,0 +1,42 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { usePreferences } from '@/contexts/PreferencesContext';
+import { ThemeProvider, useTheme } from '@/design-system';
+import { useActiveLocale } from '@/i18n/useActiveLocale';
+
+/** Applies the appearance and the layout direction to the whole window. */
+export function AppFrame({ children }: PropsWithChildren) {
+  const { preferences } = usePreferences();
+  const { direction } = useActiveLocale();
+
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
+
+  return (
+    <ThemeProvider appearance={preferences.appearance} direction={direction}>
+      <ThemedWindow>{children}</ThemedWindow>
+    </ThemeProvider>
+  );
+}
+
+function ThemedWindow({ children }: PropsWithChildren) {
+  const { colors, isDark, isRtl } = useTheme();
+
+  // The native root view shows behind the keyboard and during transitions.
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.page);
+  }, [colors.page]);
+
+  // I18nManager needs a restart to change the direction; the `direction` style does not.
+  return (
+    <View style={{ flex: 1, backgroundColor: colors.page, direction: isRtl ? 'rtl' : 'ltr' }}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {children}
+    </View>
+  );
+}

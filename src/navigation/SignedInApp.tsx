@@ -1,0 +1,43 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type Theme,
+} from '@react-navigation/native';
+import { useMemo, type PropsWithChildren } from 'react';
+
+import { ServerEventsProvider } from '@/contexts/ServerEventsContext';
+import { OverlayProvider, useTheme } from '@/design-system';
+
+import { navigationRef } from './navigationRef';
+
+interface SignedInAppProps extends PropsWithChildren {
+  initialState?: InitialState;
+}
+
+/** The providers of one session. `children` is the navigator. */
+export function SignedInApp({ initialState, children }: SignedInAppProps) {
+  const { isRtl } = useTheme();
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      initialState={initialState}
+      theme={useNavigationTheme()}
+      direction={isRtl ? 'rtl' : 'ltr'}
+    >
+      <ServerEventsProvider>
+        <OverlayProvider>{children}</OverlayProvider>
+      </ServerEventsProvider>
+    </NavigationContainer>
+  );
+}
+
+function useNavigationTheme(): Theme {
+  const { colors, isDark } = useTheme();
+  return useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
+  }, [colors, isDark]);
+}

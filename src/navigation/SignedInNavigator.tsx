@@ -1,0 +1,36 @@
+import { createStackNavigator } from '@react-navigation/stack';
+
+import { useStackTransitions } from '@/design-system';
+import { useAccountLocale } from '@/hooks/useAccountLocale';
+import { useMailboxEviction } from '@/hooks/useMailboxEviction';
+import { useThreadUpdateErrorToast } from '@/hooks/useUpdateThread';
+import { AccountsScreen } from '@/screens/accounts/AccountsScreen';
+import { ImapFormScreen } from '@/screens/accounts/ImapFormScreen';
+import { MailboxSettingsScreen } from '@/screens/accounts/MailboxSettingsScreen';
+import { ThreadListScreen } from '@/screens/inbox/ThreadListScreen';
+import { SearchScreen } from '@/screens/search/SearchScreen';
+
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+export function SignedInNavigator() {
+  const transitions = useStackTransitions();
+  useAccountLocale();
+  useMailboxEviction();
+  useThreadUpdateErrorToast();
+
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...transitions.push }}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="ThreadList" component={ThreadListScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="Accounts" component={AccountsScreen} />
+      <Stack.Screen name="ImapForm" component={ImapFormScreen} />
+      <Stack.Screen name="MailboxSettings" component={MailboxSettingsScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import {
+  Button,
+  Card,
+  Divider,
+  durations,
+  ScrollTemplate,
+  spacing,
+  Text,
+  useBackHandler,
+  useTheme,
+} from '@/design-system';
+
+import {
+  InboxIllustration,
+  RepliesIllustration,
+  TeamIllustration,
+} from './components/illustrations';
+import { PageIndicator } from './components/PageIndicator';
+
+const PAGES = [
+  { name: 'inbox', Illustration: InboxIllustration },
+  { name: 'replies', Illustration: RepliesIllustration },
+  { name: 'team', Illustration: TeamIllustration },
+] as const;
+
+const MIN_SWIPE_DISTANCE = 24;
+
+export function OnboardingScreen({ onFinish }: { onFinish: () => void }) {
+  const { t } = useTranslation();
+  const { isRtl } = useTheme();
+  const [pageIndex, setPageIndex] = useState(0);
+  const { name, Illustration } = PAGES[pageIndex] ?? PAGES[0];
+  const isLastPage = pageIndex === PAGES.length - 1;
+
+  function turnPage(offset: 1 | -1) {
+    setPageIndex((index) => (PAGES[index + offset] ? index + offset : index));
+  }
+
+  useBackHandler(pageIndex > 0, () => turnPage(-1));
+  const swipeGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
+    .onEnd(({ translationX }) => turnPage(translationX > 0 === isRtl ? 1 : -1));
+
+  return (
+    <ScrollTemplate
+      gradient
+      trailing={
+        <Button variant="plain" tone="secondary" label={t('common.skip')} onPress={onFinish} />
+      }
+      contentStyle={styles.content}
+    >
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+        <View collapsable={false} style={styles.pager}>
+          <Animated.View key={name} entering={FadeIn.duration(durations.push)}>
+            <Card variant="raised" style={styles.card}>
+              <View aria-hidden style={styles.illustration}>
+                <Illustration />
+              </View>
+              <Divider style={styles.divider} />
+              <Text role="heading" variant="display">
+                {t(`onboarding.title.${name}`)}
+              </Text>
+              <Text tone="secondary">{t(`onboarding.message.${name}`)}</Text>
+            </Card>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <PageIndicator pageIndex={pageIndex} pageCount={PAGES.length} />
+      <Button
+        label={isLastPage ? t('onboarding.start') : t('common.next')}
+        endIcon="arrow-right"
+        onPress={isLastPage ? onFinish : () => turnPage(1)}
+      />
+    </ScrollTemplate>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xxl, paddingHorizontal: spacing.xxl },
+  pager: { flexGrow: 1, justifyContent: 'center' },
+  card: { gap: spacing.sm, padding: spacing.xxl },
+  illustration: { gap: spacing.sm },
+  divider: { marginVertical: spacing.lg },
+});

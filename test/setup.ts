@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+
+import { activateLocale } from '@/i18n/i18n';
+import { setApiCredentials } from '@/services/api/core/client';
+import { setServerReachable } from '@/services/api/core/serverReachability';
+
+import { startApiServer } from './apiServer';
+import { FakeEventSocket } from './apiServer/eventSocket';
+
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+// The real component loads its font after mounting, which updates state outside act().
+jest.mock('@expo/vector-icons/Feather', () => 'Feather');
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// React Query notifies components from a timer, which would also update state outside act().
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
+beforeEach(async () => {
+  Object.assign(globalThis, { WebSocket: FakeEventSocket });
+  FakeEventSocket.instances = [];
+  startApiServer();
+  setApiCredentials(null);
+  setServerReachable(true);
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+  activateLocale('en');
+  await AsyncStorage.clear();
+});
