@@ -1,3 +1,5 @@
+import { isFuture } from 'date-fns/isFuture';
+
 import { ApiError } from '../api/core/apiError';
 import { cancelDraft, deleteDraft } from '../api/endpoints/drafts';
 import type { FileStore } from '../device';
@@ -7,6 +9,7 @@ import { ignoreNotFound, reconcileDrafts } from './reconcileDrafts';
 import { SendQueue } from './SendQueue';
 
 export const UNDO_SEND_DURATION_MS = 5000;
+const POLL_INTERVAL_MS = 15_000;
 
 /** One user's drafts, from the first keystroke until the server has delivered them. */
 export class Outbox {
@@ -14,6 +17,7 @@ export class Outbox {
   private readonly queue: SendQueue;
   /** Defined between `connect` and `disconnect`. */
   private connection: AbortController | undefined;
+  private pollTimer: ReturnType<typeof setInterval> | undefined;
   private lastRefresh = Promise.resolve();
 
   constructor(userId: string, fileStore: FileStore) {
@@ -41,6 +45,7 @@ export class Outbox {
   /** Starts talking to the server. Call it only while online and signed in as this user. */
   connect(): void {
     this.connection = new AbortController();
+    this.pollTimer = setInterval(() => this.pollDueDrafts(), POLL_INTERVAL_MS);
     this.queue.enable();
     void this.refreshDrafts();
   }
@@ -48,7 +53,14 @@ export class Outbox {
   disconnect(): void {
     this.connection?.abort();
     this.connection = undefined;
+    clearInterval(this.pollTimer);
     this.queue.disable();
+  }
+
+  /** Stops every request and timer. The drafts stay on the device. */
+  dispose(): void {
+    this.disconnect();
+    this.queue.clearDelays();
   }
 
   /** Ends each undo period and retry delay now. */
@@ -129,6 +141,14 @@ export class Outbox {
   async deleteAllDrafts(): Promise<void> {
     this.disconnect();
     await Promise.all(this.getDrafts().map((draft) => this.store.removeDraft(draft)));
+  }
+
+  /** Covers a missed server event, and networks that block the WebSocket. */
+  private pollDueDrafts(): void {
+    const isAnyDue = this.getDrafts().some(
+      ({ state, sendAt }) => state === 'submitted' && !(sendAt && isFuture(sendAt)),
+    );
+    if (isAnyDue) void this.refreshDrafts();
   }
 
   private enqueueDraft(id: string, sendAt: string | undefined): Promise<void> {

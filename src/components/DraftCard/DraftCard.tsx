@@ -1,0 +1,122 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Avatar,
+  Card,
+  Chip,
+  Icon,
+  PressableScale,
+  pressScales,
+  radii,
+  spacing,
+  Text,
+} from '@/design-system';
+import { useDraftActions } from '@/hooks/useDraftActions';
+import type { Thread } from '@/services/api/endpoints/api.schemas';
+import type { LocalDraft } from '@/services/outbox';
+
+import { ContentText } from '../ContentText';
+import { DraftActions } from './DraftActions';
+import { DRAFT_STATUS_TINTS, getDraftStatus } from './draftStatus';
+import { useDraftNote } from './useDraftNote';
+
+interface DraftCardProps {
+  draft: LocalDraft;
+  /** The thread on screen. The card then reads as its next message, without the subject. */
+  thread?: Thread;
+}
+
+export function DraftCard({ draft, thread }: DraftCardProps) {
+  const { editDraft } = useDraftActions();
+  const note = useDraftNote(draft);
+  const isSending = getDraftStatus(draft) === 'sending';
+  const body = draft.content.body.trim();
+
+  // Editing from the thread means that the user has seen each reply in it.
+  const openComposer = () =>
+    editDraft(draft.id, thread && { lastSeenMessageId: thread.lastMessageId });
+
+  const summary = (
+    <View style={styles.summary}>
+      <DraftHeader draft={draft} showsSubject={!thread} />
+      {!!body &&
+        (thread ? (
+          <ContentText text={body} numberOfLines={12} />
+        ) : (
+          <ContentText
+            text={body.replace(/\s+/g, ' ')}
+            variant="smallBody"
+            tone="secondary"
+            numberOfLines={2}
+          />
+        ))}
+    </View>
+  );
+
+  return (
+    <Card style={styles.card}>
+      {draft.state === 'editing' ? (
+        <PressableScale pressScale={pressScales.row} onPress={openComposer}>
+          {summary}
+        </PressableScale>
+      ) : (
+        summary
+      )}
+      {!!note && <DraftNote text={note} isFailure={draft.state === 'failed'} />}
+      {!isSending && (
+        <DraftActions draft={draft} isThreadVisible={!!thread} onEdit={openComposer} />
+      )}
+    </Card>
+  );
+}
+
+function DraftHeader({ draft, showsSubject }: { draft: LocalDraft; showsSubject: boolean }) {
+  const { t } = useTranslation();
+  const { to, cc, bcc, subject, attachments } = draft.content;
+  const recipients = [...to, ...cc, ...bcc];
+  const names = recipients.map(({ name, address }) => name || address).join(', ');
+  const status = getDraftStatus(draft);
+
+  return (
+    <View style={styles.row}>
+      <Avatar address={recipients[0]?.address ?? ''} name={recipients[0]?.name} size={36} />
+      <View style={styles.labels}>
+        {!showsSubject && (
+          <Text variant="caption" tone="secondary">
+            {t(`composer.title.${draft.content.kind}`)}
+          </Text>
+        )}
+        <Text variant="strong" numberOfLines={1}>
+          {names || t('drafts.noRecipients')}
+        </Text>
+        {showsSubject && (
+          <Text variant="labelRegular" numberOfLines={1}>
+            {subject || t('common.noSubject')}
+          </Text>
+        )}
+      </View>
+      {attachments.length > 0 && <Icon name="paperclip" size={14} tone="secondary" />}
+      <Chip tint={DRAFT_STATUS_TINTS[status]} label={t(`drafts.status.${status}`)} />
+    </View>
+  );
+}
+
+function DraftNote({ text, isFailure }: { text: string; isFailure: boolean }) {
+  const tone = isFailure ? 'danger' : 'secondary';
+  return (
+    <View style={styles.row}>
+      <Icon name={isFailure ? 'alert-circle' : 'clock'} size={14} tone={tone} />
+      <Text variant="tab" tone={tone} style={styles.labels}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.row },
+  summary: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  labels: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import { StackActions } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useOutbox } from '@/contexts/OutboxContext';
+import { useToast } from '@/design-system';
+import { describeError } from '@/i18n/describeError';
+import { navigationRef } from '@/navigation/navigationRef';
+import type { DraftContent } from '@/services/outbox';
+
+/** Pushes a Composer, also above another one, which `navigate` would reuse. */
+export function openDraftInComposer(draftId: string): void {
+  navigationRef.dispatch(StackActions.push('Composer', { mode: 'draft', draftId }));
+}
+
+/** Each action reports its own failure, and still works from a toast after its screen has closed. */
+export function useDraftActions() {
+  const { t } = useTranslation();
+  const outbox = useOutbox();
+  const { showToast } = useToast();
+
+  const reportError = (error: unknown) =>
+    showToast({ tone: 'error', message: describeError(t, error) });
+
+  async function reopenInComposer(draftId: string, changes?: Partial<DraftContent>) {
+    await outbox.reopenDraft(draftId);
+    const draft = outbox.findDraft(draftId);
+    if (draft && changes) await outbox.saveDraft(draftId, { ...draft.content, ...changes });
+    openDraftInComposer(draftId);
+  }
+
+  return {
+    editDraft: (draftId: string, changes?: Partial<DraftContent>) =>
+      void reopenInComposer(draftId, changes).catch(reportError),
+    retryDraft: (draftId: string) => void outbox.retryDraft(draftId).catch(reportError),
+    discardDraft: (draftId: string) => void outbox.discardDraft(draftId).catch(reportError),
+  };
+}

@@ -1,0 +1,59 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { useDevice } from '@/contexts/DeviceContext';
+import { useServerEvent } from '@/contexts/ServerEventsContext';
+import { navigationRef } from '@/navigation/navigationRef';
+import type { NotificationTarget } from '@/services/device';
+import { createNotificationDelivery } from '@/services/notificationDelivery';
+
+import { useConnectionStatus } from './useConnectionStatus';
+import { useNotificationPermission } from './useNotificationPermission';
+
+/** Shows the user's notifications and opens the screen of a tapped one. */
+export function useNotifications(): void {
+  const { pushGateway, notificationCenter } = useDevice();
+  const delivery = useMemo(
+    () => createNotificationDelivery(notificationCenter),
+    [notificationCenter],
+  );
+
+  useServerEvent('ready', () => void delivery.deliverPending());
+  useServerEvent('notificationCreated', () => void delivery.deliverPending());
+  usePushRegistration();
+
+  useEffect(
+    () =>
+      pushGateway.onNotification(({ action, target }) => {
+        if (action !== 'opened') return;
+        delivery.markSeen(target.id);
+        openTarget(target);
+      }),
+    [pushGateway, delivery],
+  );
+}
+
+function usePushRegistration(): void {
+  const { pushGateway, notificationCenter } = useDevice();
+  const isGranted = useNotificationPermission().permission === 'granted';
+  const isOnline = useConnectionStatus() === 'online';
+  const [deviceToken, setDeviceToken] = useState<string>();
+
+  useEffect(() => {
+    if (isGranted) return notificationCenter.subscribeToDeviceToken(setDeviceToken);
+  }, [notificationCenter, isGranted]);
+
+  useEffect(() => {
+    // A failure only affects a closed app, and the next start or reconnect registers again.
+    if (deviceToken && isOnline) pushGateway.register(deviceToken).catch(() => undefined);
+  }, [pushGateway, deviceToken, isOnline]);
+}
+
+function openTarget({ kind, threadId }: NotificationTarget): void {
+  if (kind === 'sendFailed') {
+    navigationRef.navigate('Drafts');
+  } else if (kind === 'reconnectRequired') {
+    navigationRef.navigate('Accounts');
+  } else if (threadId) {
+    navigationRef.navigate('Thread', { threadId, openComments: kind === 'mentioned' });
+  }
+}

@@ -1,0 +1,39 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOutbox } from '@/contexts/OutboxContext';
+import { useToast } from '@/design-system';
+import { navigationRef } from '@/navigation/navigationRef';
+import type { SendOutcome } from '@/services/outbox';
+import { queryKeys } from '@/services/query/queryKeys';
+
+const FAILURE_TOAST_DURATION_MS = 10_000;
+
+/** Tells the user how each send ended, on whichever screen they are. */
+export function useSendOutcomeToasts(): void {
+  const { t } = useTranslation();
+  const outbox = useOutbox();
+  const queryClient = useQueryClient();
+  const { showToast } = useToast();
+
+  const reportOutcome = useEffectEvent(({ type, draft: { content } }: SendOutcome) => {
+    if (type === 'failed') {
+      showToast({
+        tone: 'error',
+        message: t('drafts.failedToast'),
+        action: { label: t('drafts.view'), onPress: () => navigationRef.navigate('Drafts') },
+        durationMs: FAILURE_TOAST_DURATION_MS,
+      });
+      return;
+    }
+    if (content.threadId) {
+      void queryClient.invalidateQueries({ queryKey: queryKeys.thread(content.threadId) });
+    }
+    // A new toast would replace the Undo of an email that is still queued.
+    const isAnotherQueued = outbox.getDrafts().some(({ state }) => state === 'queued');
+    if (!isAnotherQueued) showToast({ message: t('drafts.sentToast'), durationMs: 2000 });
+  });
+
+  useEffect(() => outbox.subscribeToOutcomes((outcome) => reportOutcome(outcome)), [outbox]);
+}

@@ -1,0 +1,26 @@
+import type { LocalDraft } from '@/services/outbox';
+
+import { useDrafts } from './useDrafts';
+
+export interface UnsentMail {
+  /** Emails that the user sent and that are still on this phone. */
+  queuedCount: number;
+  failedCount: number;
+  /** Drafts that the user has not sent. */
+  draftCount: number;
+  /** All of the above: what signing out deletes. Scheduled emails are on the server. */
+  unsentCount: number;
+}
+
+export function useUnsentMail(): UnsentMail {
+  const drafts = useDrafts();
+  const countDrafts = (...states: LocalDraft['state'][]) =>
+    drafts.filter(({ state }) => states.includes(state)).length;
+
+  return {
+    queuedCount: countDrafts('queued', 'submitting'),
+    failedCount: countDrafts('failed'),
+    draftCount: countDrafts('editing'),
+    unsentCount: drafts.length - countDrafts('submitted'),
+  };
+}
