@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -29,13 +30,22 @@ func (service *Service) TriageThread(ctx context.Context, threadID uuid.UUID) er
 	if err != nil {
 		return ignoreNotFound(err)
 	}
-	return queue.RunWithLease(ctx, service.DB, queue.TriageThread, unleased.getLeaseID(), func(ctx context.Context) error {
+	return service.runWithLeases(ctx, unleased.listLeaseIDs(), func(ctx context.Context) error {
 		// The previous holder may have finished this work, or new mail may have arrived, since the first read.
 		leased, err := service.loadSnapshot(ctx, threadID)
-		if err != nil || leased.getLeaseID() != unleased.getLeaseID() {
+		if err != nil || !slices.Equal(leased.listLeaseIDs(), unleased.listLeaseIDs()) {
 			return ignoreNotFound(err)
 		}
 		return service.runAttempt(ctx, leased)
+	})
+}
+
+func (service *Service) runWithLeases(ctx context.Context, messageIDs []uuid.UUID, work func(context.Context) error) error {
+	if len(messageIDs) == 0 {
+		return work(ctx)
+	}
+	return queue.RunWithLease(ctx, service.DB, queue.TriageThread, messageIDs[0], func(ctx context.Context) error {
+		return service.runWithLeases(ctx, messageIDs[1:], work)
 	})
 }
 
@@ -77,13 +87,13 @@ func (service *Service) loadSnapshot(ctx context.Context, threadID uuid.UUID) (s
 	return loaded, nil
 }
 
-// getLeaseID names the work by its message and not its thread, so that new mail does not wait for a
-// slow call. An automatic reply does wait, because it reuses the questions that the call finds.
-func (input snapshot) getLeaseID() uuid.UUID {
-	if input.humanMessage != nil {
-		return input.humanMessage.ID
+// listLeaseIDs names the work by its messages and not its thread, so that new mail does not wait for
+// a slow call. An automatic reply does wait, because it reuses the questions that the call finds.
+func (input snapshot) listLeaseIDs() []uuid.UUID {
+	if input.humanMessage == nil || input.humanMessage.ID == input.thread.LastMessageID {
+		return []uuid.UUID{input.thread.LastMessageID}
 	}
-	return input.thread.LastMessageID
+	return []uuid.UUID{input.thread.LastMessageID, input.humanMessage.ID}
 }
 
 func (input snapshot) getNewestMessage() model.Message { return input.messages[len(input.messages)-1] }

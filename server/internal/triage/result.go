@@ -42,7 +42,10 @@ func (service *Service) storeAnalysis(ctx context.Context, input snapshot, outpu
 		if input.humanMessage != nil {
 			applyFollowUp(&thread, *input.humanMessage, output.questions, service.Clock.Now())
 		}
-		thread.TriageDueAt = nil
+		// An older message that was imported during the call may be the last one that a person wrote.
+		if thread.MessageCount == input.thread.MessageCount {
+			thread.TriageDueAt = nil
+		}
 
 		err = tx.Select(
 			"triage_state", "triage_due_at", "category", "priority", "is_priority_from_rule", "priority_reason",

@@ -1,5 +1,5 @@
 keywords:
-  greeting: [hallo, hi, liebe, lieber, liebes, guten tag, guten morgen, sehr geehrte*, moin, servus]
+  greeting: [hallo, liebe, lieber, liebes, guten tag, guten morgen, sehr geehrte*, moin, servus]
   closing: [viele grüße, liebe grüße, beste grüße, mit freundlichen, freundliche grüße, herzlich*, gruß, danke,
     bis bald]
   courtesy: [ich hoffe, wie geht es, danke für, dank für, bei fragen, abmelden]
