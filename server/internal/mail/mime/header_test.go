@@ -18,6 +18,7 @@ func TestParseDecodesSubject(t *testing.T) {
 		"raw Latin-1":       {"Subject: caf\xe9", "café"},
 		"raw body charset":  {"Subject: \xc4\xe0\nContent-Type: text/plain; charset=windows-1251", "Да"},
 		"unknown charset":   {"Subject: =?x-unknown?B?SGVsbG8=?=", "Hello"},
+		"missing padding":   {"Subject: =?utf-8?B?SGVsbG8?=", "Hello"},
 		"encoded NUL":       {"Subject: =?utf-8?Q?a=00b?=", "ab"},
 		"encoded line feed": {"Subject: =?utf-8?Q?a=0ABcc:_b?=", "a Bcc: b"},
 	} {

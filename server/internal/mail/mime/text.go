@@ -17,7 +17,7 @@ const (
 	maxSnippetSourceSize = 8_000
 )
 
-var encodedWordPattern = regexp.MustCompile(`=\?[\w-]+(\?[BbQq]\?[^? ]*\?=)`)
+var encodedWordPattern = regexp.MustCompile(`=\?[\w-]+\?[BbQq]\?[^? ]*\?=`)
 
 // cleanText returns valid UTF-8 whose only ASCII control characters are tab and line feed. An
 // invalid byte is read as Windows-1252, the usual charset of undeclared text.
@@ -49,13 +49,29 @@ func cleanLine(text string, maxSize int) string {
 	return truncateText(strings.Join(strings.Fields(cleanText(text)), " "), maxSize)
 }
 
-// decodeHeaderText decodes RFC 2047 words, and reads those in an unknown charset as UTF-8.
 func decodeHeaderText(value string, maxSize int) string {
 	decoded := enmime.DecodeRFC2047(truncateText(cleanText(value), maxFieldSize))
 	if strings.Contains(decoded, "=?") {
-		decoded = enmime.DecodeRFC2047(encodedWordPattern.ReplaceAllString(decoded, "=?utf-8$1"))
+		decoded = encodedWordPattern.ReplaceAllStringFunc(decoded, decodeMalformedWord)
 	}
 	return cleanLine(decoded, maxSize)
+}
+
+// decodeMalformedWord repairs the base64 padding of an RFC 2047 word, and reads an unknown charset as UTF-8.
+func decodeMalformedWord(word string) string {
+	fields := strings.Split(word, "?")
+	declaredCharset, encoding, text := fields[1], fields[2], fields[3]
+	if strings.EqualFold(encoding, "B") {
+		text = strings.TrimRight(text, "=")
+		text += strings.Repeat("=", (4-len(text)%4)%4)
+	}
+	for _, charset := range []string{declaredCharset, "utf-8"} {
+		repaired := "=?" + charset + "?" + encoding + "?" + text + "?="
+		if decoded := enmime.DecodeRFC2047(repaired); decoded != repaired {
+			return decoded
+		}
+	}
+	return word
 }
 
 // truncateText cuts text to at most maxSize bytes at a rune boundary.
