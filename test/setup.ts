@@ -24,6 +24,13 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 // The real component loads its font after mounting, which updates state outside act().
 jest.mock('@expo/vector-icons/Feather', () => 'Feather');
 
+// @react-navigation/stack reads a deprecated export when it is imported.
+const logWarning = console.warn;
+console.warn = (...values: unknown[]) => {
+  if (!String(values[0]).startsWith('InteractionManager has been deprecated'))
+    logWarning(...values);
+};
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // React Query notifies components from a timer, which would also update state outside act().

@@ -5,7 +5,7 @@ import { createInstance, type TFunction } from 'i18next';
 
 import { resolveLocaleTag } from '@/i18n/resolveLocale';
 import { loadTranslation } from '@/i18n/translations';
-import type { ErrorBody } from '@/services/api/endpoints/api.schemas';
+import type { ErrorCode } from '@/services/api/endpoints/api.schemas';
 
 import { API_URL, createSession, openApp, test } from '../support';
 import { scaleText } from './scaleText';
@@ -79,20 +79,20 @@ export async function openDemoApp(page: Page, email = 'mara@studio.example'): Pr
   await openApp(page, await createSession(email));
 }
 
-/** Answers an API path with `response`: a JSON body, `'loading'` (never) or `'error'`. */
+/** Answers an API path with `response`: a JSON body, an error code, or `'loading'` for never. */
 export async function stubApiPath(
   page: Page,
   pathname: string | RegExp,
-  response: object | 'loading' | 'error',
+  response: object | ErrorCode | 'loading',
 ): Promise<void> {
   const pattern = typeof pathname === 'string' ? new RegExp(`^${pathname}$`) : pathname;
-  const errorBody: ErrorBody = { code: 'internal', message: 'stubbed error' };
+  const errorBody = { code: response, message: 'stubbed error' };
   await page.route(
     (url) => url.origin === API_URL && pattern.test(url.pathname),
     async (route) => {
       if (response === 'loading') return;
       await route.fulfill(
-        response === 'error' ? { status: 400, json: errorBody } : { json: response },
+        typeof response === 'string' ? { status: 400, json: errorBody } : { json: response },
       );
     },
   );

@@ -30,7 +30,10 @@ export type RootStackParamList = {
 
   Thread: { threadId: string; openComments?: boolean };
   Contact: { mailboxId: string; address: string };
+  ContactForm: { mailboxId: string; address: string };
   TeamSettings: { teamId: string };
+  TeamForm: { teamId: string } | undefined;
+  InviteMember: { teamId: string };
 
   Composer: ComposerParams;
   Drafts: undefined;
