@@ -3,15 +3,11 @@ package ingest
 import (
 	"fmt"
 	"slices"
-	"time"
 
 	"dunlin/server/internal/mail/imap"
 	"dunlin/server/internal/model"
 	"dunlin/server/internal/platform/queue"
 )
-
-// followUpLookback is the age up to which a first sync looks for questions in outgoing mail.
-const followUpLookback = 30 * 24 * time.Hour
 
 // handleNewMessages reopens, notifies and schedules triage. threads are newest first, which is the
 // order in which they use up the backfill limit.
@@ -35,7 +31,7 @@ func (update *mailboxUpdate) handleNewMessages(threads []*threadUpdate) error {
 
 func (update *mailboxUpdate) handleArrival(thread *threadUpdate) error {
 	for _, message := range thread.newMessages {
-		if message.Direction == model.DirectionIn && message.role == imap.RoleInbox {
+		if message.isIncoming() && message.role == imap.RoleInbox {
 			thread.Status, thread.SnoozeUntil = model.ThreadStatusOpen, nil
 			if err := update.notifyAssignee(thread.Thread, message.Message); err != nil {
 				return err
@@ -60,24 +56,31 @@ func (update *mailboxUpdate) handleBacklog(threads []*threadUpdate) error {
 	}
 
 	for _, thread := range threads {
-		newestIndex := slices.IndexFunc(thread.newMessages, func(message *preparedMessage) bool { return message.ID == thread.LastMessageID })
-		if newestIndex < 0 {
-			continue
-		}
 		isWithinLimit := openCount < update.backfillLimit || thread.TriageState != model.TriageStateDeferred
-		if thread.Status == model.ThreadStatusOpen && thread.stored.Status != model.ThreadStatusOpen {
+		isOpened := thread.Status == model.ThreadStatusOpen && thread.stored.Status != model.ThreadStatusOpen
+		if isOpened {
 			openCount++
 		}
-		thread.resetTriage(update.mailbox.AIEnabled && isWithinLimit)
-		thread.IsBacklog = true
-
-		isRecentlySent := thread.newMessages[newestIndex].Direction == model.DirectionOut && update.now.Sub(thread.LastMessageAt) <= followUpLookback
-		if thread.TriageState == model.TriageStatePending || isRecentlySent && update.mailbox.AIEnabled {
+		// Older mail leaves the conclusions about a thread as they are.
+		needsTriage := false
+		if isOpened || thread.hasNewMessage(func(message *preparedMessage) bool { return message.ID == thread.LastMessageID }) {
+			thread.resetTriage(update.mailbox.AIEnabled && isWithinLimit)
+			thread.IsBacklog, needsTriage = true, thread.TriageState == model.TriageStatePending
+		}
+		if needsTriage || update.mailbox.AIEnabled && thread.hasNewMessage(update.isRecentlySent) {
 			thread.TriageDueAt = &update.now
 			update.enqueueAfterCommit(queue.TriageBacklogThread, thread.ID)
 		}
 	}
 	return nil
+}
+
+func (update *mailboxUpdate) isRecentlySent(message *preparedMessage) bool {
+	return !message.isIncoming() && update.now.Sub(message.SentAt) <= model.MaxQuestionAge
+}
+
+func (thread *threadUpdate) hasNewMessage(isMatch func(*preparedMessage) bool) bool {
+	return slices.ContainsFunc(thread.newMessages, isMatch)
 }
 
 // resetTriage discards what was concluded from the thread's earlier messages.
@@ -86,9 +89,8 @@ func (thread *threadUpdate) resetTriage(mayTriage bool) {
 	thread.FollowUpState = model.FollowUpStateNone
 	thread.FollowUpSince, thread.FollowUpDueAt, thread.FollowUpSnoozeUntil = nil, nil, nil
 
-	hasIncoming := slices.ContainsFunc(thread.newMessages, func(message *preparedMessage) bool { return message.Direction == model.DirectionIn })
 	switch {
-	case !hasIncoming, thread.TriageState == model.TriageStatePending:
+	case !thread.hasNewMessage((*preparedMessage).isIncoming), thread.TriageState == model.TriageStatePending:
 	case mayTriage && isInInbox(thread.Status):
 		thread.TriageState = model.TriageStatePending
 	default:

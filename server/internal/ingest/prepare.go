@@ -54,6 +54,8 @@ type preparedMessage struct {
 	isBacklog bool
 }
 
+func (message *preparedMessage) isIncoming() bool { return message.Direction == model.DirectionIn }
+
 // PrepareBatch does the part of storing that needs no lock, so it can overlap the StoreBatch of an
 // earlier batch. isBacklog says that the messages were at the provider before it was connected.
 func (service *Service) PrepareBatch(ctx context.Context, source IMAPMailbox, fetched []FetchedMessage, isBacklog bool) (Batch, error) {

@@ -14,38 +14,12 @@ import (
 	"dunlin/server/internal/platform/queue"
 )
 
-const (
-	// firstPageSize messages fill the first screens of the inbox, in steps of firstBatchSize.
-	firstPageSize    = 100
-	firstBatchSize   = 25
-	progressInterval = time.Second
-)
+const progressInterval = time.Second
 
 // ImportMailbox downloads the mail that is not stored yet, newest first. It keeps no cursor: what
 // remains is whatever the provider lists and no location records.
 func (service *Service) ImportMailbox(ctx context.Context, mailboxID uuid.UUID) error {
 	return service.runTask(ctx, queue.ImportMailbox, mailboxID, (*session).importBacklog)
-}
-
-// importFirstPage shows a new mailbox's newest mail even while every import worker is busy.
-func (service *Service) importFirstPage(ctx context.Context, mailboxID uuid.UUID) error {
-	emptyIDs, err := service.findMailboxIDs(ctx, func(db *gorm.DB) *gorm.DB { return db.Where("id = ? AND synced_count = 0", mailboxID) })
-	if err != nil || len(emptyIDs) == 0 {
-		return err
-	}
-	return service.runTask(ctx, queue.ImportMailbox, mailboxID, func(session *session, ctx context.Context) error {
-		inbox := session.findIMAPMailbox(imap.RoleInbox)
-		uids, err := session.listBacklog(ctx, inbox)
-		if err != nil {
-			return err
-		}
-		for batch := range slices.Chunk(uids[:min(len(uids), firstPageSize)], firstBatchSize) {
-			if err := session.newDownload(inbox).run(ctx, batch); err != nil {
-				return err
-			}
-		}
-		return session.recordProgress(ctx)
-	})
 }
 
 func (session *session) importBacklog(ctx context.Context) error {

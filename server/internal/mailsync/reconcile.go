@@ -70,8 +70,8 @@ func (session *session) compareUIDs(ctx context.Context, source *imapMailbox) (v
 	}
 	// Each removal leaves one more UID below NextUID unused, so an unchanged count spares the listing
 	// of every UID. UID 0 is always unused.
-	gapCount := int(source.NextUID) - source.selection.MessageCount + deletedCount
-	if gapCount == source.syncedGapCount {
+	gapCount := int(source.selection.NextUID) - source.selection.MessageCount + deletedCount
+	if gapCount == source.syncedGapCount && source.NextUID == source.selection.NextUID {
 		return nil, nil
 	}
 	uids, err := session.client.ListUIDs(1)

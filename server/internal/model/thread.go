@@ -63,6 +63,9 @@ const (
 	FollowUpStateDone         FollowUpState = "done"
 )
 
+// MaxQuestionAge keeps a first sync from reviving questions that were settled long ago.
+const MaxQuestionAge = 30 * 24 * time.Hour
+
 // Thread is a conversation within one mailbox.
 type Thread struct {
 	ID        uuid.UUID
