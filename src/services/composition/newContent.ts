@@ -1,6 +1,6 @@
 import type { Mailbox, Suggestion } from '../api/endpoints/api.schemas';
 import type { DraftContent } from '../outbox';
-import { appendSignature } from './signature';
+import { appendSignature, replaceSignature } from './signature';
 
 /** The chosen mailbox when it can send; otherwise the first that can, personal before shared. */
 export function findDefaultMailbox(mailboxes: Mailbox[], chosenId?: string): Mailbox | undefined {
@@ -40,4 +40,25 @@ export function getSuggestionFields(
     unverifiedDetails,
     unansweredQuestions,
   } satisfies Partial<DraftContent>;
+}
+
+/** In another mailbox a draft gets that one's signature, and no longer belongs to a thread. */
+export function changeSender(
+  content: DraftContent,
+  previousMailbox: Mailbox | undefined,
+  mailbox: Mailbox,
+  fromAddress: string,
+): DraftContent {
+  if (mailbox.id === content.mailboxId) return { ...content, fromAddress };
+  return {
+    ...content,
+    mailboxId: mailbox.id,
+    fromAddress,
+    body: replaceSignature(content.body, previousMailbox, mailbox),
+    kind: 'new',
+    threadId: undefined,
+    sourceMessageId: undefined,
+    lastSeenMessageId: undefined,
+    attachments: content.attachments.filter(({ isForwarded }) => !isForwarded),
+  };
 }

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing, Text, useThemedStyles, type Theme } from '@/design-system';
+
+interface FieldRowProps {
+  label: string;
+  children: ReactNode;
+}
+
+const ROW_HEIGHT = 48;
+
+/** A header field of the email. The control inside carries the accessibility label. */
+export function FieldRow({ label, children }: FieldRowProps) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View style={styles.row}>
+      <View aria-hidden style={styles.label}>
+        <Text variant="labelRegular" tone="secondary">
+          {label}
+        </Text>
+      </View>
+      <View style={styles.control}>{children}</View>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'flex-start',
+      gap: spacing.sm,
+      borderBottomWidth: sizes.border,
+      borderColor: colors.border,
+    },
+    label: { justifyContent: 'center', minWidth: 52, maxWidth: '35%', minHeight: ROW_HEIGHT },
+    control: { flex: 1, justifyContent: 'center', minHeight: ROW_HEIGHT, paddingVertical: 2 },
+  });

@@ -1,0 +1,72 @@
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, TextInput, type TextInputHandle } from '@/design-system';
+import { MAX_SUBJECT_LENGTH } from '@/services/composition/responseContent';
+
+import { RECIPIENT_FIELD_NAMES, type ComposerForm } from '../hooks/useComposerForm';
+import { FieldRow } from './FieldRow';
+import { FromField } from './FromField';
+import { RecipientField } from './RecipientField';
+
+interface HeaderFieldsProps {
+  form: ComposerForm;
+  autoFocus: boolean;
+  /** Called by the return key in the subject. */
+  onNext: () => void;
+}
+
+/** From, To, Cc, Bcc and Subject. The callbacks are stable, so typing the body skips the chips. */
+export function HeaderFields({ form, autoFocus, onNext }: HeaderFieldsProps) {
+  const { fields, recipientTexts, updateFields, updateRecipients, commitRecipientTexts } = form;
+  const { t } = useTranslation();
+  const subjectRef = useRef<TextInputHandle>(null);
+  const [hasCopyFields, setHasCopyFields] = useState(fields.cc.length + fields.bcc.length > 0);
+
+  const showCopyFields = useCallback(() => setHasCopyFields(true), []);
+  const focusSubject = useCallback(() => subjectRef.current?.focus(), []);
+
+  return (
+    <View>
+      <FromField
+        mailboxId={fields.mailboxId}
+        fromAddress={fields.fromAddress}
+        isMailboxFixed={!!fields.threadId}
+        onChange={updateFields}
+      />
+      {RECIPIENT_FIELD_NAMES.filter((name) => name === 'to' || hasCopyFields).map((name) => (
+        <RecipientField
+          key={name}
+          name={name}
+          recipients={fields[name]}
+          text={recipientTexts[name] ?? ''}
+          autoFocus={autoFocus && name === 'to'}
+          onChange={updateRecipients}
+          onFocus={commitRecipientTexts}
+          onShowCopyFields={hasCopyFields ? undefined : showCopyFields}
+          onNext={focusSubject}
+        />
+      ))}
+      <FieldRow label={t('composer.subject')}>
+        <TextInput
+          ref={subjectRef}
+          aria-label={t('composer.subject')}
+          variant="name"
+          value={fields.subject}
+          maxLength={MAX_SUBJECT_LENGTH}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onChangeText={(subject) => updateFields({ subject })}
+          onFocus={() => commitRecipientTexts()}
+          onSubmitEditing={onNext}
+          style={styles.subject}
+        />
+      </FieldRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  subject: { minHeight: sizes.touchTarget },
+});

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { ContentText } from '@/components/ContentText';
+import { Banner } from '@/design-system';
+
+import type { SendWarning } from '../hooks/useSendWarnings';
+
+const APPEARANCES = {
+  quotedComment: { variant: 'danger', icon: 'lock' },
+  unverifiedDetails: { variant: 'ai', icon: 'zap' },
+} as const;
+
+export function SendWarnings({ warnings }: { warnings: SendWarning[] }) {
+  const { t } = useTranslation();
+  return warnings.map(({ kind, details }) => (
+    <Banner key={kind} {...APPEARANCES[kind]} title={t(`composer.${kind}`)}>
+      <ContentText text={details.join('\n')} variant="smallBody" numberOfLines={6} />
+    </Banner>
+  ));
+}
