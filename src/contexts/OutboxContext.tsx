@@ -10,7 +10,7 @@ import { useUserId } from './SessionContext';
 
 const OutboxContext = createContext<Outbox | undefined>(undefined);
 
-/** Runs the signed-in user's outbox, and renders its children once the drafts are loaded. */
+/** Loads the signed-in user's drafts, and sends the queued ones while the device is online. */
 export function OutboxProvider({ children }: PropsWithChildren) {
   const userId = useUserId();
   const { fileStore } = useDevice();
@@ -41,7 +41,7 @@ export function OutboxProvider({ children }: PropsWithChildren) {
   useServerEvent('ready', () => void outbox.refreshDrafts());
   useServerEvent('draftChanged', () => void outbox.refreshDrafts());
 
-  return isLoaded && <OutboxContext value={outbox}>{children}</OutboxContext>;
+  return <OutboxContext value={outbox}>{children}</OutboxContext>;
 }
 
 export function useOutbox(): Outbox {

@@ -24,7 +24,9 @@ export class PersistedCollection<Item extends { id: string }> {
     const allKeys = await AsyncStorage.getAllKeys();
     const keys = allKeys.filter((key) => key.startsWith(this.keyPrefix));
     const entries = await AsyncStorage.multiGet(keys);
-    this.setItems(entries.flatMap(([, json]) => (json ? [JSON.parse(json) as Item] : [])));
+    const storedItems = entries.flatMap(([, json]) => (json ? [JSON.parse(json) as Item] : []));
+    // An item saved during the read is newer than its stored copy.
+    this.setItems([...storedItems.filter(({ id }) => !this.findItem(id)), ...this.items]);
   }
 
   async saveItem(item: Item): Promise<void> {
