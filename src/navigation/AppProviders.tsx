@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { DeviceProvider } from '@/contexts/DeviceContext';
+import { IncomingShareProvider } from '@/contexts/IncomingShareContext';
 import { PreferencesProvider } from '@/contexts/PreferencesContext';
 import { QueryProvider } from '@/contexts/QueryProvider';
 import { SessionProvider } from '@/contexts/SessionContext';
@@ -27,7 +28,9 @@ export function AppProviders({ device, queryClient, children }: AppProvidersProp
             <PreferencesProvider>
               <SessionProvider>
                 <AppFrame>
-                  <ErrorBoundary>{children}</ErrorBoundary>
+                  <IncomingShareProvider>
+                    <ErrorBoundary>{children}</ErrorBoundary>
+                  </IncomingShareProvider>
                 </AppFrame>
               </SessionProvider>
             </PreferencesProvider>

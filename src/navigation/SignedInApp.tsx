@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { useMemo, type PropsWithChildren } from 'react';
 
+import { OutboxProvider } from '@/contexts/OutboxContext';
 import { ServerEventsProvider } from '@/contexts/ServerEventsContext';
 import { OverlayProvider, useTheme } from '@/design-system';
 
@@ -28,7 +29,9 @@ export function SignedInApp({ initialState, children }: SignedInAppProps) {
       direction={isRtl ? 'rtl' : 'ltr'}
     >
       <ServerEventsProvider>
-        <OverlayProvider>{children}</OverlayProvider>
+        <OutboxProvider>
+          <OverlayProvider>{children}</OverlayProvider>
+        </OutboxProvider>
       </ServerEventsProvider>
     </NavigationContainer>
   );

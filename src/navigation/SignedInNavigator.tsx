@@ -3,10 +3,15 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useStackTransitions } from '@/design-system';
 import { useAccountLocale } from '@/hooks/useAccountLocale';
 import { useMailboxEviction } from '@/hooks/useMailboxEviction';
+import { useNotifications } from '@/hooks/useNotifications';
+import { useSendOutcomeToasts } from '@/hooks/useSendOutcomeToasts';
+import { useShareOpener } from '@/hooks/useShareOpener';
 import { useThreadUpdateErrorToast } from '@/hooks/useUpdateThread';
 import { AccountsScreen } from '@/screens/accounts/AccountsScreen';
 import { ImapFormScreen } from '@/screens/accounts/ImapFormScreen';
 import { MailboxSettingsScreen } from '@/screens/accounts/MailboxSettingsScreen';
+import { ComposerScreen } from '@/screens/composer/ComposerScreen';
+import { DraftsScreen } from '@/screens/drafts/DraftsScreen';
 import { ThreadListScreen } from '@/screens/inbox/ThreadListScreen';
 import { SearchScreen } from '@/screens/search/SearchScreen';
 
@@ -20,6 +25,9 @@ export function SignedInNavigator() {
   useAccountLocale();
   useMailboxEviction();
   useThreadUpdateErrorToast();
+  useSendOutcomeToasts();
+  useShareOpener();
+  useNotifications();
 
   return (
     <Stack.Navigator
@@ -28,6 +36,8 @@ export function SignedInNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ThreadList" component={ThreadListScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="Composer" component={ComposerScreen} options={transitions.modal} />
+      <Stack.Screen name="Drafts" component={DraftsScreen} />
       <Stack.Screen name="Accounts" component={AccountsScreen} />
       <Stack.Screen name="ImapForm" component={ImapFormScreen} />
       <Stack.Screen name="MailboxSettings" component={MailboxSettingsScreen} />
