@@ -1,9 +1,9 @@
 import type { Draft } from '../api/endpoints/api.schemas';
-import { retryDraft, saveDraft, sendDraft } from '../api/endpoints/drafts';
+import { deleteDraftAttachment, retryDraft, saveDraft, sendDraft } from '../api/endpoints/drafts';
 import type { FileStore } from '../device';
 import { toDraftInput } from './draftMapping';
 import type { DraftStore } from './DraftStore';
-import type { LocalDraft } from './localDraft';
+import type { DraftAttachment, LocalDraft } from './localDraft';
 import { uploadAttachment } from './uploadAttachment';
 
 interface SubmitOptions {
@@ -30,11 +30,26 @@ export async function submitDraft(
 
   await store.updateItem(id, { serverStage: 'saved' });
   const uploads = content.attachments.filter(({ isForwarded }) => !isForwarded);
-  for (const attachment of uploads) {
-    await uploadAttachment(fileStore, id, attachment, signal);
-  }
+  await syncUploads(serverDraft, uploads, { fileStore, signal });
 
   if (signal.aborted) throw new Error(`submit draft ${id}: aborted before the send request`);
   await store.updateItem(id, { serverStage: 'sendRequested' });
   return sendDraft(id, { sendAt, attachmentIds: uploads.map((upload) => upload.id) }, { signal });
+}
+
+/** Uploads what the server lacks. Removed files go first, since they count toward its size limit. */
+async function syncUploads(
+  serverDraft: Draft,
+  uploads: DraftAttachment[],
+  { fileStore, signal }: Omit<SubmitOptions, 'store'>,
+): Promise<void> {
+  const uploadedIds = serverDraft.attachments.filter(({ draftId }) => draftId).map(({ id }) => id);
+  const removedIds = uploadedIds.filter((id) => !uploads.some((upload) => upload.id === id));
+
+  for (const attachmentId of removedIds) {
+    await deleteDraftAttachment(serverDraft.id, attachmentId, { signal });
+  }
+  for (const upload of uploads.filter(({ id }) => !uploadedIds.includes(id))) {
+    await uploadAttachment(fileStore, serverDraft.id, upload, signal);
+  }
 }
