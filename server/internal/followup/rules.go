@@ -8,12 +8,8 @@ import (
 	"dunlin/server/internal/model"
 )
 
-const (
-	// ReplyTimeout is how long an outgoing question may stay unanswered before it is awaitingThem.
-	ReplyTimeout = 3 * 24 * time.Hour
-	// MaxQuestionAge keeps a first sync from reviving questions that were settled long ago.
-	MaxQuestionAge = 30 * 24 * time.Hour
-)
+// ReplyTimeout is how long an outgoing question may stay unanswered before it is awaitingThem.
+const ReplyTimeout = 3 * 24 * time.Hour
 
 // FollowUp is the follow-up of one thread.
 type FollowUp struct {
@@ -42,7 +38,7 @@ func EvaluateMessage(message model.Message, questions []string, now time.Time) F
 	switch {
 	case len(questions) == 0 || message.IsBulk:
 		return FollowUp{State: model.FollowUpStateNone}
-	case now.Sub(message.SentAt) > MaxQuestionAge:
+	case now.Sub(message.SentAt) > model.MaxQuestionAge:
 		return FollowUp{State: model.FollowUpStateNone, OpenQuestions: questions}
 	case message.Direction == model.DirectionIn:
 		return FollowUp{State: model.FollowUpStateAwaitingMe, OpenQuestions: questions, Since: &message.SentAt}

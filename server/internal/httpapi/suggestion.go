@@ -65,7 +65,7 @@ func convertToneSample(sample reply.ToneSample) api.ToneSample {
 	return api.ToneSample{
 		MessageID: sample.Message.ID,
 		Subject:   sample.Message.Subject,
-		To:        convertAll(sample.Message.ToRecipients, func(to model.Address) api.Address { return api.Address{Name: omitZero(to.Name), Address: to.Address} }),
+		To:        convertAll(sample.Message.ToRecipients, convertAddress),
 		Text:      sample.Text,
 		SentAt:    sample.Message.SentAt,
 	}
