@@ -58,6 +58,9 @@ func ShortenLine(text string, maxLength int) string {
 
 // KeepPrefix returns at most the first maxLength characters of text, without splitting a grapheme.
 func KeepPrefix(text string, maxLength int) string {
+	if len(text) <= maxLength {
+		return text
+	}
 	length := 0
 	for graphemes := uniseg.NewGraphemes(text); graphemes.Next(); {
 		if length += utf8.RuneCountInString(graphemes.Str()); length > maxLength {

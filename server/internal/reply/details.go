@@ -10,25 +10,31 @@ import (
 )
 
 const (
-	numberExpression    = `\p{Nd}+(?:[.,'’٫٬]\p{Nd}+|[\p{Zs}]\d{3}\b)*`
-	currencyCodes       = `USD|EUR|GBP|CHF|JPY|CNY|RMB|INR|CAD|AUD|NZD|SEK|NOK|DKK|PLN|CZK|HUF|RON|BRL|MXN|ZAR|AED|SAR|KRW|SGD|HKD|RUB|UAH|ILS|IDR|THB|VND`
-	currencyBefore      = `(?:\p{Sc}|\b(?:` + currencyCodes + `|Rs\.?|Rp|kr\.?))`
-	currencyAfter       = `(?:\p{Sc}|(?:` + currencyCodes + `|(?i:euros?|dollars?|dólares|pounds?|francs?|franken|pesos|reais|rupees|yen|kr|kronor|lei)|Ft|TL)\b|zł|Kč|руб|грн|[万萬]?[円元]|만?원|บาท|درهم|ريال|دينار|دولار|يورو)`
-	trailingPunctuation = `.,;:!?)]}'"`
+	numberExpression     = `\p{Nd}+(?:[.,'’٫٬]\p{Nd}+|[\p{Zs}]\d{3}\b)*`
+	currencyCodes        = `USD|EUR|GBP|CHF|JPY|CNY|RMB|INR|CAD|AUD|NZD|SEK|NOK|DKK|PLN|CZK|HUF|RON|BRL|MXN|ZAR|AED|SAR|KRW|SGD|HKD|RUB|UAH|ILS|IDR|THB|VND`
+	currencyBefore       = `(?:\p{Sc}|\b(?:` + currencyCodes + `|Rs\.?|Rp|kr\.?))`
+	currencyAfter        = `(?:\p{Sc}|(?:` + currencyCodes + `|(?i:euros?|dollars?|dólares|pounds?|francs?|franken|pesos|reais|rupees|yen|kr|kronor|lei)|Ft|TL)\b|zł|Kč|руб|грн|[万萬]?[円元]|만?원|บาท|درهم|ريال|دينار|دولار|يورو)`
+	streetNameExpression = `(?: \p{Ll}{2,5}){0,2}(?: \p{Lu}[\p{L}-]+)+`
+	trailingPunctuation  = `.,;:!?)]}'"`
 )
 
 var (
 	addressPattern = regexp.MustCompile(`[\w.%+-]+@[\w-]+(?:\.[\w-]+)+`)
-	linkPattern    = regexp.MustCompile(`(?i:https?://)[^\s<>"　-〿！-／]+|\b[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}\b(?:/[!-;=?-~]*)?`)
+	linkPattern    = regexp.MustCompile(`(?i:https?://)[^\s<>"\x{3000}-\x{303F}！-／]+|\b[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}\b(?:/[!-;=?-~]*)?`)
 	ibanPattern    = regexp.MustCompile(`\b[A-Z]{2}\d{2}(?: ?[A-Z\d]{4}){3,7}(?: ?\d{1,3})?\b`)
-	numberPattern  = regexp.MustCompile(numberExpression)
-	amountPattern  = regexp.MustCompile(currencyBefore + `\p{Zs}?` + numberExpression + `|` + numberExpression + `\p{Zs}?` + currencyAfter)
+	// streetPattern covers the English, French, German or Dutch, and southern European word orders.
+	streetPattern = regexp.MustCompile(`\b\d+[a-zA-Z]? (?:\p{Lu}\p{L}+ ){1,3}(?:Street|St|Road|Rd|Avenue|Ave|Lane|Drive|Boulevard|Blvd|Square)\b` +
+		`|\b\d+,? (?:rue|avenue|boulevard)` + streetNameExpression +
+		`|\p{Lu}[\p{L}-]+(?: Straße|straße|strasse|str\.|gasse|weg|straat|gracht) \d+` +
+		`|\b(?:Calle|Avenida|Via|Piazza|Rua)` + streetNameExpression + `,? \d+`)
+	numberPattern = regexp.MustCompile(numberExpression)
+	amountPattern = regexp.MustCompile(currencyBefore + `\p{Zs}?` + numberExpression + `|` + numberExpression + `\p{Zs}?` + currencyAfter)
 	// A separator before the last one or two digits is the decimal mark; any other groups thousands.
 	fractionPattern = regexp.MustCompile(`[.,٫](\p{Nd}{1,2})$`)
 	nonDigitPattern = regexp.MustCompile(`\P{Nd}`)
 )
 
-// detail is an amount, link, email address or bank account number.
+// detail is an amount, link, email address, street address or bank account number.
 type detail struct {
 	text string
 	// key is equal for different spellings of one value.
@@ -71,6 +77,7 @@ func findDetails(text string) []detail {
 		{addressPattern, strings.ToLower},
 		{linkPattern, getLinkKey},
 		{ibanPattern, func(iban string) string { return strings.ReplaceAll(iban, " ", "") }},
+		{streetPattern, strings.ToLower},
 		{amountPattern, getAmountKey},
 	} {
 		text = kind.pattern.ReplaceAllStringFunc(text, func(match string) string {

@@ -19,6 +19,9 @@ func TestInventedDetailIsUnverified(t *testing.T) {
 		"Pay at (www.other.example).":               "www.other.example",
 		"Book on example.com/call, please.":         "example.com/call",
 		"Write to billing@fernway.example.":         "billing@fernway.example",
+		"Come to 12 Foundry Lane.":                  "12 Foundry Lane",
+		"Wir sind in der Hauptstraße 5.":            "Hauptstraße 5",
+		"Venez au 8 rue de la Paix demain.":         "8 rue de la Paix",
 		"Use DE89 3704 0044 0532 0130 00 for that.": "DE89 3704 0044 0532 0130 00",
 	} {
 		assert.Equal(t, []string{expected}, index.listUnverified(body))

@@ -16,6 +16,9 @@ import (
 	"dunlin/server/internal/platform/apperror"
 )
 
+// maxSourceTextLength bounds the time that a huge message adds to the search for details.
+const maxSourceTextLength = 50_000
+
 // Suggestion is a body that the user may pick, with what to check before sending it.
 type Suggestion struct {
 	Label string
@@ -130,7 +133,7 @@ func listUnansweredQuestions(request ai.SuggestionRequest, suggestion ai.Suggest
 func listSourceTexts(thread model.Thread, messages []model.Message) []string {
 	texts := append(listAddresses(thread.Participants), thread.Subject)
 	for _, message := range messages {
-		texts = append(texts, quote.GetVisibleText(message.BodyText, message.BodyHTML))
+		texts = append(texts, ai.KeepPrefix(quote.GetVisibleText(message.BodyText, message.BodyHTML), maxSourceTextLength))
 	}
 	return texts
 }
