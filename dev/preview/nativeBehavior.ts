@@ -11,6 +11,13 @@ export function defineFocusedInputGetter(): void {
   });
 }
 
+/** A phone's multiline input grows with its text, and no input has a focus outline. */
+export function addInputStyles(): void {
+  const style = document.createElement('style');
+  style.textContent = 'textarea { field-sizing: content } input, textarea { outline: none }';
+  document.head.append(style);
+}
+
 /** Swaps `textAlign` left and right, as a phone does in a right-to-left layout. Returns the undo. */
 export function mirrorTextAlignment(): () => void {
   const style = document.createElement('style');

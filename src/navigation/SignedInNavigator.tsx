@@ -14,6 +14,12 @@ import { ComposerScreen } from '@/screens/composer/ComposerScreen';
 import { DraftsScreen } from '@/screens/drafts/DraftsScreen';
 import { ThreadListScreen } from '@/screens/inbox/ThreadListScreen';
 import { SearchScreen } from '@/screens/search/SearchScreen';
+import { LanguageScreen } from '@/screens/settings/LanguageScreen';
+import { NotificationSettingsScreen } from '@/screens/settings/NotificationSettingsScreen';
+import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
+import { ProfileScreen } from '@/screens/settings/ProfileScreen';
+import { SortingRulesScreen } from '@/screens/settings/SortingRulesScreen';
+import { ToneScreen } from '@/screens/settings/ToneScreen';
 
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -41,6 +47,12 @@ export function SignedInNavigator() {
       <Stack.Screen name="Accounts" component={AccountsScreen} />
       <Stack.Screen name="ImapForm" component={ImapFormScreen} />
       <Stack.Screen name="MailboxSettings" component={MailboxSettingsScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <Stack.Screen name="Tone" component={ToneScreen} />
+      <Stack.Screen name="SortingRules" component={SortingRulesScreen} />
+      <Stack.Screen name="Language" component={LanguageScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );
 }

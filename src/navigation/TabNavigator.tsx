@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TabBar, type TabBarItem } from '@/design-system';
 import { FollowUpsScreen } from '@/screens/followUps/FollowUpsScreen';
 import { InboxScreen } from '@/screens/inbox/InboxScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 
 import type { TabParamList } from './routes';
 
@@ -17,6 +18,7 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Inbox" component={InboxScreen} />
       <Tab.Screen name="FollowUps" component={FollowUpsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

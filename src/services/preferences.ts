@@ -4,10 +4,6 @@ import type { LocaleTag } from '@/i18n/localeTable';
 
 const STORAGE_KEY = 'preferences';
 
-export const APPEARANCES = ['system', 'light', 'dark'] as const;
-
-export type AppearancePreference = (typeof APPEARANCES)[number];
-
 export interface CodeRequest {
   email: string;
   /** Milliseconds since the Unix epoch. */
@@ -16,7 +12,7 @@ export interface CodeRequest {
 
 /** Settings of this device, which outlast a session. */
 export interface Preferences {
-  appearance: AppearancePreference;
+  appearance: 'system' | 'light' | 'dark';
   hasSeenOnboarding: boolean;
   /** The locale of the last signed-in account. Absent means the device's language. */
   localeTag?: LocaleTag;

@@ -11,6 +11,7 @@ const DERIVED_QUERY_KEYS = [
   queryKeys.allRecipients,
   queryKeys.contacts,
   queryKeys.teamWorkloads,
+  queryKeys.toneSamples,
 ];
 
 /** Removes the mail of `mailboxIds` from the query cache, and so from its persisted copy. */

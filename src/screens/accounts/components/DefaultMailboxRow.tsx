@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { Icon, ListRow } from '@/design-system';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useDefaultMailbox } from '@/hooks/useDefaultMailbox';
 import { useUpdateUser } from '@/hooks/useUpdateUser';
 
 export function DefaultMailboxRow({ mailboxId }: { mailboxId: string }) {
   const { t } = useTranslation();
-  const isDefault = useCurrentUser().data?.defaultMailboxId === mailboxId;
+  const isDefault = useDefaultMailbox()?.id === mailboxId;
   const updateUser = useUpdateUser();
 
   return (

@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormField } from '@/components/FormField';
+import { FormTemplate } from '@/components/FormTemplate';
+import { Banner, IconButton, ListRow } from '@/design-system';
+import { useConnectionStatus } from '@/hooks/useConnectionStatus';
+import type { User } from '@/services/api/endpoints/api.schemas';
+
+import { SentEmailSheet } from './components/SentEmailSheet';
+import { UserBoundary } from './components/UserBoundary';
+import { MAX_PROFILE_LENGTH, MAX_SAMPLE_COUNT, useToneForm } from './hooks/useToneForm';
+
+export function ToneScreen() {
+  const { t } = useTranslation();
+  return (
+    <UserBoundary title={t('settings.tone.title')}>
+      {(user) => <ToneForm user={user} />}
+    </UserBoundary>
+  );
+}
+
+function ToneForm({ user }: { user: User }) {
+  const { t } = useTranslation();
+  const isOnline = useConnectionStatus() === 'online';
+  const { control, samples, isDirty, isSubmitting, submitForm } = useToneForm(user);
+  const profileLength = useWatch({ control, name: 'toneProfile' }).length;
+  const [isPicking, setIsPicking] = useState(false);
+  const sampleCount = samples.fields.length;
+  const submitLabel = sampleCount > 0 ? t('settings.tone.learn') : t('common.save');
+
+  return (
+    <FormTemplate
+      title={t('settings.tone.title')}
+      isDirty={isDirty}
+      submitAction={
+        isDirty ? { label: submitLabel, loading: isSubmitting, onPress: submitForm } : undefined
+      }
+    >
+      {isOnline ? (
+        <Banner
+          variant="ai"
+          icon="zap"
+          title={t('onboarding.title.replies')}
+          message={t('settings.tone.intro')}
+        />
+      ) : (
+        <Banner icon="zap-off" title={t('errors.aiUnavailable')} />
+      )}
+      {samples.fields.map(({ id }, index) => {
+        const name = t('settings.tone.sample', { position: index + 1 });
+        return (
+          <FormField
+            key={id}
+            multiline
+            control={control}
+            name={`samples.${index}.text`}
+            label={name}
+            trailing={
+              <IconButton
+                compact
+                icon="x"
+                tone="secondary"
+                label={t('common.removeItem', { name })}
+                onPress={() => samples.remove(index)}
+              />
+            }
+          />
+        );
+      })}
+      {sampleCount < MAX_SAMPLE_COUNT && (
+        <>
+          <ListRow
+            icon="send"
+            tint="green"
+            title={t('settings.tone.pick')}
+            disabled={!isOnline}
+            onPress={() => setIsPicking(true)}
+          />
+          <ListRow
+            icon="clipboard"
+            tint="purple"
+            title={t('settings.tone.paste')}
+            disabled={!isOnline}
+            onPress={() => samples.append({ text: '' })}
+          />
+        </>
+      )}
+      {sampleCount === 0 && (
+        <FormField
+          multiline
+          control={control}
+          name="toneProfile"
+          label={t('settings.tone.profile')}
+          placeholder={t('settings.tone.profilePlaceholder')}
+          hint={t('common.fraction', { value: profileLength, total: MAX_PROFILE_LENGTH })}
+        />
+      )}
+      <SentEmailSheet
+        visible={isPicking}
+        onClose={() => setIsPicking(false)}
+        onPick={(text) => samples.append({ text }, { shouldFocus: false })}
+      />
+    </FormTemplate>
+  );
+}
