@@ -19,8 +19,10 @@ const (
 	uploadRoute = "/drafts/:id/attachments/:attachmentId"
 )
 
-// Options configures the middleware.
+// Options configures the router.
 type Options struct {
+	// AppLinkBase is the prefix of links that open the app.
+	AppLinkBase string
 	// TrustedProxies may set X-Forwarded-For.
 	TrustedProxies []netip.Prefix
 	// AllowedOrigins may call the API from a browser. The phone app needs none.
@@ -49,7 +51,7 @@ func NewRouter(services Services, options Options) (http.Handler, error) {
 	router.Use(requireSession(services.Auth, listPublicRoutes(spec)))
 	router.Use(newRequestValidators(spec)...)
 
-	api.RegisterHandlers(router, api.NewStrictHandler(newHandlers(services), nil))
+	api.RegisterHandlers(router, api.NewStrictHandler(newHandlers(services, options.AppLinkBase), nil))
 	router.GET(eventsRoute, eventsHandler{auth: services.Auth, events: services.Events}.streamEvents)
 	return router, nil
 }

@@ -5,7 +5,17 @@ import (
 
 	"dunlin/server/api"
 	"dunlin/server/internal/auth"
+	"dunlin/server/internal/comment"
+	"dunlin/server/internal/contact"
+	"dunlin/server/internal/deletion"
+	"dunlin/server/internal/draft"
+	"dunlin/server/internal/mailbox"
+	"dunlin/server/internal/notification"
 	"dunlin/server/internal/platform/events"
+	"dunlin/server/internal/reply"
+	"dunlin/server/internal/team"
+	"dunlin/server/internal/thread"
+	"dunlin/server/internal/triage"
 	"dunlin/server/internal/user"
 )
 
@@ -13,24 +23,52 @@ import (
 type Services struct {
 	CheckReadiness func(context.Context) error
 	Events         *events.Bus
-	Auth           *auth.Service
-	Users          *user.Service
-}
 
-type unroutedOperations struct{ api.StrictServerInterface }
+	Auth          *auth.Service
+	Comments      *comment.Service
+	Contacts      *contact.Service
+	Deletions     *deletion.Service
+	Drafts        *draft.Service
+	Mailboxes     *mailbox.Service
+	Notifications *notification.Service
+	Replies       *reply.Service
+	Teams         *team.Service
+	Threads       *thread.Service
+	Triage        *triage.Service
+	Users         *user.Service
+}
 
 // handlers implements the generated interface by embedding one handler per resource.
 type handlers struct {
-	unroutedOperations
-	healthHandler
 	authHandler
+	commentHandler
+	contactHandler
+	draftHandler
+	healthHandler
+	mailboxHandler
+	notificationHandler
+	oauthHandler
+	suggestionHandler
+	teamHandler
+	threadHandler
+	triageHandler
 	userHandler
 }
 
-func newHandlers(services Services) api.StrictServerInterface {
+func newHandlers(services Services, appLinkBase string) api.StrictServerInterface {
 	return handlers{
-		healthHandler: healthHandler{checkReadiness: services.CheckReadiness},
-		authHandler:   authHandler{auth: services.Auth},
-		userHandler:   userHandler{users: services.Users},
+		authHandler{auth: services.Auth},
+		commentHandler{comments: services.Comments},
+		contactHandler{contacts: services.Contacts},
+		draftHandler{drafts: services.Drafts},
+		healthHandler{checkReadiness: services.CheckReadiness},
+		mailboxHandler{mailboxes: services.Mailboxes},
+		notificationHandler{notifications: services.Notifications},
+		oauthHandler{mailboxes: services.Mailboxes, appLinkBase: appLinkBase},
+		suggestionHandler{replies: services.Replies},
+		teamHandler{teams: services.Teams},
+		threadHandler{threads: services.Threads},
+		triageHandler{triage: services.Triage},
+		userHandler{users: services.Users, deletions: services.Deletions},
 	}
 }

@@ -4,12 +4,14 @@ import (
 	"context"
 
 	"dunlin/server/api"
+	"dunlin/server/internal/deletion"
 	"dunlin/server/internal/model"
 	"dunlin/server/internal/user"
 )
 
 type userHandler struct {
-	users *user.Service
+	users     *user.Service
+	deletions *deletion.Service
 }
 
 func (handler userHandler) GetCurrentUser(ctx context.Context, _ api.GetCurrentUserRequestObject) (api.GetCurrentUserResponseObject, error) {
@@ -26,6 +28,14 @@ func (handler userHandler) UpdateCurrentUser(ctx context.Context, request api.Up
 		return nil, err
 	}
 	return api.UpdateCurrentUser200JSONResponse(convertUser(updatedUser)), nil
+}
+
+func (handler userHandler) DeleteCurrentUser(ctx context.Context, _ api.DeleteCurrentUserRequestObject) (api.DeleteCurrentUserResponseObject, error) {
+	deletedUser, err := handler.deletions.RequestDeletion(ctx, getUserID(ctx))
+	if err != nil {
+		return nil, err
+	}
+	return api.DeleteCurrentUser200JSONResponse(convertUser(deletedUser)), nil
 }
 
 func convertUser(source model.User) api.User {

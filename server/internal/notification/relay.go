@@ -26,7 +26,7 @@ const (
 type RelayConfig struct {
 	// URL is the complete endpoint, such as https://push.example.com/api/push.
 	URL         string `env:"PUSH_RELAY_URL"`
-	IOSBundleID string `env:"PUSH_IOS_BUNDLE_ID"`
+	IOSBundleID string `env:"PUSH_IOS_BUNDLE_ID" envDefault:"app.dunlin.mail"`
 }
 
 type gorushNotification struct {
@@ -40,8 +40,8 @@ type gorushNotification struct {
 
 // pushData tells the app which screen a tap opens.
 type pushData struct {
-	ID        uuid.UUID              `json:"id"`
-	Kind      model.NotificationKind `json:"kind"`
+	ID        uuid.UUID              `json:"notificationId"`
+	Kind      model.NotificationKind `json:"type"`
 	MailboxID uuid.UUID              `json:"mailboxId"`
 	ThreadID  *uuid.UUID             `json:"threadId,omitempty"`
 	DraftID   *uuid.UUID             `json:"draftId,omitempty"`

@@ -3,6 +3,7 @@ package apiclient
 
 import (
 	"bytes"
+	"crypto/tls"
 	"encoding/json"
 	"io"
 	"net/http"
@@ -20,6 +21,8 @@ type Client struct {
 	HTTP    *http.Client
 	Token   string
 	User    api.User
+
+	tlsConfig *tls.Config
 }
 
 // Response is a complete HTTP response.
@@ -29,14 +32,14 @@ type Response struct {
 	Body   []byte
 }
 
-// New returns an anonymous client.
-func New(t testing.TB, baseURL string) *Client {
+// New returns an anonymous client. tlsConfig is nil for an http URL.
+func New(t testing.TB, baseURL string, tlsConfig *tls.Config) *Client {
 	httpClient := &http.Client{
-		Transport:     &http.Transport{},
+		Transport:     &http.Transport{TLSClientConfig: tlsConfig},
 		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
 	}
 	t.Cleanup(httpClient.CloseIdleConnections)
-	return &Client{T: t, BaseURL: baseURL, HTTP: httpClient}
+	return &Client{T: t, BaseURL: baseURL, HTTP: httpClient, tlsConfig: tlsConfig}
 }
 
 // Send sends body as JSON, or as raw bytes when it is a []byte. A nil body sends none.

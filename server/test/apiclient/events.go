@@ -22,7 +22,8 @@ type EventStream struct {
 // DialEvents connects and sends the client's token, without waiting for the answer.
 func (client *Client) DialEvents() *EventStream {
 	client.T.Helper()
-	connection, response, err := new(websocket.Dialer).Dial(strings.Replace(client.BaseURL, "http", "ws", 1)+"/events", nil)
+	dialer := websocket.Dialer{TLSClientConfig: client.tlsConfig}
+	connection, response, err := dialer.Dial(strings.Replace(client.BaseURL, "http", "ws", 1)+"/events", nil)
 	require.NoError(client.T, err)
 	defer response.Body.Close()
 	client.T.Cleanup(func() { _ = connection.Close() })

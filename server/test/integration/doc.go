@@ -1,0 +1,2 @@
+// Package integration tests the whole server through its API, on the stand-ins of package harness.
+package integration
