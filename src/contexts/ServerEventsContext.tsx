@@ -31,13 +31,14 @@ export function ServerEventsProvider({ children }: PropsWithChildren) {
   useEffect(() => {
     if (!session || !isOnline) return;
     const invalidateQueries = createEventInvalidator(queryClient);
+    const offlineChanges = queryClient.resumePausedMutations();
 
     const stream = openEventStream({
       token: session.token,
       onEvent: (event) => {
         setServerReachable(true);
         // Changes made offline go first, or a refetch would show the state before them.
-        void queryClient.resumePausedMutations().then(() => invalidateQueries(event));
+        void offlineChanges.then(() => invalidateQueries(event));
         listeners.forEach((listener) => listener(event));
       },
       // A proxy may close an idle socket, so only a failed request proves the server unreachable.

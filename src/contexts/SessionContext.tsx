@@ -43,7 +43,8 @@ export function SessionProvider({ children }: PropsWithChildren) {
     async (reason: SignOutReason) => {
       setApiCredentials(null);
       setSession(null);
-      setSignOutReason(reason);
+      // A requested sign-out revokes the token, so a rejection of it may follow.
+      setSignOutReason((current) => (reason === 'expired' ? (current ?? reason) : reason));
       await deleteSession(secureStorage);
     },
     [secureStorage],
@@ -64,6 +65,8 @@ export function SessionProvider({ children }: PropsWithChildren) {
     async ({ token, user }: Session) => {
       const value = { token, userId: user.id };
       await saveSession(secureStorage, value);
+      // A response of the previous session may have been cached after its end.
+      queryClient.removeQueries();
       queryClient.setQueryData(queryKeys.currentUser, user);
       activateSession(value);
     },

@@ -22,9 +22,12 @@ export function useSignOut() {
 }
 
 /** Resolves when `promise` resolves or rejects, and after `timeoutMs` at the latest. */
-async function waitUntilSettled(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise((resolve) => (timer = setTimeout(resolve, timeoutMs)));
-  await Promise.race([Promise.allSettled([promise]), timeout]);
-  clearTimeout(timer);
+function waitUntilSettled(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, timeoutMs);
+    void Promise.allSettled([promise]).then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
 }
