@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import type { DraftSuggestionRequest, Thread } from '@/services/api/endpoints/api.schemas';
 import { suggestDrafts, suggestReplies } from '@/services/api/endpoints/suggestions';
+import { queryKeys } from '@/services/query/queryKeys';
 
 /** The thread to reply to, or the fields of a new email. */
 export type SuggestionTarget = Thread | Omit<DraftSuggestionRequest, 'instruction'>;
@@ -15,7 +16,7 @@ export function useSuggestions(target: SuggestionTarget, instruction: string, is
   const targetKey = isThreadTarget(target) ? target.lastMessageId : target;
 
   return useQuery({
-    queryKey: ['suggestions', targetKey, instruction],
+    queryKey: queryKeys.suggestions(targetKey, instruction),
     queryFn: async () => {
       const suggestions = isThreadTarget(target)
         ? await suggestReplies(target.id, { instruction: instruction || undefined })

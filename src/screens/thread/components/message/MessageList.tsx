@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { Button, Divider, spacing } from '@/design-system';
+import { useMailbox } from '@/hooks/useMailboxes';
+import type { Message } from '@/services/api/endpoints/api.schemas';
+
+import { useMessageLayout } from '../../hooks/useMessageLayout';
+import { describeSender } from '../../utils/participants';
+import { CollapsedMessage } from './CollapsedMessage';
+import { ExpandedMessage } from './ExpandedMessage';
+
+interface MessageListProps {
+  mailboxId: string;
+  messages: Message[] | undefined;
+  header: ReactElement;
+  footer: ReactElement | null;
+}
+
+export function MessageList({ mailboxId, messages, header, footer }: MessageListProps) {
+  const { t } = useTranslation();
+  const mailbox = useMailbox(mailboxId);
+  const { rows, hiddenCount, toggleMessage, revealHiddenMessages } = useMessageLayout(messages);
+
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={({ message }) => message.id}
+      renderItem={({ item: { message, isCollapsed }, index }) => (
+        <>
+          {isCollapsed ? (
+            <CollapsedMessage
+              message={message}
+              senderName={describeSender(t, message, mailbox)}
+              onExpand={toggleMessage}
+            />
+          ) : (
+            <ExpandedMessage message={message} mailboxId={mailboxId} onCollapse={toggleMessage} />
+          )}
+          {index === 0 && hiddenCount > 0 && (
+            <>
+              <Divider />
+              <Button
+                variant="plain"
+                icon="chevrons-down"
+                label={t('thread.message.earlier', { count: hiddenCount })}
+                onPress={revealHiddenMessages}
+              />
+            </>
+          )}
+        </>
+      )}
+      ItemSeparatorComponent={Divider}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      // On Android, a web view that is detached and attached again can stay blank.
+      removeClippedSubviews={false}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+});

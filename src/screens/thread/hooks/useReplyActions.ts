@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@/design-system';
+import type { Mailbox, Message } from '@/services/api/endpoints/api.schemas';
+
+import { canReplyAll } from '../utils/participants';
+
+/** Returns button props. `replyAll` is undefined when it would reach nobody else. */
+export function useReplyActions(
+  threadId: string,
+  message: Message | undefined,
+  mailbox: Mailbox | undefined,
+) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  const buildAction = (mode: 'reply' | 'replyAll' | 'forward', icon: IconName) => ({
+    icon,
+    label: t(`thread.${mode}`),
+    onPress: () => navigation.navigate('Composer', { mode, threadId, messageId: message?.id }),
+  });
+
+  return {
+    reply: buildAction('reply', 'corner-up-left'),
+    replyAll:
+      message && canReplyAll(message, mailbox) ? buildAction('replyAll', 'users') : undefined,
+    forward: buildAction('forward', 'corner-up-right'),
+  };
+}

@@ -1,0 +1,37 @@
+import type { TFunction } from 'i18next';
+
+import type { Address, Mailbox, Message } from '@/services/api/endpoints/api.schemas';
+
+// More names than fit on one line.
+const MAX_SUMMARIZED_RECIPIENT_COUNT = 8;
+
+export function isMailboxAddress(mailbox: Mailbox | undefined, { address }: Address): boolean {
+  const ownAddresses = mailbox ? [mailbox.address, ...mailbox.aliases] : [];
+  return ownAddresses.some((ownAddress) => ownAddress.toLowerCase() === address.toLowerCase());
+}
+
+/** Mail from a shared mailbox may be a teammate's, so it is never from "You". */
+export function describeSender(t: TFunction, message: Message, mailbox: Mailbox | undefined) {
+  if (message.direction === 'out' && !mailbox?.teamId) return t('common.you');
+  return message.from.name || message.from.address || t('inbox.row.unknownSender');
+}
+
+export function describeRecipients(t: TFunction, message: Message, mailbox: Mailbox | undefined) {
+  const recipients = [...message.to, ...message.cc].slice(0, MAX_SUMMARIZED_RECIPIENT_COUNT);
+  if (recipients.length === 0) return t('thread.message.undisclosed');
+
+  const names = recipients.map((recipient) =>
+    isMailboxAddress(mailbox, recipient) && !mailbox?.teamId
+      ? t('thread.message.me')
+      : recipient.name || recipient.address,
+  );
+  return t('thread.message.recipients', { names: names.join(', ') });
+}
+
+/** Reports whether "Reply all" reaches more people than "Reply". */
+export function canReplyAll(message: Message, mailbox: Mailbox | undefined): boolean {
+  const otherAddresses = [message.from, ...message.to, ...message.cc]
+    .filter((participant) => !isMailboxAddress(mailbox, participant))
+    .map(({ address }) => address.toLowerCase());
+  return new Set(otherAddresses).size > 1;
+}
