@@ -11,6 +11,8 @@ import { AccountsScreen } from '@/screens/accounts/AccountsScreen';
 import { ImapFormScreen } from '@/screens/accounts/ImapFormScreen';
 import { MailboxSettingsScreen } from '@/screens/accounts/MailboxSettingsScreen';
 import { ComposerScreen } from '@/screens/composer/ComposerScreen';
+import { ContactFormScreen } from '@/screens/contact/ContactFormScreen';
+import { ContactScreen } from '@/screens/contact/ContactScreen';
 import { DraftsScreen } from '@/screens/drafts/DraftsScreen';
 import { ThreadListScreen } from '@/screens/inbox/ThreadListScreen';
 import { SearchScreen } from '@/screens/search/SearchScreen';
@@ -20,6 +22,10 @@ import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { ProfileScreen } from '@/screens/settings/ProfileScreen';
 import { SortingRulesScreen } from '@/screens/settings/SortingRulesScreen';
 import { ToneScreen } from '@/screens/settings/ToneScreen';
+import { InviteMemberScreen } from '@/screens/team/InviteMemberScreen';
+import { TeamFormScreen } from '@/screens/team/TeamFormScreen';
+import { TeamSettingsScreen } from '@/screens/team/TeamSettingsScreen';
+import { ThreadScreen } from '@/screens/thread/ThreadScreen';
 
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -42,6 +48,12 @@ export function SignedInNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ThreadList" component={ThreadListScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="Thread" component={ThreadScreen} />
+      <Stack.Screen name="Contact" component={ContactScreen} />
+      <Stack.Screen name="ContactForm" component={ContactFormScreen} />
+      <Stack.Screen name="TeamSettings" component={TeamSettingsScreen} />
+      <Stack.Screen name="TeamForm" component={TeamFormScreen} />
+      <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
       <Stack.Screen name="Composer" component={ComposerScreen} options={transitions.modal} />
       <Stack.Screen name="Drafts" component={DraftsScreen} />
       <Stack.Screen name="Accounts" component={AccountsScreen} />

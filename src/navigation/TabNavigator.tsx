@@ -5,6 +5,7 @@ import { TabBar, type TabBarItem } from '@/design-system';
 import { FollowUpsScreen } from '@/screens/followUps/FollowUpsScreen';
 import { InboxScreen } from '@/screens/inbox/InboxScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { TeamScreen } from '@/screens/team/TeamScreen';
 
 import type { TabParamList } from './routes';
 
@@ -18,6 +19,7 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Inbox" component={InboxScreen} />
       <Tab.Screen name="FollowUps" component={FollowUpsScreen} />
+      <Tab.Screen name="Team" component={TeamScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
