@@ -13,7 +13,7 @@ const WORD_PATTERN = new RegExp(
   'g',
 );
 /** Outlook's `Nair, Priya <p@example.com>`, whose comma separates nothing. */
-const UNQUOTED_NAME_PATTERN = /(^|[;\n>],?) *([^,;\n@<>"“]+,[^,;\n@<>"“]*[^\s,;@<>"“”]) *(?=<)/g;
+const UNQUOTED_NAME_PATTERN = /(^|[;\n]|> ?,) ?(\p{L}[^,;\n@<>"]*,[^,;\n@<>"]*\p{L}\.?) ?(?=<)/gu;
 const TRAILING_SEPARATOR_PATTERN = new RegExp(`[${SEPARATORS}]$`);
 // A keyboard's ".com" key adds 4 characters at once.
 const MIN_PASTE_LENGTH = 6;
@@ -70,7 +70,7 @@ function parseEntry(entry: string): Address[] {
 function isAddressWord(word: string, nextWord = ''): boolean {
   if (/^(<|\[mailto:)/.test(word)) return true;
   const isQuotedName = /^["“]/.test(word) && nextWord.startsWith('<');
-  return /[@＠]/.test(word) && !isQuotedName;
+  return /.[@＠]/.test(word) && !isQuotedName;
 }
 
 function createRecipient(nameText: string, addressWord: string): Address {
