@@ -14,6 +14,7 @@ export interface CodeRequest {
 export interface Preferences {
   appearance: 'system' | 'light' | 'dark';
   hasSeenOnboarding: boolean;
+  hasDismissedNotificationPrompt?: boolean;
   /** The locale of the last signed-in account. Absent means the device's language. */
   localeTag?: LocaleTag;
   /** Stored because the system may end the app while the user fetches the code. */

@@ -30,7 +30,8 @@ interface DraftCardProps {
 export function DraftCard({ draft, thread }: DraftCardProps) {
   const { editDraft } = useDraftActions();
   const note = useDraftNote(draft);
-  const isSending = getDraftStatus(draft) === 'sending';
+  // A slow upload can still be stopped; a requested delivery cannot.
+  const isSending = getDraftStatus(draft) === 'sending' && draft.serverStage === 'sendRequested';
   const body = draft.content.body.trim();
 
   // Editing from the thread means that the user has seen each reply in it.

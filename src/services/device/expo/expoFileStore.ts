@@ -44,8 +44,8 @@ export const expoFileStore: FileStore = {
     const { status, body } = await new File(resolveUri(path)).upload(url, {
       httpMethod: 'PUT',
       headers: { ...headers, 'Content-Type': 'application/octet-stream' },
-      // An iOS background session waits up to a week for the server instead of failing.
-      sessionType: 'foreground',
+      // On iOS the upload continues when the user leaves the app right after Send.
+      sessionType: 'background',
       signal,
     });
     return { status, body };
