@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
 import { useDevice } from '@/contexts/DeviceContext';
 import { useServerEvent } from '@/contexts/ServerEventsContext';
-import { navigationRef } from '@/navigation/navigationRef';
+import type { RootNavigation } from '@/navigation/routes';
 import type { NotificationTarget } from '@/services/device';
 import { createNotificationDelivery } from '@/services/notificationDelivery';
 
@@ -12,6 +13,7 @@ import { useNotificationPermission } from './useNotificationPermission';
 /** Shows the user's notifications and opens the screen of a tapped one. */
 export function useNotifications(): void {
   const { pushGateway, notificationCenter } = useDevice();
+  const navigation = useNavigation<RootNavigation>();
   const delivery = useMemo(
     () => createNotificationDelivery(notificationCenter),
     [notificationCenter],
@@ -26,9 +28,9 @@ export function useNotifications(): void {
       pushGateway.onNotification(({ action, target }) => {
         if (action !== 'opened') return;
         delivery.markSeen(target.id);
-        openTarget(target);
+        openTarget(navigation, target);
       }),
-    [pushGateway, delivery],
+    [pushGateway, delivery, navigation],
   );
 }
 
@@ -48,12 +50,12 @@ function usePushRegistration(): void {
   }, [pushGateway, deviceToken, isOnline]);
 }
 
-function openTarget({ kind, threadId }: NotificationTarget): void {
+function openTarget(navigation: RootNavigation, { kind, threadId }: NotificationTarget): void {
   if (kind === 'sendFailed') {
-    navigationRef.navigate('Drafts');
+    navigation.navigate('Drafts');
   } else if (kind === 'reconnectRequired') {
-    navigationRef.navigate('Accounts');
+    navigation.navigate('Accounts');
   } else if (threadId) {
-    navigationRef.navigate('Thread', { threadId, openComments: kind === 'mentioned' });
+    navigation.navigate('Thread', { threadId, openComments: kind === 'mentioned' });
   }
 }
