@@ -1,8 +1,8 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 
 import type { ListThreadsParams, Thread, ThreadList } from '@/services/api/endpoints/api.schemas';
-import { getThreadListOptions } from '@/services/threads/threadListQuery';
+import { dropOlderPages, getThreadListOptions } from '@/services/threads/threadListQuery';
 import { applyThreadUpdate } from '@/services/threads/threadMutation';
 import { findThread, flattenPages, reconcileThread } from '@/services/threads/threadPages';
 
@@ -36,8 +36,11 @@ export type ThreadListResult = ReturnType<typeof useThreadList>;
 
 /** `threads` is undefined until the first page is available. `filter` must be memoized. */
 export function useThreadList(filter: ListThreadsParams, options?: ThreadListOptions) {
+  const queryClient = useQueryClient();
   const query = useInfiniteQuery({ ...getThreadListOptions(filter), ...options });
   const threads = useOptimisticThreads(query.data?.pages, filter);
+
+  useEffect(() => () => dropOlderPages(queryClient, filter), [queryClient, filter]);
 
   async function loadNextPage() {
     if (!query.isEnabled || !query.hasNextPage || query.isFetchingNextPage) return;
@@ -46,5 +49,11 @@ export function useThreadList(filter: ListThreadsParams, options?: ThreadListOpt
     await query.fetchNextPage({ cancelRefetch: false });
   }
 
-  return { filter, query, threads, loadNextPage };
+  return {
+    filter,
+    query,
+    threads,
+    loadNextPage,
+    dropOlderPages: () => dropOlderPages(queryClient, filter),
+  };
 }

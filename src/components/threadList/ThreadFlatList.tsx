@@ -9,7 +9,7 @@ import type { ThreadListResult } from '@/hooks/useThreadList';
 import type { Thread, ThreadStatus } from '@/services/api/endpoints/api.schemas';
 
 import { MailRefreshControl } from '../MailRefreshControl';
-import { ThreadListFallback } from './ThreadListFallback';
+import { QueryBoundary } from '../QueryBoundary';
 import { ThreadListSkeleton } from './ThreadListSkeleton';
 import { ThreadRow } from './ThreadRow';
 import { useRowDataBuilder } from './useRowDataBuilder';
@@ -69,11 +69,14 @@ export function ThreadFlatList({
         list.threads ? (
           emptyState
         ) : (
-          <ThreadListFallback query={list.query} skeleton={<ThreadListSkeleton />} />
+          <QueryBoundary query={list.query} placeholder={<ThreadListSkeleton />}>
+            {() => null}
+          </QueryBoundary>
         )
       }
       ListFooterComponent={<NextPageStatus list={list} />}
       refreshControl={<MailRefreshControl />}
+      onStartReached={list.dropOlderPages}
       onEndReached={() => !list.query.isFetchNextPageError && void list.loadNextPage()}
       onEndReachedThreshold={PRELOAD_SCREEN_COUNT}
       initialNumToRender={ROWS_PER_SCREEN}

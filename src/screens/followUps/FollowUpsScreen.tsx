@@ -5,9 +5,9 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { MailRefreshControl } from '@/components/MailRefreshControl';
+import { QueryBoundary } from '@/components/QueryBoundary';
 import { SnoozeSheet } from '@/components/SnoozeSheet';
 import { SuggestionsSheet } from '@/components/SuggestionsSheet';
-import { ThreadListFallback } from '@/components/threadList/ThreadListFallback';
 import { useIsOnline } from '@/contexts/QueryProvider';
 import { EmptyState, ScreenTemplate, SectionHeader, spacing } from '@/design-system';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -23,7 +23,7 @@ export function FollowUpsScreen() {
   const { formatNumber } = useFormatters();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { sections, unloadedQuery } = useFollowUps();
+  const { sections, query } = useFollowUps();
   const { completeFollowUp, snoozeFollowUp } = useFollowUpActions();
   const [sheet, setSheet] = useState<{ kind: 'draft' | 'snooze'; thread: Thread }>();
   const closeSheet = () => setSheet(undefined);
@@ -59,11 +59,9 @@ export function FollowUpsScreen() {
         )}
         ListHeaderComponent={<ConnectionBanner />}
         ListEmptyComponent={
-          unloadedQuery ? (
-            <ThreadListFallback query={unloadedQuery} skeleton={<FollowUpsSkeleton />} />
-          ) : (
-            <NoFollowUps />
-          )
+          <QueryBoundary query={query} placeholder={<FollowUpsSkeleton />}>
+            {() => <NoFollowUps />}
+          </QueryBoundary>
         }
         refreshControl={<MailRefreshControl />}
         contentContainerStyle={styles.content}

@@ -1,29 +1,12 @@
 import type { Thread } from '@/services/api/endpoints/api.schemas';
+import { foldText } from '@/utils/foldText';
 
-const DIACRITICS = /[\u0300-\u036F\u0591-\u05C7\u064B-\u065F]/g;
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;
 // Thai, Lao, Myanmar, Khmer, kana and Han: scripts written without spaces between words.
 const UNSPACED_RUN = /[\u0E00-\u0EFF\u1000-\u109F\u1780-\u17FF\u3040-\u30FF\u3400-\u9FFF]+/g;
-// Letters that Unicode does not decompose, and the Greek final sigma.
-const LETTER_FOLDS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  ς: 'σ',
-};
-const FOLDED_LETTER = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g');
 
 function splitWords(text: string): string[] {
-  const foldedText = text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(DIACRITICS, '')
-    .replace(FOLDED_LETTER, (letter) => LETTER_FOLDS[letter] ?? letter);
-  return foldedText.replace(UNSPACED_RUN, ' $& ').match(WORD) ?? [];
+  return foldText(text).replace(UNSPACED_RUN, ' $& ').match(WORD) ?? [];
 }
 
 function getSearchableText({ subject, summary, snippet, participants }: Thread): string {

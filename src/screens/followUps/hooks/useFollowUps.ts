@@ -24,13 +24,12 @@ function useFollowUpSection(state: AwaitingState) {
   return { key: state, query, data: [...(threads ?? [])].sort(compareLongestWaitFirst) };
 }
 
-/** `unloadedQuery` is a query that has no data yet. `sections` is empty while there is one. */
+/** Until both groups have data, `sections` is empty and `query` is the query of one that has none. */
 export function useFollowUps() {
-  const sections = [useFollowUpSection('awaitingMe'), useFollowUpSection('awaitingThem')];
-  const unloadedQuery = sections.find(({ query }) => !query.data)?.query;
+  const awaitingMe = useFollowUpSection('awaitingMe');
+  const awaitingThem = useFollowUpSection('awaitingThem');
+  const { query } = awaitingMe.query.data ? awaitingThem : awaitingMe;
+  const sections = query.data ? [awaitingMe, awaitingThem] : [];
 
-  return {
-    unloadedQuery,
-    sections: unloadedQuery ? [] : sections.filter(({ data }) => data.length > 0),
-  };
+  return { query, sections: sections.filter(({ data }) => data.length > 0) };
 }

@@ -7,10 +7,13 @@ import {
   BottomSheet,
   ChoiceGroup,
   getAddressTint,
+  ListRow,
   SectionHeader,
   type Choice,
 } from '@/design-system';
 import { useMailboxes } from '@/hooks/useMailboxes';
+import { useUnsentMail } from '@/hooks/useUnsentMail';
+import { useFormatters } from '@/i18n/useFormatters';
 import { Category } from '@/services/api/endpoints/api.schemas';
 
 import type { InboxFilter, InboxView } from '../hooks/useInboxFilter';
@@ -21,20 +24,21 @@ interface FilterSheetProps {
   onClose: () => void;
 }
 
-const VIEW_CHOICES: Omit<Choice<InboxView | 'drafts'>, 'label'>[] = [
+const VIEW_CHOICES: Omit<Choice<InboxView>, 'label'>[] = [
   { value: 'inbox', ...STATUS_ICONS.open },
   { value: 'snoozed', ...STATUS_ICONS.snoozed },
   { value: 'sent', icon: 'send', tint: 'purple' },
   { value: 'archived', ...STATUS_ICONS.archived },
   { value: 'spam', ...STATUS_ICONS.spam },
   { value: 'trashed', ...STATUS_ICONS.trashed },
-  { value: 'drafts', icon: 'edit-3', tint: 'gray' },
 ];
 
 export function FilterSheet({ visible, filter, onClose }: FilterSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const mailboxes = useMailboxes().data ?? [];
+  const { unsentCount } = useUnsentMail();
+  const { formatNumber } = useFormatters();
 
   const mailboxChoices = mailboxes.map<Choice<string>>(({ id, label, address, teamId }) => ({
     value: id,
@@ -69,7 +73,14 @@ export function FilterSheet({ visible, filter, onClose }: FilterSheetProps) {
           label: t(`inbox.views.${choice.value}`),
         }))}
         value={filter.view}
-        onChange={(view) => (view === 'drafts' ? openDrafts() : applyChange({ view }))}
+        onChange={(view) => applyChange({ view })}
+      />
+      <ListRow
+        icon="edit-3"
+        tint="gray"
+        title={t('inbox.views.drafts')}
+        value={unsentCount > 0 ? formatNumber(unsentCount) : undefined}
+        onPress={openDrafts}
       />
       <SectionHeader title={t('inbox.filter.mailbox')} />
       <ChoiceGroup

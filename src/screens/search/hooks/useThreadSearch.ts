@@ -15,7 +15,6 @@ import { compareNewestFirst, flattenPages } from '@/services/threads/threadPages
 import { searchCachedThreads } from '../searchCachedThreads';
 
 const DEBOUNCE_DELAY_MS = 120;
-const RESULT_CACHE_TIME_MS = 60_000;
 
 function listCachedThreads(queryClient: QueryClient): Thread[] {
   const pages = queryClient
@@ -41,7 +40,8 @@ export function useThreadSearch(text: string): ThreadListResult {
   const usesServer = isOnline && query !== '';
   const serverList = useThreadList(filter, {
     enabled: usesServer,
-    gcTime: RESULT_CACHE_TIME_MS,
+    // Other lists are cached indefinitely, but each keystroke makes a new search result.
+    gcTime: 0,
     placeholderData: keepPreviousData,
   });
   const cachedPages = useMemo(
