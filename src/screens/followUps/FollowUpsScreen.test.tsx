@@ -4,6 +4,7 @@ import { subHours } from 'date-fns/subHours';
 import type { ThreadDetail } from '@/services/api/endpoints/api.schemas';
 
 import { buildSuggestion, buildThread, THREAD_ID } from '@test/builders';
+import { pressButton } from '@test/controls';
 import { getCurrentRoute, renderScreen } from '@test/render';
 import { FollowUpsScreen } from './FollowUpsScreen';
 
@@ -20,10 +21,6 @@ function buildFollowUp(waitingHourCount = 80, overrides: Partial<ThreadDetail> =
 
 function renderFollowUps(threads = [buildFollowUp()]) {
   return renderScreen('FollowUps', FollowUpsScreen, { data: { threads } });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('each question is listed under the group of whoever must reply', async () => {

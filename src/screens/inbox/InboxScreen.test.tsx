@@ -6,6 +6,7 @@ import { isThreadStored } from '@/services/threads/threadFiles';
 
 import { startApiServer } from '@test/apiServer';
 import { buildMailbox, buildTeam, buildThread } from '@test/builders';
+import { pressButton, selectOption } from '@test/controls';
 import { emitServerEvent } from '@test/events';
 import { getCurrentRoute, renderScreen, type RenderOptions } from '@test/render';
 import { InboxScreen } from './InboxScreen';
@@ -15,8 +16,8 @@ function renderInbox(data?: RenderOptions['data']) {
 }
 
 async function selectFilter(name: string) {
-  fireEvent.press(screen.getByRole('button', { name: /^Views and filters/ }));
-  fireEvent.press(await screen.findByRole('radio', { name }));
+  await pressButton(/^Views and filters/);
+  await selectOption(name);
 }
 
 function buildThreadPair(fields: Partial<ThreadDetail>): ThreadDetail[] {
@@ -78,7 +79,7 @@ describe('the filter sheet', () => {
   test('opens Drafts and Outbox', async () => {
     await renderInbox();
 
-    fireEvent.press(screen.getByRole('button', { name: /^Views and filters/ }));
+    await pressButton(/^Views and filters/);
     fireEvent.press(screen.getByText('Drafts and Outbox'));
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Drafts'));
@@ -88,7 +89,7 @@ describe('the filter sheet', () => {
     await renderInbox();
     await selectFilter('Finance');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
+    await pressButton('Clear filters');
 
     expect(await screen.findByText('Revised scope')).toBeOnTheScreen();
   });
@@ -101,7 +102,7 @@ describe('without threads', () => {
     });
     await screen.findByText('Inbox clear');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'See 1 follow-up' }));
+    await pressButton('See 1 follow-up');
 
     expect(getCurrentRoute()).toEqual({ name: 'Tabs', params: { screen: 'FollowUps' } });
   });
@@ -109,7 +110,7 @@ describe('without threads', () => {
   test('a user without a mailbox is led to Accounts', async () => {
     await renderInbox({ threads: [], mailboxes: [] });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Add a mailbox' }));
+    await pressButton('Add a mailbox');
 
     expect(getCurrentRoute().name).toBe('Accounts');
   });
@@ -159,7 +160,7 @@ describe('banners', () => {
     const bannerTitle = await screen.findByText('Can’t reach Dunlin');
 
     api.isReachable = true;
-    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     await waitFor(() => expect(bannerTitle).not.toBeOnTheScreen());
   });
@@ -167,7 +168,7 @@ describe('banners', () => {
   test('a mailbox with authError offers Reconnect', async () => {
     await renderInbox({ mailboxes: [buildMailbox({ syncState: 'authError' })] });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Reconnect' }));
+    await pressButton('Reconnect');
 
     expect(getCurrentRoute().name).toBe('ImapForm');
   });
@@ -202,7 +203,7 @@ test.each([
 ])("the floating bar's %s opens %j", async (name, expected) => {
   await renderInbox();
 
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await pressButton(name);
 
   expect(getCurrentRoute()).toEqual(expected);
 });

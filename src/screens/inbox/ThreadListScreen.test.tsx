@@ -11,6 +11,7 @@ import {
   TEAMMATE_ID,
   THREAD_ID,
 } from '@test/builders';
+import { pressButton } from '@test/controls';
 import { emitServerEvent } from '@test/events';
 import { getCurrentRoute, renderScreen, type RenderOptions } from '@test/render';
 import { ThreadListScreen } from './ThreadListScreen';
@@ -32,10 +33,6 @@ function findRow(subject = 'Revised scope') {
 
 async function runRowAction(actionName: string) {
   fireEvent(await findRow(), 'accessibilityAction', { nativeEvent: { actionName } });
-}
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 describe('a row', () => {
@@ -133,7 +130,7 @@ describe('moving a thread', () => {
     await runRowAction('Archive');
     await screen.findByText('No conversations here');
 
-    pressButton('Undo');
+    await pressButton('Undo');
 
     await findRow();
     await waitFor(() =>
@@ -159,7 +156,7 @@ describe('moving a thread', () => {
     const { api } = await renderList();
     await runRowAction('Snooze');
 
-    pressButton(/^Tomorrow/);
+    await pressButton(/^Tomorrow/);
 
     await waitFor(() =>
       expect(new Date(api.data.threads[0]?.snoozeUntil ?? '').getHours()).toBe(8),
@@ -168,9 +165,9 @@ describe('moving a thread', () => {
 
   async function snoozeUntilCustomTime(time: string) {
     await runRowAction('Snooze');
-    pressButton('Pick a date and time');
+    await pressButton('Pick a date and time');
     fireEvent(screen.getByLabelText('Pick a date and time'), 'change', new Date(time));
-    pressButton('Done');
+    await pressButton('Done');
   }
 
   test('a custom snooze time is sent', async () => {
@@ -204,7 +201,7 @@ describe('selection', () => {
   test('an action moves the selected threads only', async () => {
     const { api } = await selectTwoOfThreeRows();
 
-    pressButton('Archive');
+    await pressButton('Archive');
 
     await waitFor(() =>
       expect(api.data.threads.map(({ status }) => status)).toEqual([
@@ -222,8 +219,8 @@ describe('selection', () => {
   ])('%s sets %j', async (name, expected) => {
     const { api } = await selectTwoOfThreeRows();
 
-    pressButton('More actions');
-    pressButton(name);
+    await pressButton('More actions');
+    await pressButton(name);
 
     await waitFor(() => expect(api.data.threads.slice(0, 2)).toMatchObject([expected, expected]));
   });
@@ -231,8 +228,8 @@ describe('selection', () => {
   test('Select all checks every row', async () => {
     await selectTwoOfThreeRows();
 
-    pressButton('More actions');
-    pressButton('Select all');
+    await pressButton('More actions');
+    await pressButton('Select all');
 
     expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(3);
   });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { MailboxAlert } from '@/components/MailboxAlert';
+import { NotificationPrompt } from '@/components/NotificationPrompt';
 import { OutboxBanner } from '@/components/OutboxBanner';
 import { spacing } from '@/design-system';
 import { useConnectionStatus } from '@/hooks/useConnectionStatus';
@@ -28,6 +29,7 @@ export function InboxBanners() {
             <MailboxAlert key={mailbox.id} mailbox={mailbox} showLabel />
           ),
         )}
+      {isOnline && <NotificationPrompt />}
     </View>
   );
 }
