@@ -1,3 +1,5 @@
+import type { InfiniteData } from '@tanstack/react-query';
+
 import type {
   Attachment,
   Comment,
@@ -7,7 +9,9 @@ import type {
   Message,
   Suggestion,
   Team,
+  Thread,
   ThreadDetail,
+  ThreadList,
   User,
 } from '@/services/api/endpoints/api.schemas';
 
@@ -120,6 +124,11 @@ export function buildThread(overrides: Partial<ThreadDetail> = {}): ThreadDetail
     messages,
     ...overrides,
   };
+}
+
+/** The cached form of a thread list, with one argument per page. */
+export function buildThreadPages(...pages: Thread[][]): InfiniteData<ThreadList> {
+  return { pages: pages.map((items) => ({ items })), pageParams: pages.map(() => null) };
 }
 
 export function buildMembership(overrides: Partial<Membership> = {}): Membership {

@@ -1,4 +1,3 @@
-import type { QueryClient } from '@tanstack/react-query';
 import { renderAsync, waitFor } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 
@@ -7,13 +6,13 @@ import { AppProviders } from '@/navigation/AppProviders';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { RootStackParamList, TabParamList } from '@/navigation/routes';
 import { SignedInApp } from '@/navigation/SignedInApp';
-import { createQueryClient } from '@/services/query/queryClient';
 import { saveSession } from '@/services/session';
 
 import { startApiServer, type ApiServer } from './apiServer';
 import type { ApiData } from './apiServer/data';
 import { SESSION_TOKEN } from './apiServer/routes/auth';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
+import { createTestQueryClient } from './queryClient';
 import { TestStack } from './TestStack';
 
 type ParamList = RootStackParamList & TabParamList;
@@ -55,18 +54,6 @@ const ROUTE_NAMES = Object.keys({
 } satisfies Record<keyof ParamList, true>);
 
 const BlankScreen = () => null;
-
-function createTestQueryClient(): QueryClient {
-  const queryClient = createQueryClient();
-  const { queries, mutations } = queryClient.getDefaultOptions();
-  // No backoff between retries, and no garbage collection timer that outlives the test.
-  const timing = { retryDelay: 0, gcTime: Infinity };
-  queryClient.setDefaultOptions({
-    queries: { ...queries, ...timing },
-    mutations: { ...mutations, ...timing },
-  });
-  return queryClient;
-}
 
 /** Renders `element` below the providers that are always mounted. */
 export async function renderInApp(element: ReactElement, options: RenderOptions = {}) {
@@ -131,6 +118,6 @@ export async function renderAppHook<Result>(useHook: () => Result, options?: Ren
 }
 
 export function getCurrentRoute(): { name?: string; params?: object } {
-  const route = navigationRef.getCurrentRoute();
+  const route = navigationRef.current?.getCurrentRoute();
   return { name: route?.name, params: route?.params };
 }

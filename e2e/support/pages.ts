@@ -4,6 +4,7 @@ import { expect, type Page } from '@playwright/test';
 import type { Preferences } from '@/services/preferences';
 import type { StoredSession } from '@/services/session';
 
+import { callApi } from './api';
 import type { TestUser } from './users';
 
 const BLANK_PATH = '/blank';
@@ -38,4 +39,23 @@ export async function expectAccessible(page: Page): Promise<void> {
       );
   }
   await expect.poll(findViolations).toEqual([]);
+}
+
+/** Asks for a code on the sign-in screen, and returns what the email would hold. */
+export async function requestSignInCode(page: Page, email: string) {
+  await page.getByRole('textbox', { name: 'Email address' }).fill(email);
+  await page.getByRole('button', { name: 'Send me a code' }).tap();
+  await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
+  const path = `/dev/sign-in-codes/${email.trim().toLowerCase()}`;
+  return callApi<{ code: string; link: string }>('GET', path);
+}
+
+export async function signInWithCode(page: Page, email: string): Promise<void> {
+  const { code } = await requestSignInCode(page, email);
+  await page.getByLabel('6-digit code').fill(code);
+}
+
+export async function openSettingsRow(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await page.getByRole('button', { name }).tap();
 }

@@ -34,7 +34,10 @@ function ThemedWindow({ children }: PropsWithChildren) {
 
   // I18nManager needs a restart to change the direction; the `direction` style does not.
   return (
-    <View style={{ flex: 1, backgroundColor: colors.page, direction: isRtl ? 'rtl' : 'ltr' }}>
+    <View
+      testID="window"
+      style={{ flex: 1, backgroundColor: colors.page, direction: isRtl ? 'rtl' : 'ltr' }}
+    >
       <StatusBar style={isDark ? 'light' : 'dark'} />
       {children}
     </View>

@@ -28,7 +28,7 @@ export const PERSISTED_QUERY_KEYS = [
 ];
 
 /** Android cannot read an entry over 2 MB, and a UTF-16 code unit takes up to 3 bytes in UTF-8. */
-export const MAX_CACHE_LENGTH = 600_000;
+const MAX_CACHE_LENGTH = 600_000;
 const MAX_PAGE_COUNT = 2;
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 /** Increment when the shape of cached data changes. */

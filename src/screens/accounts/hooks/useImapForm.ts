@@ -30,7 +30,7 @@ export function useImapForm(mailbox: Mailbox | undefined, teamId: string | undef
   const previousAddress = useRef('');
   const form = useForm({
     resolver: zodResolver(imapFormSchema),
-    defaultValues: mailbox ? getStoredFormValues(mailbox) : suggestFormValues(''),
+    values: mailbox ? getStoredFormValues(mailbox) : suggestFormValues(''),
   });
 
   const connection = useMutation({

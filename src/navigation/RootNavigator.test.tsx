@@ -1,0 +1,136 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { FakeEventSocket } from '@test/apiServer/eventSocket';
+import { buildThread, buildUser } from '@test/builders';
+import { emitServerEvent } from '@test/events';
+import { createFakeDevice } from '@test/fakeDevice';
+import { getCurrentRoute, renderInApp } from '@test/render';
+
+import { RootNavigator } from './RootNavigator';
+
+async function renderInbox() {
+  const context = await renderInApp(<RootNavigator />);
+  await screen.findByText('Revised scope');
+  return context;
+}
+
+// The navigators' transitions run on timers.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('onboarding', () => {
+  it('leads through its pages to sign-in', async () => {
+    await renderInApp(<RootNavigator />, { isSignedIn: false });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Next' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Next' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Get started' }));
+
+    expect(screen.getByLabelText('Email address')).toBeOnTheScreen();
+  });
+
+  it('stays skipped after a restart', async () => {
+    await renderInApp(<RootNavigator />, { isSignedIn: false });
+    await userEvent.press(await screen.findByRole('button', { name: 'Skip' }));
+    await screen.unmountAsync();
+
+    await renderInApp(<RootNavigator />, { isSignedIn: false });
+
+    expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+  });
+});
+
+describe('a session', () => {
+  it('starts on the Inbox when a mailbox is connected', async () => {
+    await renderInbox();
+
+    expect(getCurrentRoute().name).toBe('Inbox');
+  });
+
+  it('starts on Accounts when no mailbox is connected', async () => {
+    await renderInApp(<RootNavigator />, { data: { mailboxes: [] } });
+
+    await waitFor(() => expect(getCurrentRoute().name).toBe('Accounts'));
+  });
+
+  it('opens the thread whose link launched the app', async () => {
+    const threadId = '0b8f6d1e-6c1f-4f0a-9a53-2f1f6f3c9d10';
+    const device = createFakeDevice();
+    device.links.setInitialUrl(`dunlin://threads/${threadId}`);
+
+    await renderInApp(<RootNavigator />, {
+      device,
+      data: { threads: [buildThread({ id: threadId })] },
+    });
+
+    await waitFor(() =>
+      expect(getCurrentRoute()).toEqual({ name: 'Thread', params: { threadId } }),
+    );
+  });
+
+  it('mirrors the layout when the account changes to Arabic', async () => {
+    const { api } = await renderInbox();
+
+    api.data.user = buildUser({ locale: 'ar' });
+    await emitServerEvent({ type: 'userChanged' });
+
+    await waitFor(() => expect(screen.getByTestId('window')).toHaveStyle({ direction: 'rtl' }));
+  });
+
+  it('replaces its WebSocket on return from the background', async () => {
+    await renderInbox();
+
+    await act(async () => {
+      focusManager.setFocused(false);
+      focusManager.setFocused(true);
+    });
+
+    expect(FakeEventSocket.instances.map((socket) => socket.isClosed)).toEqual([true, false]);
+  });
+
+  it('shows the cached inbox with Retry when the server is unreachable at startup', async () => {
+    const { api, device } = await renderInbox();
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem('queryCache')).toContain('Revised scope'),
+    );
+    await screen.unmountAsync();
+
+    api.isReachable = false;
+    await renderInApp(<RootNavigator />, { api, device });
+    await act(async () => FakeEventSocket.getLatest().close(1006));
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.getByText('Revised scope')).toBeOnTheScreen();
+  });
+});
+
+describe('a 401', () => {
+  async function rejectSession() {
+    const context = await renderInbox();
+    context.api.failRoute('GET /me', 'unauthorized', { status: 401 });
+    await emitServerEvent({ type: 'userChanged' });
+    await screen.findByLabelText('Email address');
+    return context;
+  }
+
+  it('returns to sign-in with the reason', async () => {
+    await rejectSession();
+
+    expect(screen.getByText(/You’ve been signed out/)).toBeOnTheScreen();
+  });
+
+  it('deletes the token', async () => {
+    const { device } = await rejectSession();
+
+    expect(device.secureStorage.items.size).toBe(0);
+  });
+
+  it('clears the cached mail', async () => {
+    const { queryClient, device } = await rejectSession();
+
+    expect(queryClient.getQueryCache().getAll()).toEqual([]);
+    await waitFor(() => expect(device.fileStore.files.size).toBe(0));
+  });
+});

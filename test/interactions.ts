@@ -1,0 +1,11 @@
+import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+
+/** Presses the last matching button, which is the dialog's when one is open. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  const buttons = await screen.findAllByRole('button', { name });
+  await userEvent.press(buttons.at(-1));
+}
+
+export async function fillField(label: string | RegExp, text: string): Promise<void> {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
