@@ -1,4 +1,4 @@
-import { renderAsync, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 
 import { useSession } from '@/contexts/SessionContext';
@@ -67,11 +67,12 @@ export async function renderInApp(element: ReactElement, options: RenderOptions 
   if (isSignedIn) {
     await saveSession(device.secureStorage, { token: SESSION_TOKEN, userId: api.data.user.id });
   }
-  await renderAsync(
+  render(
     <AppProviders device={device} queryClient={queryClient}>
       {element}
     </AppProviders>,
   );
+  await screen.findByTestId('window');
   return { api, device, queryClient };
 }
 

@@ -39,6 +39,7 @@ async function startDevServers(): Promise<void> {
   await assertPortIsFree(ports.api, 'the API server');
   await assertPortIsFree(ports.preview, 'Metro');
 
+  console.log('Starting the API server and Metro. The first build of each takes a few minutes.');
   const { result } = concurrently(
     [
       { name: 'server', command: `go -C server run ./dev ${isLan ? '-lan' : ''}` },

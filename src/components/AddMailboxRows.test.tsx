@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { TEAM_ID } from '@test/builders';
-import { fillField, pressButton } from '@test/interactions';
+import { fillField, pressButton } from '@test/controls';
 import { getCurrentRoute, renderComponent } from '@test/render';
 
 import { AddMailboxRows } from './AddMailboxRows';

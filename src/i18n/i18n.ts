@@ -1,6 +1,4 @@
-// Hermes lacks both APIs. Forcing the polyfills gives tests and phones the same plural rules.
-import '@formatjs/intl-locale/polyfill-force.js';
-import '@formatjs/intl-pluralrules/polyfill-force.js';
+import './pluralRules';
 
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';

@@ -29,13 +29,14 @@ export function RootNavigator() {
 
 function SignedOutFlow({ link, clearLink }: FlowProps) {
   const { preferences, updatePreferences } = usePreferences();
+  const { signOutReason } = useSession();
   const signInLink = link?.kind === 'signIn' ? link : undefined;
 
   useEffect(() => {
     if (signInLink) updatePreferences({ hasSeenOnboarding: true });
   }, [signInLink, updatePreferences]);
 
-  if (!preferences.hasSeenOnboarding) {
+  if (!preferences.hasSeenOnboarding && !signOutReason) {
     return <OnboardingScreen onFinish={() => updatePreferences({ hasSeenOnboarding: true })} />;
   }
   return (

@@ -3,7 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { i18n } from '@/i18n/i18n';
 import type { RootStackParamList } from '@/navigation/routes';
 import { buildMailbox, MAILBOX_ID, TEAM_ID } from '@test/builders';
-import { fillField, pressButton } from '@test/interactions';
+import { fillField, pressButton } from '@test/controls';
 import { getCurrentRoute, renderScreen } from '@test/render';
 
 import { ImapFormScreen } from './ImapFormScreen';

@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Mailbox } from '@/services/api/endpoints/api.schemas';
 import { buildMailbox, MAILBOX_ID, TEAM_ID } from '@test/builders';
-import { fillField, pressButton } from '@test/interactions';
+import { fillField, pressButton } from '@test/controls';
 import { getCurrentRoute, renderScreen } from '@test/render';
 
 import { MailboxSettingsScreen } from './MailboxSettingsScreen';

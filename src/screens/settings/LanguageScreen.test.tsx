@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { fillField } from '@test/interactions';
+import { fillField } from '@test/controls';
 import { renderScreen } from '@test/render';
 
 import { LanguageScreen } from './LanguageScreen';

@@ -3,7 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { NotificationPermission } from '@/services/device';
 import { buildUser } from '@test/builders';
 import { createFakeDevice } from '@test/fakeDevice';
-import { pressButton } from '@test/interactions';
+import { pressButton } from '@test/controls';
 import { renderScreen } from '@test/render';
 
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '@test/interactions';
+import { fillField, pressButton } from '@test/controls';
 import { getCurrentRoute, renderScreen } from '@test/render';
 
 import { ProfileScreen } from './ProfileScreen';

@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { darkColors } from '@/design-system';
 import { storeLocalDraft } from '@test/drafts';
-import { pressButton } from '@test/interactions';
+import { pressButton } from '@test/controls';
 import { getCurrentRoute, renderScreen } from '@test/render';
 
 import { SettingsScreen } from './SettingsScreen';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { SortingRule } from '@/services/api/endpoints/api.schemas';
-import { pressButton } from '@test/interactions';
+import { pressButton } from '@test/controls';
 import { renderScreen } from '@test/render';
 
 import { SortingRulesScreen } from './SortingRulesScreen';

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { LEARNED_TONE_PROFILE } from '@test/apiServer/routes/user';
 import { buildUser, TIMESTAMP } from '@test/builders';
-import { fillField, pressButton } from '@test/interactions';
+import { fillField, pressButton } from '@test/controls';
 import { renderScreen } from '@test/render';
 
 import { ToneScreen } from './ToneScreen';

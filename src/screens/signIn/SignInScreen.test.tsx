@@ -7,7 +7,7 @@ import { savePreferences } from '@/services/preferences';
 import { loadSession } from '@/services/session';
 import { SESSION_TOKEN } from '@test/apiServer/routes/auth';
 import type { FakeDevice } from '@test/fakeDevice';
-import { fillField, pressButton } from '@test/interactions';
+import { fillField, pressButton } from '@test/controls';
 import { renderInApp } from '@test/render';
 
 import { SignInScreen } from './SignInScreen';
