@@ -108,3 +108,16 @@ func (email Email) BuildRaw() []byte {
 	fmt.Fprintf(&raw, "\r\n%s\r\n", cmp.Or(email.Body, "Hello."))
 	return []byte(raw.String())
 }
+
+// NewEmailWithAttachment returns an email with one PDF file whose content depends on subject.
+func NewEmailWithAttachment(subject string) Email {
+	return Email{
+		Subject: subject,
+		Headers: map[string]string{"Content-Type": "multipart/mixed; boundary=part"},
+		Body: strings.Join([]string{
+			"--part", "Content-Type: text/plain", "", "The file is attached.",
+			"--part", "Content-Type: application/pdf", "Content-Disposition: attachment; filename=scope.pdf", "", "%PDF " + subject,
+			"--part--",
+		}, "\r\n"),
+	}
+}
