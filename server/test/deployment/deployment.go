@@ -4,6 +4,7 @@ package deployment
 
 import (
 	"bytes"
+	"context"
 	"crypto/rand"
 	"crypto/tls"
 	"encoding/base64"
@@ -14,11 +15,13 @@ import (
 	"path/filepath"
 	"testing"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
 	"dunlin/server/dev/mailserver"
 	"dunlin/server/dev/standin"
 	"dunlin/server/internal/mail/mime"
+	"dunlin/server/internal/platform/storage"
 	"dunlin/server/test/apiclient"
 	"dunlin/server/test/fakeai"
 	"dunlin/server/test/testinfra"
@@ -35,9 +38,11 @@ type Deployment struct {
 	Environment map[string]string
 	MailServer  *mailserver.Server
 	AI          *fakeai.Handler
+	Bucket      *storage.Bucket
 
 	t          testing.TB
 	binaryPath string
+	database   *pgx.Conn
 }
 
 // New builds the binary and starts the backing services. trustedCertificates, in PEM, are those of
@@ -79,7 +84,23 @@ func New(t testing.TB, trustedCertificates ...[]byte) *Deployment {
 		"AI_MODEL":              "canned",
 		"MAIL_ALLOWED_NETWORKS": mailserver.Host + "/32",
 	}
-	return &Deployment{Environment: environment, MailServer: mailServer, AI: aiHandler, t: t, binaryPath: buildBinary(t)}
+	binaryPath, err := buildBinary()
+	require.NoError(t, err)
+	database, err := pgx.Connect(t.Context(), environment["DATABASE_URL"])
+	require.NoError(t, err)
+	t.Cleanup(func() { _ = database.Close(context.Background()) })
+	return &Deployment{
+		Environment: environment, MailServer: mailServer, AI: aiHandler, Bucket: storage.NewBucket(bucket),
+		t: t, binaryPath: binaryPath, database: database,
+	}
+}
+
+// QueryInteger runs a query that returns one number on the deployment's database.
+func (deployment *Deployment) QueryInteger(query string, arguments ...any) int {
+	deployment.t.Helper()
+	var value int
+	require.NoError(deployment.t, deployment.database.QueryRow(deployment.t.Context(), query, arguments...).Scan(&value))
+	return value
 }
 
 // NewClient returns an anonymous client of the process.
@@ -94,16 +115,20 @@ func (process *Process) NewClient() *apiclient.Client {
 func (process *Process) SignIn(email string) *apiclient.Client {
 	deployment := process.deployment
 	deployment.t.Helper()
-	account, exists := deployment.MailServer.FindAccount(email)
-	if !exists {
-		account = deployment.MailServer.AddAccount(email, accountPassword)
+	if _, exists := deployment.MailServer.FindAccount(email); !exists {
+		deployment.MailServer.AddAccount(email, accountPassword)
 	}
-	return process.NewClient().SignIn(email, func() string {
-		messages, err := account.ListMessages(mailserver.Inbox)
-		require.NoError(deployment.t, err)
-		require.NotEmpty(deployment.t, messages)
-		return standin.ExtractSignInCode(mime.Parse(messages[len(messages)-1].Raw).BodyText)
-	})
+	return process.NewClient().SignIn(email, func() string { return deployment.ReadSignInCode(email) })
+}
+
+// ReadSignInCode returns the code in the newest email of an account at MailServer.
+func (deployment *Deployment) ReadSignInCode(email string) string {
+	account, exists := deployment.MailServer.FindAccount(email)
+	require.True(deployment.t, exists)
+	messages, err := account.ListMessages(mailserver.Inbox)
+	require.NoError(deployment.t, err)
+	require.NotEmpty(deployment.t, messages)
+	return standin.ExtractSignInCode(mime.Parse(messages[len(messages)-1].Raw).BodyText)
 }
 
 func writeTemporaryFile(t testing.TB, content []byte) string {

@@ -1,11 +1,13 @@
 package deployment
 
 import (
+	"fmt"
 	"net"
 	"os"
 	"os/exec"
 	"path/filepath"
 	"strings"
+	"sync"
 	"syscall"
 	"testing"
 
@@ -94,12 +96,14 @@ func (process *Process) cleanUp() {
 	}
 }
 
-func buildBinary(t testing.TB) string {
-	path := filepath.Join(t.TempDir(), "server")
-	output, err := exec.Command("go", "build", "-o", path, "dunlin/server/cmd/server").CombinedOutput()
-	require.NoError(t, err, "%s", output)
-	return path
-}
+// buildBinary links once for all tests of a package, into a directory that outlives each of them.
+var buildBinary = sync.OnceValues(func() (string, error) {
+	path := filepath.Join(".build", "server")
+	if output, err := exec.Command("go", "build", "-o", path, "dunlin/server/cmd/server").CombinedOutput(); err != nil {
+		return "", fmt.Errorf("build the server: %w\n%s", err, output)
+	}
+	return filepath.Abs(path)
+})
 
 func startRedisServer(t testing.TB) (redisURL string) {
 	address := findFreeAddress(t)
