@@ -17,6 +17,7 @@ func TestParseStyleKeepsOnlySafeDeclarations(t *testing.T) {
 		`width: calc((100% - 8px) / 2)`:                              `width:calc((100% - 8px)/2)`,
 		`background: #123 url(https://example.com/a.png)`:            `background:#123`,
 		`background: u\72l(https://example.com/a.png); margin: 0`:    `margin:0`,
+		`background: ur\6c/**/(//example.com/a.png)`:                 ``,
 		`background: image-set("https://example.com/a.png" 1x)`:      ``,
 		`width: expression(alert(1)); behavior: x`:                   ``,
 		`position: fixed; min-height: 100vh; top: 0`:                 `top:0`,

@@ -22,8 +22,8 @@ type Declaration struct {
 
 func newDeclaration(property, value string) Declaration {
 	index := len(value) - len(importantSuffix)
-	if index >= 0 && strings.EqualFold(value[index:], importantSuffix) {
-		return Declaration{Property: property, Value: strings.TrimSpace(value[:index]), IsImportant: true}
+	if index > 0 && value[index-1] != '\\' && strings.EqualFold(value[index:], importantSuffix) {
+		return Declaration{Property: property, Value: value[:index], IsImportant: true}
 	}
 	return Declaration{Property: property, Value: value}
 }
@@ -35,7 +35,7 @@ func (declaration Declaration) isSafe() bool {
 	case "position":
 		return slices.Contains([]string{"static", "relative", "absolute"}, strings.ToLower(declaration.Value))
 	default:
-		return declaration.Value != "" && !strings.Contains(declaration.Property, `\`)
+		return declaration.Value != "" && len(declaration.Value) <= maxValueLength && !strings.Contains(declaration.Property, `\`)
 	}
 }
 

@@ -62,6 +62,10 @@ func TestExtractVisibleTextReadsHTMLNested10000Deep(t *testing.T) {
 	assert.Equal(t, "> deep", markup.ExtractVisibleText(strings.Repeat("<blockquote>", 10_000)+"deep"))
 }
 
+func TestExtractVisibleTextKeepsTheTextAfterTheTokenLimit(t *testing.T) {
+	assert.Equal(t, "last words", markup.ExtractVisibleText(strings.Repeat("<p>", 200_000)+"last<p>words"))
+}
+
 func TestConvertTextEscapesMarkup(t *testing.T) {
 	assert.Contains(t, markup.ConvertText("<b>one</b>\ntwo"), "&lt;b&gt;one&lt;/b&gt;<br>two")
 }

@@ -12,7 +12,7 @@ import (
 const (
 	maxUnreadableFontSize = 2
 	// These limits keep the cost of the cascade linear in the size of the HTML.
-	maxMatchedDeclarations = 200
+	maxMatchedDeclarations = 100
 	maxSelectorCount       = 2_000
 )
 

@@ -3,6 +3,7 @@ package markup
 import (
 	"strings"
 	"unicode"
+	"unicode/utf8"
 
 	"golang.org/x/net/html"
 	"golang.org/x/net/html/atom"
@@ -123,40 +124,47 @@ func (extractor *textExtractor) writeText(text string) {
 		extractor.hasPendingSpace = extractor.hasPendingSpace || !context.isRemoved
 		return
 	}
-	for _, character := range text {
-		switch {
-		case character == '\n' && context.isPreformatted:
+	wordStart := 0
+	for index, character := range text {
+		isSpace := unicode.IsSpace(character)
+		if !isSpace && (character <= unicode.MaxASCII || !isInvisibleCharacter(character, index == wordStart)) {
+			continue
+		}
+		extractor.writeWord(text[wordStart:index], context.isQuoted)
+		wordStart = index + utf8.RuneLen(character)
+		extractor.hasPendingSpace = extractor.hasPendingSpace || isSpace
+		if character == '\n' && context.isPreformatted {
 			extractor.pendingLineBreakCount++
-		case unicode.IsSpace(character):
-			extractor.hasPendingSpace = true
-		case !extractor.isInvisibleCharacter(character):
-			extractor.writeSeparator(context.isQuoted)
-			extractor.output.WriteRune(character)
 		}
 	}
+	extractor.writeWord(text[wordStart:], context.isQuoted)
 }
 
 // isInvisibleCharacter matches the zero-width characters that pad a preheader or encode hidden
 // text. Joiners inside a word stay, because Persian, Indic scripts and emoji need them.
-func (extractor *textExtractor) isInvisibleCharacter(character rune) bool {
+func isInvisibleCharacter(character rune, startsWord bool) bool {
 	const graphemeJoiner, zeroWidthNonJoiner, zeroWidthJoiner = '\u034f', '\u200c', '\u200d'
 	if character == zeroWidthNonJoiner || character == zeroWidthJoiner {
-		return extractor.hasPendingSpace || extractor.pendingLineBreakCount > 0 || extractor.output.Len() == 0
+		return startsWord
 	}
-	return character > unicode.MaxASCII && (character == graphemeJoiner || unicode.Is(unicode.Cf, character))
+	return character == graphemeJoiner || unicode.Is(unicode.Cf, character)
 }
 
-func (extractor *textExtractor) writeSeparator(isQuoted bool) {
-	isFirstCharacter := extractor.output.Len() == 0
+func (extractor *textExtractor) writeWord(word string, isQuoted bool) {
+	if word == "" {
+		return
+	}
+	isFirstWord := extractor.output.Len() == 0
 	switch {
-	case isFirstCharacter:
+	case isFirstWord:
 	case extractor.pendingLineBreakCount > 0:
 		extractor.output.WriteString("\n\n"[:min(extractor.pendingLineBreakCount, 2)])
 	case extractor.hasPendingSpace:
 		extractor.output.WriteByte(' ')
 	}
-	if isQuoted && (isFirstCharacter || extractor.pendingLineBreakCount > 0) {
+	if isQuoted && (isFirstWord || extractor.pendingLineBreakCount > 0) {
 		extractor.output.WriteString("> ")
 	}
+	extractor.output.WriteString(word)
 	extractor.pendingLineBreakCount, extractor.hasPendingSpace = 0, false
 }

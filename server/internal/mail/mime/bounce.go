@@ -25,8 +25,7 @@ func (message *Message) addDeliveryReport(root *enmime.Part) {
 	}
 	message.IsAutomatic = true
 	// One group of fields describes the message, and one more each recipient.
-	remaining := status.Content
-	for groupCount := 0; len(remaining) > 0 && groupCount <= maxAddressCount; groupCount++ {
+	for remaining := status.Content[:min(len(status.Content), maxHeaderSize)]; len(remaining) > 0; {
 		var group []byte
 		group, remaining = splitHeader(remaining)
 		if fields := readHeader(group); getKeyword(fields, "Action") == "failed" {

@@ -35,6 +35,7 @@ func TestParseSetsNoticePastALimit(t *testing.T) {
 		"10,000 parts":     {buildMultipart("mixed", slices.Repeat([]string{textPart}, 10_000)...), mime.NoticeTooComplex},
 		"30 levels":        {nestMultipart(30), ""},
 		"31 levels":        {nestMultipart(31), mime.NoticeTooComplex},
+		"2 million fields": {buildMultipart("mixed", strings.Repeat("a:b\n", 2_000_000)), mime.NoticeTooComplex},
 		"6 MB of text":     {"\n" + strings.Repeat("word\n", 1_000_000), mime.NoticeTooLarge},
 		"missing boundary": {"Content-Type: multipart/mixed; boundary=b\n\nno part follows", mime.NoticeUnparsable},
 	} {

@@ -22,6 +22,9 @@ const MaxMessageSize = 50_000_000
 const (
 	maxPartCount = 1_000
 	maxPartDepth = 30
+	// maxLineCount bounds the header fields of parts, which enmime does not. Base64 of MaxMessageSize
+	// has less than half as many lines.
+	maxLineCount = 1_500_000
 	// maxMediaTypeLength bounds Content-Type and Content-Disposition, whose repair is not linear.
 	maxMediaTypeLength = 8_000
 )
@@ -71,6 +74,10 @@ func Parse(raw []byte) Message {
 	message := ParseHeader(header)
 	if len(raw) > MaxMessageSize {
 		message.Notice = NoticeTooLarge
+		return message
+	}
+	if bytes.Count(body, []byte("\n")) > maxLineCount {
+		message.Notice = NoticeTooComplex
 		return message
 	}
 
