@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { connectMailbox, createUser, deliverEmail, expect, openApp, test, waitForThread } from './support';
+import {
+  connectMailbox,
+  createUser,
+  deliverEmail,
+  expect,
+  openApp,
+  test,
+  waitForThread,
+} from './support';
 import { getButton } from './support/composer';
 
 const SUBJECT = 'Urgent: contract due today';
@@ -19,7 +27,10 @@ const readRegistrationLog = (page: Page) =>
 test('new priority mail shows a notification that opens its thread', async ({ page }) => {
   const { mailbox } = await openInbox(page);
 
-  await deliverEmail(mailbox.address, { subject: SUBJECT, body: 'Can you sign it today? It is urgent.' });
+  await deliverEmail(mailbox.address, {
+    subject: SUBJECT,
+    body: 'Can you sign it today? It is urgent.',
+  });
   await page.getByRole('button', { name: /^Notification:/ }).tap();
 
   await expect(page.getByRole('heading', { name: SUBJECT })).toBeVisible();

@@ -26,7 +26,10 @@ test('a shared photo survives a restart, sign-in and connecting a mailbox', asyn
   await openApp(page);
   await expect(page.getByRole('textbox')).toBeVisible();
   await sharePhoto(page);
-  await page.waitForFunction((name) => JSON.stringify(localStorage).includes(name), SHARED_PHOTO.name);
+  await page.waitForFunction(
+    (name) => JSON.stringify(localStorage).includes(name),
+    SHARED_PHOTO.name,
+  );
 
   const user = await createUser();
   await openApp(page, user);
@@ -39,7 +42,9 @@ test('a shared photo survives a restart, sign-in and connecting a mailbox', asyn
 test('a mailto: link opens the Composer', async ({ page }) => {
   await openInbox(page);
 
-  await page.evaluate(() => window.dunlinPreview.openUrl('mailto:sam@client.example?subject=Offer'));
+  await page.evaluate(() =>
+    window.dunlinPreview.openUrl('mailto:sam@client.example?subject=Offer'),
+  );
 
   await expect(getButton(page, 'sam@client.example')).toBeVisible();
   await expect(getField(page, 'Subject')).toHaveValue('Offer');

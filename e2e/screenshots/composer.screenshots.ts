@@ -4,7 +4,15 @@ import type { TFunction } from 'i18next';
 import type { Draft, Suggestion } from '@/services/api/endpoints/api.schemas';
 import { buildDraft } from '@test/builders';
 
-import { callApi, connectMailbox, createTeam, createUser, expect, openApp, waitForThread } from '../support';
+import {
+  callApi,
+  connectMailbox,
+  createTeam,
+  createUser,
+  expect,
+  openApp,
+  waitForThread,
+} from '../support';
 import { attachPdf, getButton, getField, sharePhoto } from '../support/composer';
 import { openDemoApp, scenario, stubApiPath } from './scenario';
 
@@ -91,7 +99,9 @@ scenario('composer: warnings', async ({ page, t, captureScreen }) => {
 scenario('composer: forward', async ({ page, t, captureScreen }) => {
   await openTeamThread(page);
   await getButton(page, t('thread.forward')).tap();
-  await getField(page, t('composer.fields.to')).fill('Ada Okafor <ada@fernway.example>, sam@harbor');
+  await getField(page, t('composer.fields.to')).fill(
+    'Ada Okafor <ada@fernway.example>, sam@harbor',
+  );
   await getButton(page, t('composer.showCopyFields')).tap();
   await captureScreen('composer-forward');
 });

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { loadPreferences } from '@/services/preferences';
-import { pressButton } from '@test/composer';
+import { pressButton } from '@test/controls';
 import { createFakeDevice } from '@test/fakeDevice';
 import { renderComponent } from '@test/render';
 

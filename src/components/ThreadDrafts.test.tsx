@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDraft, buildMessage, buildThread, THREAD_ID } from '@test/builders';
-import { pressButton } from '@test/composer';
+import { pressButton } from '@test/controls';
 import { buildDraftContent, readStoredDrafts, storeLocalDraft } from '@test/drafts';
 import { renderComponent } from '@test/render';
 

@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildDraft } from '@test/builders';
-import { pressButton } from '@test/composer';
-import { storeLocalDraft } from '@test/drafts';
+import { pressButton } from '@test/controls';
+import { readStoredDrafts, storeLocalDraft } from '@test/drafts';
 import { emitServerEvent } from '@test/events';
 import { getCurrentRoute, renderAppHook } from '@test/render';
 
@@ -14,12 +14,27 @@ async function finishSend(sendState: 'sent' | 'failed') {
   const { api } = await renderAppHook(useSendOutcomeToasts, { data });
   api.data.drafts = [buildDraft({ sendState })];
   await emitServerEvent({ type: 'draftChanged' });
+  return { api };
 }
 
 test('confirms a delivery', async () => {
   await finishSend('sent');
 
   expect(await screen.findByText('Sent')).toBeOnTheScreen();
+});
+
+test('keeps a failure on screen when another email is delivered', async () => {
+  const { api } = await finishSend('failed');
+  const otherDraft = buildDraft({ id: 'other', sendState: 'sending' });
+  api.data.drafts.push(otherDraft);
+  await emitServerEvent({ type: 'draftChanged' });
+  await waitFor(async () => expect(await readStoredDrafts()).toHaveLength(2));
+
+  otherDraft.sendState = 'sent';
+  await emitServerEvent({ type: 'draftChanged' });
+  await waitFor(async () => expect(await readStoredDrafts()).toHaveLength(1));
+
+  expect(screen.queryByText('Sent')).not.toBeOnTheScreen();
 });
 
 test('leads from a failure to the Outbox', async () => {

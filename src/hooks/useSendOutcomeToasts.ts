@@ -30,9 +30,11 @@ export function useSendOutcomeToasts(): void {
     if (content.threadId) {
       void queryClient.invalidateQueries({ queryKey: queryKeys.thread(content.threadId) });
     }
-    // A new toast would replace the Undo of an email that is still queued.
-    const isAnotherQueued = outbox.getDrafts().some(({ state }) => state === 'queued');
-    if (!isAnotherQueued) showToast({ message: t('drafts.sentToast'), durationMs: 2000 });
+    // This toast must not replace another email's Undo or failure.
+    const isAnotherUnsent = outbox
+      .getDrafts()
+      .some(({ state }) => state === 'queued' || state === 'failed');
+    if (!isAnotherUnsent) showToast({ message: t('drafts.sentToast'), durationMs: 2000 });
   });
 
   useEffect(() => outbox.subscribeToOutcomes((outcome) => reportOutcome(outcome)), [outbox]);

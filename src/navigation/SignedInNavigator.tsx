@@ -54,7 +54,13 @@ export function SignedInNavigator() {
       <Stack.Screen name="TeamSettings" component={TeamSettingsScreen} />
       <Stack.Screen name="TeamForm" component={TeamFormScreen} />
       <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
-      <Stack.Screen name="Composer" component={ComposerScreen} options={transitions.modal} />
+      <Stack.Screen
+        name="Composer"
+        component={ComposerScreen}
+        options={transitions.modal}
+        // A draft is open at most once, also after a double tap.
+        getId={({ params }) => (params.mode === 'draft' ? params.draftId : undefined)}
+      />
       <Stack.Screen name="Drafts" component={DraftsScreen} />
       <Stack.Screen name="Accounts" component={AccountsScreen} />
       <Stack.Screen name="ImapForm" component={ImapFormScreen} />

@@ -1,24 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Avatar,
-  Card,
-  Chip,
-  Icon,
-  PressableScale,
-  pressScales,
-  radii,
-  spacing,
-  Text,
-} from '@/design-system';
+import { Card, Icon, PressableScale, pressScales, radii, spacing, Text } from '@/design-system';
 import { useDraftActions } from '@/hooks/useDraftActions';
 import type { Thread } from '@/services/api/endpoints/api.schemas';
 import type { LocalDraft } from '@/services/outbox';
 
 import { ContentText } from '../ContentText';
 import { DraftActions } from './DraftActions';
-import { DRAFT_STATUS_TINTS, getDraftStatus } from './draftStatus';
+import { DraftHeader } from './DraftHeader';
+import { getDraftStatus } from './draftStatus';
 import { useDraftNote } from './useDraftNote';
 
 interface DraftCardProps {
@@ -40,7 +30,7 @@ export function DraftCard({ draft, thread }: DraftCardProps) {
 
   const summary = (
     <View style={styles.summary}>
-      <DraftHeader draft={draft} showsSubject={!thread} />
+      <DraftHeader draft={draft} isThreadVisible={!!thread} />
       {!!body &&
         (thread ? (
           <ContentText text={body} numberOfLines={12} />
@@ -69,37 +59,6 @@ export function DraftCard({ draft, thread }: DraftCardProps) {
         <DraftActions draft={draft} isThreadVisible={!!thread} onEdit={openComposer} />
       )}
     </Card>
-  );
-}
-
-function DraftHeader({ draft, showsSubject }: { draft: LocalDraft; showsSubject: boolean }) {
-  const { t } = useTranslation();
-  const { to, cc, bcc, subject, attachments } = draft.content;
-  const recipients = [...to, ...cc, ...bcc];
-  const names = recipients.map(({ name, address }) => name || address).join(', ');
-  const status = getDraftStatus(draft);
-
-  return (
-    <View style={styles.row}>
-      <Avatar address={recipients[0]?.address ?? ''} name={recipients[0]?.name} size={36} />
-      <View style={styles.labels}>
-        {!showsSubject && (
-          <Text variant="caption" tone="secondary">
-            {t(`composer.title.${draft.content.kind}`)}
-          </Text>
-        )}
-        <Text variant="strong" numberOfLines={1}>
-          {names || t('drafts.noRecipients')}
-        </Text>
-        {showsSubject && (
-          <Text variant="labelRegular" numberOfLines={1}>
-            {subject || t('common.noSubject')}
-          </Text>
-        )}
-      </View>
-      {attachments.length > 0 && <Icon name="paperclip" size={14} tone="secondary" />}
-      <Chip tint={DRAFT_STATUS_TINTS[status]} label={t(`drafts.status.${status}`)} />
-    </View>
   );
 }
 

@@ -10,7 +10,8 @@ import {
   TEAMMATE_ID,
   THREAD_ID,
 } from '@test/builders';
-import { fillField, pressButton, renderComposer } from '@test/composer';
+import { renderComposer } from '@test/composer';
+import { fillField, pressButton } from '@test/controls';
 import { readStoredDrafts } from '@test/drafts';
 import { emitServerEvent } from '@test/events';
 import { getCurrentRoute } from '@test/render';

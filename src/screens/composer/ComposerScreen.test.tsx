@@ -2,7 +2,8 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 
 import { startApiServer } from '@test/apiServer';
 import { buildMailbox, buildUser, THREAD_ID } from '@test/builders';
-import { fillField, pressButton, renderComposer } from '@test/composer';
+import { renderComposer } from '@test/composer';
+import { fillField, pressButton, selectOption } from '@test/controls';
 import { createExternalFile, readStoredDrafts } from '@test/drafts';
 import { getCurrentRoute, renderScreen } from '@test/render';
 
@@ -57,7 +58,7 @@ describe('addresses', () => {
     await renderComposer(TO_PRIYA, { data: { mailboxes } });
 
     await pressButton(/^From/);
-    await fireEventAsync.press(screen.getByRole('radio', { name: /hello@example.com/ }));
+    await selectOption(/hello@example.com/);
     await pressButton('Send');
 
     expect(await readStoredDrafts()).toMatchObject([

@@ -39,7 +39,7 @@ export function BodyInput({ value, onFocus, ...inputProps }: BodyInputProps) {
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 120, paddingVertical: spacing.sm },
+  input: { minHeight: 88, paddingVertical: spacing.sm },
   ltr: { textAlign: 'left', writingDirection: 'ltr' },
   rtl: { textAlign: 'right', writingDirection: 'rtl' },
 });
