@@ -9,7 +9,6 @@ import { getDevPorts, readPortOffset } from '../ports';
 import { EXPO_ENVIRONMENT } from './expoEnvironment';
 
 const POLL_INTERVAL_MS = 500;
-const SHUTDOWN_TIMEOUT_MS = 15_000;
 
 async function assertPortIsFree(port: number, serviceName: string): Promise<void> {
   const server = createServer().listen(port, 'localhost');
@@ -51,7 +50,6 @@ async function startDevServers(): Promise<void> {
     ],
     {
       killOthersOn: ['success', 'failure'],
-      killTimeout: SHUTDOWN_TIMEOUT_MS,
       successCondition: 'first',
       prefixColors: ['cyan', 'magenta'],
     },

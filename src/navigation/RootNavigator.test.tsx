@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeEventSocket } from '@test/apiServer/eventSocket';
 import { buildThread, buildUser } from '@test/builders';
+import { pressButton } from '@test/controls';
 import { emitServerEvent } from '@test/events';
 import { createFakeDevice } from '@test/fakeDevice';
 import { getCurrentRoute, renderInApp } from '@test/render';
@@ -24,16 +25,16 @@ describe('onboarding', () => {
   it('leads through its pages to sign-in', async () => {
     await renderInApp(<RootNavigator />, { isSignedIn: false });
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Next' }));
-    await userEvent.press(screen.getByRole('button', { name: 'Next' }));
-    await userEvent.press(screen.getByRole('button', { name: 'Get started' }));
+    await pressButton('Next');
+    await pressButton('Next');
+    await pressButton('Get started');
 
     expect(screen.getByLabelText('Email address')).toBeOnTheScreen();
   });
 
   it('stays skipped after a restart', async () => {
     await renderInApp(<RootNavigator />, { isSignedIn: false });
-    await userEvent.press(await screen.findByRole('button', { name: 'Skip' }));
+    await pressButton('Skip');
     await screen.unmountAsync();
 
     await renderInApp(<RootNavigator />, { isSignedIn: false });

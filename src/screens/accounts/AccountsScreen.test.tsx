@@ -5,6 +5,7 @@ import type { Mailbox } from '@/services/api/endpoints/api.schemas';
 import { startApiServer } from '@test/apiServer';
 import { CONSENT_URL } from '@test/apiServer/routes/mailboxes';
 import { buildMailbox, MAILBOX_ID, TEAM_ID } from '@test/builders';
+import { pressButton } from '@test/controls';
 import { emitServerEvent } from '@test/events';
 import { getCurrentRoute, renderScreen } from '@test/render';
 
@@ -26,6 +27,19 @@ describe('the mailbox list', () => {
     await renderAccounts();
 
     expect(screen.getByText('Connect your first mailbox')).toBeOnTheScreen();
+  });
+
+  it('leads an invited newcomer to the Team tab', async () => {
+    await renderScreen('Accounts', AccountsScreen, {
+      data: {
+        mailboxes: [],
+        invitations: [{ membershipId: 'm1', teamId: TEAM_ID, teamName: 'Studio', role: 'member' }],
+      },
+    });
+
+    await pressButton(/You’re invited/);
+
+    expect(getCurrentRoute()).toEqual({ name: 'Tabs', params: { screen: 'Team' } });
   });
 
   it('shows the progress of a first sync', async () => {
@@ -97,7 +111,7 @@ describe('Reconnect', () => {
   it('opens the IMAP form of an IMAP mailbox', async () => {
     await renderAccounts({ syncState: 'authError' });
 
-    await userEvent.press(screen.getByRole('button', { name: 'Reconnect' }));
+    await pressButton('Reconnect');
 
     expect(getCurrentRoute()).toEqual({ name: 'ImapForm', params: { mailboxId: MAILBOX_ID } });
   });
@@ -105,7 +119,7 @@ describe('Reconnect', () => {
   it('authorizes a Gmail mailbox again', async () => {
     const { api } = await renderAccounts({ syncState: 'authError', provider: 'gmail' });
 
-    await userEvent.press(screen.getByRole('button', { name: 'Reconnect' }));
+    await pressButton('Reconnect');
     await screen.findByText(/Sign-in was cancelled/);
 
     expect(api.getRequestBodies('POST /oauth/authorizations')).toEqual([
@@ -126,7 +140,7 @@ describe('OAuth', () => {
     const { api, device } = await renderAccounts();
     device.browser.openAuthSession.mockResolvedValue('dunlin://oauth?state=s1&code=4%2Fabc');
 
-    await userEvent.press(screen.getByRole('button', { name: /Gmail/ }));
+    await pressButton(/Gmail/);
 
     expect(await screen.findByText('mara@gmail.example')).toBeOnTheScreen();
     expect(device.browser.openAuthSession).toHaveBeenCalledWith(CONSENT_URL);
@@ -138,7 +152,7 @@ describe('OAuth', () => {
   it('connects nothing when the browser sheet is closed', async () => {
     const { api } = await renderAccounts();
 
-    await userEvent.press(screen.getByRole('button', { name: /Gmail/ }));
+    await pressButton(/Gmail/);
 
     expect(await screen.findByText(/Nothing was connected/)).toBeOnTheScreen();
     expect(api.getRequests('POST /oauth/completions')).toEqual([]);
@@ -152,7 +166,7 @@ describe('OAuth', () => {
     device.browser.openAuthSession.mockResolvedValue('dunlin://oauth?state=s1&error=denied');
     api.failRoute('POST /oauth/completions', code);
 
-    await userEvent.press(screen.getByRole('button', { name: /Outlook/ }));
+    await pressButton(/Outlook/);
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });

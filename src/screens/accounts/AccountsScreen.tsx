@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AddMailboxRows } from '@/components/AddMailboxRows';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Button, Dock, ScrollTemplate, SectionHeader, Text } from '@/design-system';
+import { useConnectionStatus } from '@/hooks/useConnectionStatus';
 import { useMailboxes } from '@/hooks/useMailboxes';
 import type { RootScreenProps } from '@/navigation/routes';
 import { filterByOwner, MAX_MAILBOX_COUNT } from '@/utils/mailboxRules';
@@ -14,6 +15,7 @@ import { MailboxSection } from './components/MailboxSection';
 
 export function AccountsScreen({ navigation }: RootScreenProps<'Accounts'>) {
   const { t } = useTranslation();
+  const connectionStatus = useConnectionStatus();
   const mailboxesQuery = useMailboxes();
   const ownMailboxes = filterByOwner(mailboxesQuery.data ?? []);
   const [wasEmpty] = useState(mailboxesQuery.data?.length === 0);
@@ -21,6 +23,9 @@ export function AccountsScreen({ navigation }: RootScreenProps<'Accounts'>) {
   return (
     <ScrollTemplate
       title={t('accounts.title')}
+      subtitle={
+        connectionStatus === 'online' ? undefined : t(`inbox.connection.${connectionStatus}`)
+      }
       onBack={navigation.goBack}
       trailing={
         ownMailboxes.length > 0 && (
@@ -46,7 +51,9 @@ export function AccountsScreen({ navigation }: RootScreenProps<'Accounts'>) {
       <QueryBoundary query={mailboxesQuery}>
         {(mailboxes) => (
           <>
-            {mailboxes.length === 0 && <FirstMailboxIntro />}
+            {mailboxes.length === 0 && (
+              <FirstMailboxIntro onOpenTeam={() => navigation.popTo('Tabs', { screen: 'Team' })} />
+            )}
             <MailboxSection title={t('accounts.ownSection')} mailboxes={ownMailboxes} />
             <MailboxSection
               title={t('accounts.sharedSection')}

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { QueryBoundary } from '@/components/QueryBoundary';
-import { ConfirmDialog, EmptyState, ScrollTemplate, Text } from '@/design-system';
+import { ConfirmDialog, EmptyState, ScrollTemplate, spacing, Text } from '@/design-system';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { SortingRule } from '@/services/api/endpoints/api.schemas';
 
@@ -33,7 +34,7 @@ export function SortingRulesScreen({ navigation }: RootScreenProps<'SortingRules
             />
           ) : (
             <>
-              <Text variant="smallBody" tone="secondary">
+              <Text variant="smallBody" tone="secondary" style={styles.intro}>
                 {t('settings.rules.intro')}
               </Text>
               {rules.map((rule) => (
@@ -59,3 +60,7 @@ export function SortingRulesScreen({ navigation }: RootScreenProps<'SortingRules
     </ScrollTemplate>
   );
 }
+
+const styles = StyleSheet.create({
+  intro: { marginVertical: spacing.sm },
+});

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { FormField } from '@/components/FormField';
 import { FormTemplate } from '@/components/FormTemplate';
@@ -64,6 +65,7 @@ function ToneForm({ user }: { user: User }) {
                 tone="secondary"
                 label={t('common.removeItem', { name })}
                 onPress={() => samples.remove(index)}
+                style={styles.removeButton}
               />
             }
           />
@@ -105,3 +107,7 @@ function ToneForm({ user }: { user: User }) {
     </FormTemplate>
   );
 }
+
+const styles = StyleSheet.create({
+  removeButton: { alignSelf: 'flex-start' },
+});
