@@ -69,7 +69,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	if err != nil {
 		return nil, err
 	}
-	db, err := database.Open(ctx, settings.DatabaseURL, dependencies.Clock, dependencies.Logger)
+	db, err := database.Open(ctx, settings.DatabaseURL, settings.DatabaseMaxConnections, dependencies.Clock, dependencies.Logger)
 	if err != nil {
 		return nil, errors.Join(err, redisClient.Close())
 	}

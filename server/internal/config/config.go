@@ -48,7 +48,8 @@ type Config struct {
 
 // Tuning holds the settings that have a default in every environment.
 type Tuning struct {
-	AuthRequestsPerMinute int `env:"AUTH_REQUESTS_PER_MINUTE" envDefault:"120"`
+	AuthRequestsPerMinute  int `env:"AUTH_REQUESTS_PER_MINUTE" envDefault:"120"`
+	DatabaseMaxConnections int `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
 
 	Worker queue.WorkerConfig
 	Ingest ingest.Config

@@ -30,6 +30,7 @@ func (config Config) validate() error {
 		config.validateServiceURL("AI_BASE_URL", config.AI.BaseURL, "https", "http"),
 		config.AI.Validate(),
 		requirePositive("AUTH_REQUESTS_PER_MINUTE", config.AuthRequestsPerMinute),
+		requirePositive("DATABASE_MAX_CONNECTIONS", config.DatabaseMaxConnections),
 		requirePositive("JOB_POLL_INTERVAL", config.Worker.JobPollInterval),
 		requirePositive("WATCHER_CONCURRENCY", config.Worker.WatcherConcurrency),
 		requirePositive("FIRST_SYNC_CONCURRENCY", config.Worker.FirstSyncConcurrency),

@@ -5,8 +5,10 @@ import (
 	"crypto/tls"
 	"crypto/x509"
 	"errors"
+	"io"
 	"net"
 	"net/netip"
+	"os"
 	"strconv"
 
 	"dunlin/server/internal/platform/ssrf"
@@ -58,7 +60,17 @@ func (dialer Dialer) Dial(ctx context.Context, endpoint Endpoint) (net.Conn, err
 	tlsConnection := tls.Client(connection, dialer.NewTLSConfig(endpoint.Host))
 	if err := tlsConnection.HandshakeContext(ctx); err != nil {
 		_ = connection.Close()
-		return nil, &ConnectionError{Cause: CauseTLS, Err: err}
+		return nil, &ConnectionError{Cause: classifyHandshakeError(err), Err: err}
 	}
 	return tlsConnection, nil
+}
+
+// classifyHandshakeError treats a closed connection as an outage: a load balancer accepts
+// connections for a server that is down.
+func classifyHandshakeError(err error) Cause {
+	var syscallError *os.SyscallError
+	if errors.Is(err, io.EOF) || errors.As(err, &syscallError) {
+		return CauseUnreachable
+	}
+	return CauseTLS
 }

@@ -66,6 +66,7 @@ func Start(t testing.TB, options ...Option) *Harness {
 	}
 	tuning, err := config.ParseSection[config.Tuning](map[string]string{"JOB_POLL_INTERVAL": "200ms"})
 	require.NoError(t, err)
+	tuning.DatabaseMaxConnections = testinfra.MaxConnectionCount
 	h.Config = config.Config{
 		HTTPAddr:       "127.0.0.1:0",
 		PublicURL:      "https://dunlin.example",

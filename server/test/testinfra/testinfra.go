@@ -19,6 +19,9 @@ import (
 	"dunlin/server/internal/platform/storage"
 )
 
+// MaxConnectionCount keeps parallel tests within PostgreSQL's default of 100 connections.
+const MaxConnectionCount = 5
+
 const (
 	waitTimeout      = 60 * time.Second
 	waitPollInterval = 25 * time.Millisecond
@@ -28,7 +31,7 @@ const (
 func New(t testing.TB) platform.Infrastructure {
 	t.Helper()
 	clock, logger := NewClock(), NewLogger(t)
-	db, err := database.Open(t.Context(), CreateDatabase(t), clock, logger)
+	db, err := database.Open(t.Context(), CreateDatabase(t), MaxConnectionCount, clock, logger)
 	require.NoError(t, err)
 	t.Cleanup(func() { _ = database.Close(db) })
 	redisClient := redis.NewClient(&redis.Options{Addr: StartRedis(t).Addr()})

@@ -22,15 +22,14 @@ import (
 )
 
 const (
-	maxConnectionCount = 20
-	maxIdleTime        = time.Minute
-	connectTimeout     = 10 * time.Second
+	maxIdleTime    = time.Minute
+	connectTimeout = 10 * time.Second
 	// createBatchSize keeps an INSERT of the widest table below PostgreSQL's 65,535 parameters.
 	createBatchSize = 1000
 )
 
 // Open connects to databaseURL and migrates the schema.
-func Open(ctx context.Context, databaseURL string, clock clockwork.Clock, logger *slog.Logger) (*gorm.DB, error) {
+func Open(ctx context.Context, databaseURL string, maxConnectionCount int, clock clockwork.Clock, logger *slog.Logger) (*gorm.DB, error) {
 	connectionConfig, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
