@@ -23,6 +23,11 @@ func (service *Service) ImportMailbox(ctx context.Context, mailboxID uuid.UUID) 
 }
 
 func (session *session) importBacklog(ctx context.Context) error {
+	if session.mailbox.SyncedCount == 0 {
+		if err := session.importNewestMail(ctx); err != nil {
+			return err
+		}
+	}
 	for _, source := range session.imapMailboxes {
 		if source.IsImported {
 			continue

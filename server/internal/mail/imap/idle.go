@@ -13,15 +13,19 @@ func (client *Client) Idle(wait func(changed, closed <-chan struct{})) error {
 		wait(client.changes, client.protocol.Closed())
 		return nil
 	}
+	err := client.runIdle(wait)
+	if client.isIdleRejected = IsRejected(err); client.isIdleRejected {
+		return nil
+	}
+	return err
+}
+
+func (client *Client) runIdle(wait func(changed, closed <-chan struct{})) error {
 	var command *imapclient.IdleCommand
 	err := client.run("start IDLE", func() (err error) {
 		command, err = client.protocol.Idle()
 		return err
 	})
-	if IsRejected(err) {
-		client.isIdleRejected = true
-		return client.Idle(wait)
-	}
 	if err != nil {
 		return err
 	}

@@ -63,7 +63,9 @@ func (login xoauth2Client) Start() (mechanism string, initialResponse []byte, er
 	return "XOAUTH2", []byte("user=" + login.username + "\x01auth=Bearer " + login.accessToken + "\x01\x01"), nil
 }
 
-// Next answers the error challenge with an empty response, after which the server gives its reason.
+// Next acknowledges the error challenge, after which the server gives its reason. It sends the dummy
+// response of RFC 7628, because go-imap encodes an empty one as "=", which Dovecot rejects as invalid
+// base64. The reason, which may be throttling, would then be lost.
 func (xoauth2Client) Next([]byte) ([]byte, error) {
-	return nil, nil
+	return []byte{1}, nil
 }
