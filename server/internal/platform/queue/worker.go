@@ -16,7 +16,8 @@ import (
 )
 
 const (
-	taskCheckInterval = 50 * time.Millisecond
+	// taskCheckInterval is how long an idle pool waits before it looks for a task again.
+	taskCheckInterval = 100 * time.Millisecond
 	shutdownTimeout   = 20 * time.Second
 	// uniquePollCount is the number of polls during which a waiting task is not enqueued again.
 	uniquePollCount = 5
@@ -93,12 +94,7 @@ func (worker *Worker) Run(ctx context.Context) error {
 			server.Shutdown()
 		})
 	}
-	for _, job := range worker.jobs {
-		if job.FindDue != nil {
-			running.Go(func() { worker.pollDueWork(ctx, job) })
-		}
-	}
-	<-ctx.Done()
+	worker.pollDueWork(ctx)
 	return nil
 }
 
@@ -149,20 +145,28 @@ func (worker *Worker) runJob(ctx context.Context, job Job, id uuid.UUID) {
 	worker.taskDuration.WithLabelValues(job.Type.Name, outcome).Observe(time.Since(startTime).Seconds())
 }
 
-func (worker *Worker) pollDueWork(ctx context.Context, job Job) {
-	unique := asynq.Unique(max(time.Second, uniquePollCount*worker.config.JobPollInterval))
+func (worker *Worker) pollDueWork(ctx context.Context) {
 	ticker := time.NewTicker(worker.config.JobPollInterval)
 	defer ticker.Stop()
 	for {
-		ids, err := job.FindDue(ctx)
-		if err != nil && ctx.Err() == nil {
-			worker.logger.WarnContext(ctx, "find due work", "type", job.Type.Name, "error", err)
+		for _, job := range worker.jobs {
+			if job.FindDue != nil {
+				worker.enqueueDueWork(ctx, job)
+			}
 		}
-		worker.client.enqueueTasks(ctx, job.Type, ids, unique)
 		select {
 		case <-ctx.Done():
 			return
 		case <-ticker.C:
 		}
 	}
+}
+
+func (worker *Worker) enqueueDueWork(ctx context.Context, job Job) {
+	ids, err := job.FindDue(ctx)
+	if err != nil && ctx.Err() == nil {
+		worker.logger.WarnContext(ctx, "find due work", "type", job.Type.Name, "error", err)
+	}
+	uniqueDuration := max(time.Second, uniquePollCount*worker.config.JobPollInterval)
+	worker.client.enqueueTasks(ctx, job.Type, ids, asynq.Unique(uniqueDuration))
 }
