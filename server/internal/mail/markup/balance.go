@@ -19,11 +19,11 @@ func Balance(tokens iter.Seq[html.Token]) iter.Seq[html.Token] {
 		for token := range tokens {
 			switch {
 			case token.Type == html.TextToken || IsStylesheet(token):
-				stack.emit(token)
+				stack.emitToken(token)
 			case token.Type == html.StartTagToken:
 				stack.openElement(token)
 			default:
-				stack.closeElement(token.DataAtom)
+				stack.closeElement(token.Data)
 			}
 			if stack.isStopped {
 				return
@@ -34,31 +34,31 @@ func Balance(tokens iter.Seq[html.Token]) iter.Seq[html.Token] {
 }
 
 type elementStack struct {
-	elements  []atom.Atom
+	names     []string
 	yield     func(html.Token) bool
 	isStopped bool
 }
 
-func (stack *elementStack) emit(token html.Token) {
+func (stack *elementStack) emitToken(token html.Token) {
 	stack.isStopped = stack.isStopped || !stack.yield(token)
 }
 
 func (stack *elementStack) openElement(tag html.Token) {
-	// These and unknown elements, such as Word's <o:p>, have no effect on the layout.
-	if tag.DataAtom == 0 || tag.DataAtom == atom.Html || tag.DataAtom == atom.Head || tag.DataAtom == atom.Form {
+	// These have no effect on the layout, and old mail opens and closes them at any depth.
+	if tag.DataAtom == atom.Html || tag.DataAtom == atom.Head || tag.DataAtom == atom.Form {
 		return
 	}
-	stack.closeImpliedElements(tag.DataAtom)
-	if len(stack.elements) >= maxDepth && !IsVoid(tag.DataAtom) && tag.DataAtom != atom.A {
+	stack.closeImpliedElements(tag)
+	if len(stack.names) >= maxDepth && !IsVoid(tag.DataAtom) && tag.DataAtom != atom.A {
 		if isBlock(tag.DataAtom) {
 			stack.addLineBreak()
 		}
 		return
 	}
-	stack.emit(tag)
-	stack.elements = append(stack.elements, tag.DataAtom)
+	stack.emitToken(tag)
+	stack.names = append(stack.names, tag.Data)
 	if IsVoid(tag.DataAtom) {
-		stack.closeFrom(len(stack.elements) - 1)
+		stack.closeFrom(len(stack.names) - 1)
 	}
 }
 
@@ -66,38 +66,37 @@ func (stack *elementStack) addLineBreak() {
 	stack.openElement(html.Token{Type: html.StartTagToken, DataAtom: atom.Br, Data: "br"})
 }
 
-func (stack *elementStack) closeImpliedElements(opening atom.Atom) {
-	if isBlock(opening) {
-		stack.closeNearest(atom.P, atom.Table)
+func (stack *elementStack) closeImpliedElements(opening html.Token) {
+	if isBlock(opening.DataAtom) {
+		stack.closeNearest("p", "table")
 	}
-	switch opening {
-	case atom.Td, atom.Th:
-		stack.closeNearest(atom.Td, atom.Table)
-		stack.closeNearest(atom.Th, atom.Table)
-	case atom.Tr, atom.Tbody, atom.A:
-		stack.closeNearest(opening, atom.Table)
-	case atom.Li:
-		stack.closeNearest(atom.Li, atom.Ul, atom.Ol, atom.Table)
-	default:
+	switch opening.Data {
+	case "td", "th":
+		stack.closeNearest("td", "table")
+		stack.closeNearest("th", "table")
+	case "tr", "tbody", "a":
+		stack.closeNearest(opening.Data, "table")
+	case "li":
+		stack.closeNearest("li", "ul", "ol", "table")
 	}
 }
 
-func (stack *elementStack) closeElement(element atom.Atom) {
-	switch element {
-	case atom.Br:
+func (stack *elementStack) closeElement(name string) {
+	switch name {
+	case "br":
 		// Browsers read </br> as <br>.
 		stack.addLineBreak()
-	case atom.Body:
-		stack.closeNearest(atom.Body)
+	case "body":
+		stack.closeNearest(name)
 	default:
-		stack.closeNearest(element, atom.Table)
+		stack.closeNearest(name, "table")
 	}
 }
 
-// closeNearest closes the innermost open element, unless one of boundaries is open inside it.
-func (stack *elementStack) closeNearest(element atom.Atom, boundaries ...atom.Atom) {
-	for index, candidate := range slices.Backward(stack.elements) {
-		if candidate == element {
+// closeNearest closes the innermost element called name, unless one of boundaries is open inside it.
+func (stack *elementStack) closeNearest(name string, boundaries ...string) {
+	for index, candidate := range slices.Backward(stack.names) {
+		if candidate == name {
 			stack.closeFrom(index)
 			return
 		}
@@ -108,10 +107,10 @@ func (stack *elementStack) closeNearest(element atom.Atom, boundaries ...atom.At
 }
 
 func (stack *elementStack) closeFrom(index int) {
-	for _, element := range slices.Backward(stack.elements[index:]) {
-		stack.emit(html.Token{Type: html.EndTagToken, DataAtom: element, Data: element.String()})
+	for _, name := range slices.Backward(stack.names[index:]) {
+		stack.emitToken(html.Token{Type: html.EndTagToken, DataAtom: atom.Lookup([]byte(name)), Data: name})
 	}
-	stack.elements = stack.elements[:index]
+	stack.names = stack.names[:index]
 }
 
 // IsVoid reports whether HTML writes element without an end tag.

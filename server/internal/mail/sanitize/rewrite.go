@@ -90,6 +90,9 @@ func (rewriter *rewriter) writeStartTag(tag html.Token, isHistory bool) {
 func (rewriter *rewriter) writeToken(token html.Token) {
 	if token.DataAtom == atom.Body {
 		token.Data = "div"
+	} else if token.Type != html.TextToken && token.DataAtom == 0 {
+		// Browsers style an unknown element, such as Word's <o:p>, as a span.
+		token.Data = "span"
 	}
 	rewriter.output.WriteString(token.String())
 }

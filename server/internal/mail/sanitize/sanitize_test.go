@@ -42,6 +42,7 @@ func TestSanitizeKeepsTheDesign(t *testing.T) {
 		`<head><style>.a { color: red }</style></head><p class=a>text`: `<style>.a{color:red}</style><p class="a">text</p>`,
 		`<table width=600 bgcolor=#eee><tr><td align=right>text`:       `<table width="600" bgcolor="#eee"><tr><td align="right">text</td></tr></table>`,
 		`<body text="#111" style="margin: 0">text</body>`:              `<div style="color:#111;margin:0">text</div>`,
+		`<webversion style="color:red">text</webversion>`:              `<span style="color:red">text</span>`,
 		`<frame><noscript>text`:                                        `text`,
 		`</div></td>text`:                                              `text`,
 	} {
