@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"dunlin/server/api"
+	"dunlin/server/internal/model"
 	"dunlin/server/internal/platform/queue"
 )
 
@@ -79,7 +80,7 @@ func (service *Service) processDraft(ctx context.Context, draftID uuid.UUID) err
 }
 
 // dueIn is a scope for drafts in one of sendStates whose next attempt is due.
-func (service *Service) dueIn(sendStates ...api.SendState) func(*gorm.DB) *gorm.DB {
+func (service *Service) dueIn(sendStates ...api.SendState) model.Scope {
 	return func(db *gorm.DB) *gorm.DB {
 		return db.Where("send_state IN ? AND next_attempt_at <= ?", sendStates, service.Clock.Now())
 	}

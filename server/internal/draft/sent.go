@@ -28,7 +28,7 @@ const (
 var selfCopyingSMTPHosts = []string{"smtp.gmail.com", "smtp.googlemail.com"}
 
 // markSent first adds the message to its thread, so that a client never sees a sent draft whose
-// message is missing. Should that fail, storeSentCopy repeats it.
+// message is missing. Should that fail, the message arrives with its Sent copy.
 func (service *Service) markSent(ctx context.Context, draft *Draft) error {
 	ingestCtx, cancel := context.WithTimeout(ctx, recordTimeout)
 	defer cancel()
@@ -115,8 +115,11 @@ func (service *Service) appendSentCopy(ctx context.Context, draft Draft) error {
 	if err := service.DB.WithContext(ctx).Take(&mailbox, "id = ? AND removed_at IS NULL", draft.MailboxID).Error; err != nil {
 		return ignoreObsolete(err)
 	}
+	if storesOwnSentCopy(mailbox) {
+		return nil
+	}
 	raw, err := service.ingestSentMessage(ctx, draft)
-	if err != nil || storesOwnSentCopy(mailbox) {
+	if err != nil {
 		return err
 	}
 	return service.SentMailbox.AppendSentMessage(ctx, mailbox.ID, draft.ProviderMessageID, raw)

@@ -15,8 +15,12 @@ import (
 	"dunlin/server/internal/platform/apperror"
 )
 
-// maxTotalAttachmentSize fits Gmail's limit after base64 encoding; 25 MiB would not leave room for a body.
-const maxTotalAttachmentSize = 25_000_000
+const (
+	// maxTotalAttachmentSize fits Gmail's limit after base64 encoding; 25 MiB would leave no room for a body.
+	maxTotalAttachmentSize = 25_000_000
+	// maxUploadCount keeps the message below the number of MIME parts that sync parses.
+	maxUploadCount = 500
+)
 
 // UploadInput is a file to attach.
 type UploadInput struct {
@@ -128,6 +132,9 @@ func (service *Service) deleteUploadObjects(ctx context.Context, uploads ...Uplo
 func checkNewUpload(draft Draft, size int64) error {
 	if draft.SendState != api.SendStateEditing {
 		return newNotEditableError(draft)
+	}
+	if len(draft.Uploads) >= maxUploadCount {
+		return apperror.New(api.ErrorCodeAttachmentsTooLarge, "a draft may have at most %d uploads", maxUploadCount)
 	}
 	return checkTotalSize(draft.sumAttachmentSizes() + size)
 }

@@ -2,6 +2,7 @@ package smtp
 
 import (
 	"bytes"
+	"crypto/rand"
 	"fmt"
 	"io"
 	netmail "net/mail"
@@ -10,7 +11,6 @@ import (
 	"strings"
 	"time"
 
-	"github.com/google/uuid"
 	gomail "github.com/wneessen/go-mail"
 
 	"dunlin/server/internal/mail"
@@ -48,7 +48,7 @@ type Attachment struct {
 
 // GenerateMessageID returns a unique message ID in the domain of senderAddress.
 func GenerateMessageID(senderAddress string) string {
-	return uuid.NewString() + "@" + getDomain(senderAddress)
+	return strings.ToLower(rand.Text()) + "@" + getDomain(senderAddress)
 }
 
 // GetEnvelope returns the sender and each recipient once.

@@ -1,7 +1,6 @@
 package smtp
 
 import (
-	"errors"
 	"fmt"
 	"slices"
 	"strconv"
@@ -57,11 +56,13 @@ func (session *Session) sendRecipients(recipients []string) error {
 		if err == nil {
 			continue
 		}
-		if recipientReply := getReply(err); !recipientReply.isPermanent() || recipientReply.isQuotaExceeded() {
+		recipientReply := getReply(err)
+		if !recipientReply.isPermanent() || recipientReply.isQuotaExceeded() {
 			return newSubmissionError("RCPT TO", err)
 		}
 		rejection.RejectedRecipients = append(rejection.RejectedRecipients, recipient)
-		rejection.Err = errors.Join(rejection.Err, err)
+		// The reply's text usually repeats the address, which must stay out of the log.
+		rejection.Err = fmt.Errorf("SMTP RCPT TO: reply code %d", recipientReply.code)
 	}
 	if rejection.Err != nil {
 		return rejection
