@@ -16,19 +16,16 @@ export function useMoveThreads() {
   return useCallback(
     (threads: Thread[], status: ThreadStatus, snoozeUntil?: Date) => {
       const time = snoozeUntil ? formatUpcomingTime(formatters, snoozeUntil) : '';
-      const result = t(`inbox.moved.${status}`, { time });
+      const count = threads.length;
 
       applyUndoableUpdate({
         threads,
         update: { status, snoozeUntil: snoozeUntil?.toISOString() },
         getInverseUpdate: (thread) => ({ status: thread.status, snoozeUntil: thread.snoozeUntil }),
         message:
-          threads.length === 1
-            ? result
-            : t('common.labelWithCount', {
-                label: result,
-                total: formatters.formatNumber(threads.length),
-              }),
+          count === 1
+            ? t(`inbox.moved.${status}`, { time })
+            : t(`inbox.movedSeveral.${status}`, { count }),
       });
     },
     [applyUndoableUpdate, formatters, t],

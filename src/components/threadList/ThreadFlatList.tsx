@@ -2,9 +2,9 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type FlatList } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import { Button, durations, spacing, Spinner } from '@/design-system';
+import { Button, ROW_TRANSITION, spacing, Spinner } from '@/design-system';
 import type { ThreadListResult } from '@/hooks/useThreadList';
 import type { Thread, ThreadStatus } from '@/services/api/endpoints/api.schemas';
 
@@ -27,7 +27,6 @@ interface ThreadFlatListProps {
 const ROWS_PER_SCREEN = 7;
 const RENDERED_SCREEN_COUNT = 7;
 const PRELOAD_SCREEN_COUNT = 2;
-const ROW_TRANSITION = LinearTransition.duration(durations.pop);
 
 export function ThreadFlatList({
   list,

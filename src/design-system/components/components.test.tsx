@@ -22,6 +22,7 @@ describe('Avatar', () => {
     ['Anna van der Berg', 'AB'],
     ['"émile" (work)', 'ÉW'],
     ['🎉 Deals', 'D'],
+    ['ليلى حداد', 'ل'],
     [undefined, 'JD'],
   ])('shows the name %p as %p', async (name, expected) => {
     await renderComponent(<Avatar name={name} address="jane.doe@example.org" />);

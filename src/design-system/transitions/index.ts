@@ -1,1 +1,2 @@
+export * from './rowTransition';
 export * from './stackTransitions';

@@ -61,6 +61,17 @@ test("a group's count covers every page", async () => {
   expect(await screen.findByText('Awaiting their reply · 51')).toBeOnTheScreen();
 });
 
+test('a long first group expands on request', async () => {
+  const awaitingMe = ['a', 'b', 'c', 'd'].map((id) =>
+    buildFollowUp(5, { id, followUpState: 'awaitingMe' }),
+  );
+  await renderFollowUps([...awaitingMe, buildFollowUp()]);
+
+  await pressButton('Show 1 more');
+
+  expect(screen.getAllByText('Draft reply')).toHaveLength(4);
+});
+
 test('picking a nudge opens it in the Composer', async () => {
   await renderFollowUps();
 

@@ -45,8 +45,9 @@ export function Avatar({ address, name, size = 40 }: AvatarProps) {
 /** Returns the first letter of the first and of the last word in `name`. */
 function getInitials(name: string): string {
   const letters = name.split(/[\s._]+/).flatMap((word) => /\p{L}/u.exec(word)?.[0] ?? []);
-  const initials = letters.length > 2 ? [letters[0], letters.at(-1)] : letters;
-  return initials.join('').toUpperCase();
+  const [first = '', ...others] = letters.map((letter) => letter.toUpperCase());
+  // In a script without letter case, two initials would read as a word.
+  return first === first.toLowerCase() ? first : first + (others.at(-1) ?? '');
 }
 
 const styles = StyleSheet.create({

@@ -42,10 +42,13 @@ export function ChoiceGroup<Value extends string | undefined>({
             style={[styles.choice, grid && styles.gridChoice]}
           >
             {choice.icon && <Icon name={choice.icon} size={16} tone={choice.tint} />}
-            <Text variant={isSelected ? 'labelStrong' : 'label'} style={styles.label}>
+            <Text
+              variant={isSelected ? 'labelStrong' : 'label'}
+              style={grid ? styles.gridLabel : styles.label}
+            >
               {choice.label}
             </Text>
-            {isSelected && <Icon name="check" size={16} tone="accent" />}
+            {grid && isSelected && <Icon name="check" size={16} tone="accent" />}
           </Card>
         );
       })}
@@ -58,6 +61,7 @@ const styles = StyleSheet.create({
   choice: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.sm,
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
@@ -65,5 +69,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
   },
   gridChoice: { flexGrow: 1, flexBasis: '40%' },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexShrink: 1 },
+  gridLabel: { flex: 1 },
 });

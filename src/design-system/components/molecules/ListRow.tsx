@@ -119,6 +119,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   labels: { flex: 1 },
-  value: { maxWidth: '40%' },
+  value: { maxWidth: '48%' },
   footer: { gap: spacing.sm, paddingHorizontal: ROW_PADDING, paddingBottom: spacing.md },
 });

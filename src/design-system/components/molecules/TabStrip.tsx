@@ -60,7 +60,7 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStr
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     strip: { flexGrow: 0, flexShrink: 0 },
-    content: { paddingHorizontal: 10 },
+    content: { paddingHorizontal: 10, paddingBottom: 6 },
     target: { justifyContent: 'center' },
     tab: {
       flexDirection: 'row',

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useMemo, useState, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -12,13 +11,14 @@ import {
   type ToastOptions,
 } from '../../hooks';
 import { spacing } from '../../tokens';
+import { SheetHost } from './SheetHost';
 import { Toast } from './Toast';
 
 /** Hosts sheets, dialogs and toasts above `children`. Sheets see only the contexts around it. */
 export function OverlayProvider({ children }: PropsWithChildren) {
   return (
     <ToastProvider>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetHost>{children}</SheetHost>
     </ToastProvider>
   );
 }

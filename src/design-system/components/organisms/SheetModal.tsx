@@ -4,7 +4,8 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { Easing, interpolate, useAnimatedStyle } from 'react-native-reanimated';
@@ -12,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { InSheetContext, useBackHandler, useThemedStyles, type Theme } from '../../hooks';
 import { durations, radii, spacing } from '../../tokens';
+import { SheetContainer } from './SheetHost';
 
 interface SheetModalProps {
   /** The accessibility label of the dialog. */
@@ -29,8 +31,11 @@ export function SheetModal({ label, detached = false, onClose, children }: Sheet
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const navigation = useContext(NavigationContext);
 
   useBackHandler(true, onClose);
+  // A notification or a link can open another screen, which the portal would otherwise cover.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
   useLayoutEffect(() => {
     const modal = modalRef.current;
     Keyboard.dismiss();
@@ -67,15 +72,6 @@ export function SheetModal({ label, detached = false, onClose, children }: Sheet
         <InSheetContext value>{children}</InSheetContext>
       </View>
     </BottomSheetModal>
-  );
-}
-
-function SheetContainer({ children }: PropsWithChildren) {
-  const styles = useThemedStyles(createStyles);
-  return (
-    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
-      {children}
-    </View>
   );
 }
 
@@ -117,7 +113,6 @@ function SheetHandle() {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    container: { pointerEvents: 'box-none' },
     backdrop: { flex: 1, backgroundColor: colors.backdrop },
     background: {
       borderRadius: radii.sheet,

@@ -39,7 +39,9 @@ export function TabBar<Value extends string>({ tabs, value, onChange }: TabBarPr
             onPress={() => onChange(tab.value)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
-            <Icon name={tab.icon} tone={tone} />
+            <View style={styles.icon}>
+              <Icon name={tab.icon} tone={tone} />
+            </View>
             <Text
               variant="chip"
               tone={tone}
@@ -80,5 +82,7 @@ const createStyles = ({ colors }: Theme) =>
       borderWidth: sizes.border,
       borderColor: 'transparent',
     },
+    // Tabs are equally wide unless a label is wider than this.
+    icon: { width: 64, maxWidth: '100%', alignItems: 'center' },
     selectedTab: { backgroundColor: colors.selectedFill, borderColor: colors.selectedBorder },
   });

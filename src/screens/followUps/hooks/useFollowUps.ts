@@ -1,8 +1,17 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useThreadList } from '@/hooks/useThreadList';
 import type { Thread } from '@/services/api/endpoints/api.schemas';
 import type { AwaitingState } from '@/services/threads/threadCounts';
+
+export type FollowUpItem = { key: string } & (
+  | { kind: 'header'; state: AwaitingState; threadCount: number }
+  | { kind: 'card'; state: AwaitingState; thread: Thread }
+  | { kind: 'expander'; hiddenCount: number }
+);
+
+// With more cards in the first group, the second one would start below the screen.
+const COLLAPSED_CARD_COUNT = 3;
 
 export function getWaitingSince(thread: Thread): string {
   return thread.followUpSince ?? thread.lastMessageAt;
@@ -12,7 +21,7 @@ function compareLongestWaitFirst(first: Thread, second: Thread): number {
   return Date.parse(getWaitingSince(first)) - Date.parse(getWaitingSince(second));
 }
 
-function useFollowUpSection(state: AwaitingState) {
+function useFollowUpGroup(state: AwaitingState) {
   const { query, threads } = useThreadList(useMemo(() => ({ followUpState: state }), [state]));
   const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = query;
 
@@ -21,15 +30,38 @@ function useFollowUpSection(state: AwaitingState) {
     if (data && hasNextPage && fetchStatus === 'idle' && !isError) void fetchNextPage();
   }, [data, hasNextPage, fetchStatus, isError, fetchNextPage]);
 
-  return { key: state, query, data: [...(threads ?? [])].sort(compareLongestWaitFirst) };
+  return { state, query, threads: [...(threads ?? [])].sort(compareLongestWaitFirst) };
 }
 
-/** Until both groups have data, `sections` is empty and `query` is the query of one that has none. */
-export function useFollowUps() {
-  const awaitingMe = useFollowUpSection('awaitingMe');
-  const awaitingThem = useFollowUpSection('awaitingThem');
-  const { query } = awaitingMe.query.data ? awaitingThem : awaitingMe;
-  const sections = query.data ? [awaitingMe, awaitingThem] : [];
+function buildItems(
+  state: AwaitingState,
+  threads: Thread[],
+  maxCardCount = Infinity,
+): FollowUpItem[] {
+  if (threads.length === 0) return [];
+  const hiddenCount = threads.length - maxCardCount;
 
-  return { query, sections: sections.filter(({ data }) => data.length > 0) };
+  const items: FollowUpItem[] = [
+    { kind: 'header', key: state, state, threadCount: threads.length },
+  ];
+  for (const thread of threads.slice(0, maxCardCount)) {
+    items.push({ kind: 'card', key: `${state}/${thread.id}`, state, thread });
+  }
+  if (hiddenCount > 0) items.push({ kind: 'expander', key: `${state}/expander`, hiddenCount });
+  return items;
+}
+
+/** Until both groups have data, `items` is empty and `query` is the query of one that has none. */
+export function useFollowUps() {
+  const first = useFollowUpGroup('awaitingMe');
+  const second = useFollowUpGroup('awaitingThem');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { query } = first.query.data ? second : first;
+  const isCollapsed = !isExpanded && second.threads.length > 0;
+
+  const items = [
+    ...buildItems(first.state, first.threads, isCollapsed ? COLLAPSED_CARD_COUNT : Infinity),
+    ...buildItems(second.state, second.threads),
+  ];
+  return { query, items: query.data ? items : [], expandFirstGroup: () => setIsExpanded(true) };
 }

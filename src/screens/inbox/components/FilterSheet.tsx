@@ -85,14 +85,14 @@ export function FilterSheet({ visible, filter, onClose }: FilterSheetProps) {
       <SectionHeader title={t('inbox.filter.mailbox')} />
       <ChoiceGroup
         label={t('inbox.filter.mailbox')}
-        choices={[{ value: undefined, label: t('inbox.filter.allMailboxes') }, ...mailboxChoices]}
+        choices={[{ value: undefined, label: t('inbox.filter.all') }, ...mailboxChoices]}
         value={filter.mailbox?.id}
         onChange={(mailboxId) => applyChange({ mailboxId })}
       />
       <SectionHeader title={t('inbox.filter.category')} />
       <ChoiceGroup
         label={t('inbox.filter.category')}
-        choices={[{ value: undefined, label: t('inbox.filter.allCategories') }, ...categoryChoices]}
+        choices={[{ value: undefined, label: t('inbox.filter.all') }, ...categoryChoices]}
         value={filter.category}
         onChange={(category) => applyChange({ category })}
       />
