@@ -105,6 +105,7 @@ function CustomTimeForm({ onSelect }: TimeSelectionProps) {
         locale={locale.tag}
         colorScheme={isDark ? 'dark' : 'light'}
         accessibilityLabel={t('snooze.custom')}
+        renderButton={(button) => <Button variant="secondary" {...button} />}
         onChange={changeTime}
       />
       {isRejected && (

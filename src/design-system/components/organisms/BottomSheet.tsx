@@ -54,14 +54,13 @@ function SheetContent({
   const bottomPadding = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   const [footerHeight, measureFooter] = useLayoutHeight();
 
-  // The library sizes the sheet by the scroll content alone, so the footer overlaps its padding.
+  // The library sizes the sheet by the scroll content alone, so the footer overlaps a spacer in it.
   return (
     <>
       <BottomSheetScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         stickyHeaderIndices={[0]}
-        contentContainerStyle={{ paddingBottom: footer ? footerHeight : bottomPadding }}
       >
         <View>
           <View style={styles.header}>
@@ -82,6 +81,7 @@ function SheetContent({
           </View>
         </View>
         <View style={styles.body}>{children}</View>
+        <View style={{ height: footer ? footerHeight : bottomPadding }} />
       </BottomSheetScrollView>
       {!!footer && (
         <View

@@ -11,7 +11,7 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { Easing, interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { InSheetContext, useBackHandler, useThemedStyles, type Theme } from '../../hooks';
+import { InSheetContext, useBackHandler, useThemedStyles, useToast, type Theme } from '../../hooks';
 import { durations, radii, spacing } from '../../tokens';
 import { SheetContainer } from './SheetHost';
 
@@ -30,6 +30,7 @@ const SLIDE_ANIMATION = { duration: durations.push, easing: Easing.out(Easing.cu
 export function SheetModal({ label, detached = false, onClose, children }: SheetModalProps) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const { hideToast } = useToast();
   const modalRef = useRef<BottomSheetModal>(null);
   const navigation = useContext(NavigationContext);
 
@@ -39,9 +40,10 @@ export function SheetModal({ label, detached = false, onClose, children }: Sheet
   useLayoutEffect(() => {
     const modal = modalRef.current;
     Keyboard.dismiss();
+    hideToast();
     modal?.present();
     return () => modal?.dismiss();
-  }, []);
+  }, [hideToast]);
 
   // The library also reports the dismissal that follows an unmount, when the ref is already null.
   function reportUserDismissal() {

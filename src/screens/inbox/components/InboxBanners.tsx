@@ -1,3 +1,4 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/ConnectionBanner';
@@ -6,14 +7,19 @@ import { NotificationPrompt } from '@/components/NotificationPrompt';
 import { OutboxBanner } from '@/components/OutboxBanner';
 import { spacing } from '@/design-system';
 import { useConnectionStatus } from '@/hooks/useConnectionStatus';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useMailboxes } from '@/hooks/useMailboxes';
 
 import { isFirstSyncRunning, SyncProgressBanner } from './SyncProgressBanner';
 
+const MAX_CACHE_AGE_MINUTES = 30;
+
 export function InboxBanners() {
-  const mailboxes = useMailboxes().data ?? [];
-  // Without a connection, the cached sync states are out of date, and every mailbox looks stale.
+  const { data: mailboxes = [], dataUpdatedAt, isFetching } = useMailboxes();
   const isOnline = useConnectionStatus() === 'online';
+  const isCacheOld = differenceInMinutes(useCurrentTime(), dataUpdatedAt) > MAX_CACHE_AGE_MINUTES;
+  // In an old cache, as after a night in the background, every mailbox looks stale.
+  const showsSyncStates = isOnline && !(isCacheOld && isFetching);
 
   return (
     <View style={styles.banners}>
@@ -21,7 +27,7 @@ export function InboxBanners() {
         <ConnectionBanner />
       </View>
       <OutboxBanner />
-      {isOnline &&
+      {showsSyncStates &&
         mailboxes.map((mailbox) =>
           isFirstSyncRunning(mailbox) ? (
             <SyncProgressBanner key={mailbox.id} mailbox={mailbox} />
