@@ -3,7 +3,6 @@ package rulebased
 import (
 	"regexp"
 	"strings"
-	"unicode"
 	"unicode/utf8"
 
 	"github.com/rivo/uniseg"
@@ -87,5 +86,5 @@ func unwrapLines(text string) string {
 
 func capitalizeSentence(sentence string) string {
 	_, size := utf8.DecodeRuneInString(sentence)
-	return strings.Map(unicode.ToTitle, sentence[:size]) + sentence[size:]
+	return strings.ToTitle(sentence[:size]) + sentence[size:]
 }

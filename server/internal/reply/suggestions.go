@@ -3,7 +3,6 @@ package reply
 import (
 	"cmp"
 	"context"
-	"fmt"
 	"strings"
 
 	"github.com/google/uuid"
@@ -87,7 +86,7 @@ func (service *Service) SuggestDrafts(ctx context.Context, userID uuid.UUID, dra
 func (service *Service) requestSuggestions(
 	ctx context.Context, userID uuid.UUID, mailbox model.Mailbox, request ai.SuggestionRequest, sourceTexts []string,
 ) ([]Suggestion, error) {
-	user, err := service.loadUser(ctx, userID)
+	user, err := model.FindUser(service.DB.WithContext(ctx), userID)
 	if err != nil {
 		return nil, err
 	}
@@ -108,14 +107,6 @@ func (service *Service) requestSuggestions(
 		}
 	}
 	return suggestions, nil
-}
-
-func (service *Service) loadUser(ctx context.Context, userID uuid.UUID) (model.User, error) {
-	var user model.User
-	if err := service.DB.WithContext(ctx).Take(&user, "id = ?", userID).Error; err != nil {
-		return model.User{}, fmt.Errorf("load user %s: %w", userID, err)
-	}
-	return user, nil
 }
 
 // listUnansweredQuestions is empty for a nudge, whose open questions are the user's own.

@@ -57,7 +57,8 @@ func (service *Service) LearnTone(ctx context.Context, userID uuid.UUID, samples
 	if len(texts) == 0 {
 		return model.User{}, apperror.NewInvalidField("samples", api.ErrorCodeRequired, "every sample is blank")
 	}
-	user, err := service.loadUser(ctx, userID)
+	db := service.DB.WithContext(ctx)
+	user, err := model.FindUser(db, userID)
 	if err != nil {
 		return model.User{}, err
 	}
@@ -67,11 +68,12 @@ func (service *Service) LearnTone(ctx context.Context, userID uuid.UUID, samples
 		return model.User{}, service.reportModelFailure(ctx, err)
 	}
 	// The account may have been deleted during the model call.
-	err = service.DB.WithContext(ctx).Model(&user).Where("deletion_requested_at IS NULL").Update("tone_profile", toneProfile).Error
+	err = db.Model(&user).Where("deletion_requested_at IS NULL").Update("tone_profile", toneProfile).Error
 	if err != nil {
 		return model.User{}, fmt.Errorf("store tone profile of user %s: %w", userID, err)
 	}
-	return service.loadUser(ctx, userID)
+	service.Events.PublishUserChanged(ctx, userID)
+	return model.FindUser(db, userID)
 }
 
 func getSampleText(body string, maxLength int) string {
