@@ -3,10 +3,12 @@ package thread
 import (
 	"context"
 	"fmt"
+	"slices"
 	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"dunlin/server/api"
 	"dunlin/server/internal/model"
@@ -80,6 +82,14 @@ func (selection selection) queryNewest(limit int) *gorm.DB {
 	for index, mailboxID := range selection.mailboxIDs {
 		ranges[index] = selection.filtered.Where("mailbox_id = ?", mailboxID).Order(newestFirst).Limit(limit)
 	}
-	union := "((?)" + strings.Repeat(" UNION ALL (?)", len(ranges)-1) + ") AS threads"
-	return selection.db.Table(union, ranges...).Order(newestFirst).Limit(limit)
+	return selection.db.Table("(?) AS threads", repeatExpression("(?)", " UNION ALL ", ranges)).Order(newestFirst).Limit(limit)
+}
+
+// repeatExpression repeats an SQL expression that has one placeholder, binding each of values in turn.
+func repeatExpression[T any](expression, separator string, values []T) clause.Expr {
+	arguments := make([]any, len(values))
+	for index, value := range values {
+		arguments[index] = value
+	}
+	return gorm.Expr(strings.Join(slices.Repeat([]string{expression}, len(values)), separator), arguments...)
 }

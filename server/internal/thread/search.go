@@ -3,7 +3,6 @@ package thread
 import (
 	"fmt"
 	"slices"
-	"strings"
 
 	"gorm.io/gorm"
 
@@ -13,8 +12,10 @@ import (
 const (
 	// scanWindowSize is how many of the newest threads are tested one by one before the index is used.
 	scanWindowSize = 1_000
-	// frequencySampleSize is how many threads decide which word of a query is the rarest.
+	// frequencySampleSize is how many threads the frequency of a word is estimated from.
 	frequencySampleSize = 200
+	// indexSpeedRatio is how many index matches can be read in the time that testing one thread takes.
+	indexSpeedRatio = 8
 )
 
 // searchThreads returns the newest threads in which each tsquery of words matches some message.
@@ -29,61 +30,59 @@ func (selection selection) searchThreads(words []string, limit int) ([]model.Thr
 	if err != nil || len(threads) == limit {
 		return threads, err
 	}
-	rarestIndex, err := selection.findRarestWord(words)
+	selectiveWords, frequentWords, err := selection.partitionWords(words)
 	if err != nil {
 		return nil, err
 	}
-	otherWords := slices.Concat(words[:rarestIndex], words[rarestIndex+1:])
-	return selection.findMatches(selection.queryByIndex(words[rarestIndex]), otherWords, limit)
+	return selection.findMatches(selection.queryByIndex(selectiveWords), frequentWords, limit)
 }
 
 // findMatches tests the ordered candidates until limit of them have all words.
 func (selection selection) findMatches(candidates *gorm.DB, words []string, limit int) ([]model.Thread, error) {
-	query := selection.db.Table("(?) AS threads", candidates)
+	query := candidates
 	if len(words) > 0 {
-		// Unlike EXISTS, an aggregate keeps PostgreSQL from answering with the term index.
-		hasAllWords := joinPerWord("bool_or(terms @@ ?::tsquery)", " AND ", words)
-		query = query.Where("(SELECT ? FROM search_documents WHERE thread_id = threads.id)", hasAllWords)
+		// OFFSET 0 makes PostgreSQL sort before it tests, and the aggregate keeps it off the term index.
+		hasAllWords := repeatExpression("bool_or(terms @@ ?::tsquery)", " AND ", words)
+		query = selection.db.Table("(? OFFSET 0) AS threads", candidates).
+			Where("(SELECT ? FROM search_documents WHERE thread_id = threads.id)", hasAllWords).Order(newestFirst)
 	}
 	var threads []model.Thread
-	if err := query.Order(newestFirst).Limit(limit).Find(&threads).Error; err != nil {
+	if err := query.Limit(limit).Find(&threads).Error; err != nil {
 		return nil, fmt.Errorf("match %d query words: %w", len(words), err)
 	}
 	return threads, nil
 }
 
-// queryByIndex ends with OFFSET 0, so that PostgreSQL sorts before it tests the other words.
-func (selection selection) queryByIndex(word string) *gorm.DB {
-	threadIDs := selection.db.Table("search_documents").Select("thread_id").
-		Where("mailbox_id IN ? AND terms @@ ?::tsquery", selection.mailboxIDs, word)
-	return selection.db.Raw("? OFFSET 0", selection.filtered.Where("id = ANY(ARRAY(?))", threadIDs).Order(newestFirst))
-}
-
-// findRarestWord prefers the longer of two words that are equally frequent in the sample.
-func (selection selection) findRarestWord(words []string) (index int, err error) {
-	if len(words) == 1 {
-		return 0, nil
-	}
-	err = selection.db.Raw(`
-		SELECT position - 1
-		FROM search_documents, unnest(ARRAY[?]) WITH ORDINALITY AS words (word, position)
-		WHERE thread_id = ANY(ARRAY(?))
-		GROUP BY position, word
-		ORDER BY count(*) FILTER (WHERE terms @@ word), length(word::text) DESC
-		LIMIT 1`,
-		joinPerWord("?::tsquery", ", ", words), selection.queryNewest(frequencySampleSize).Select("id"),
-	).Scan(&index).Error
-	if err != nil {
-		return 0, fmt.Errorf("sample the frequency of %d query words: %w", len(words), err)
-	}
-	return index, nil
-}
-
-// joinPerWord repeats an SQL expression that has one placeholder, binding each word in turn.
-func joinPerWord(expression, separator string, words []string) any {
-	values := make([]any, len(words))
+func (selection selection) queryByIndex(words []string) *gorm.DB {
+	threadIDQueries := make([]any, len(words))
 	for index, word := range words {
-		values[index] = word
+		threadIDQueries[index] = selection.db.Table("search_documents").Select("thread_id").
+			Where("mailbox_id IN ? AND terms @@ ?::tsquery", selection.mailboxIDs, word)
 	}
-	return gorm.Expr(strings.Join(slices.Repeat([]string{expression}, len(words)), separator), values...)
+	return selection.filtered.Where("id = ANY(ARRAY(?))", repeatExpression("?", " INTERSECT ", threadIDQueries)).Order(newestFirst)
+}
+
+// partitionWords chooses, by their frequency in the newest threads, the words for which reading the
+// index costs less than testing the candidates. The rarest word is always among them.
+func (selection selection) partitionWords(words []string) (selectiveWords, frequentWords []string, err error) {
+	if len(words) == 1 {
+		return words, nil, nil
+	}
+	var matchCounts model.List[int]
+	err = selection.db.Raw("SELECT jsonb_build_array(?) FROM search_documents WHERE thread_id = ANY(ARRAY(?))",
+		repeatExpression("count(*) FILTER (WHERE terms @@ ?::tsquery)", ", ", words),
+		selection.queryNewest(frequencySampleSize).Select("id"),
+	).Row().Scan(&matchCounts)
+	if err != nil {
+		return nil, nil, fmt.Errorf("sample the frequency of %d query words: %w", len(words), err)
+	}
+	rarestCount := slices.Min(matchCounts)
+	for index, count := range matchCounts {
+		if count == rarestCount || count <= min(rarestCount*indexSpeedRatio, frequencySampleSize/2) {
+			selectiveWords = append(selectiveWords, words[index])
+		} else {
+			frequentWords = append(frequentWords, words[index])
+		}
+	}
+	return selectiveWords, frequentWords, nil
 }
