@@ -26,6 +26,8 @@ const (
 	adminEmail    = "mara@studio.example"
 	memberEmail   = "theo@studio.example"
 	newcomerEmail = "noor@newcomer.example"
+
+	adminToneProfile = "Greeting: Hi [name],\nSign-off: Warmly,\nWrites short, direct sentences."
 )
 
 type demoMailbox struct {
@@ -57,9 +59,9 @@ func printDemoLogins(options options) {
 // recreateDemoData fills the mail server and connects its accounts through the product's own
 // services. The mail reaches the database only through sync and triage.
 func recreateDemoData(ctx context.Context, server *app.App, mailServer *mailserver.Server) error {
-	adminID, adminErr := recreateUser(ctx, server, adminEmail, "Mara Keller")
-	memberID, memberErr := recreateUser(ctx, server, memberEmail, "Theo Ortiz")
-	_, newcomerErr := recreateUser(ctx, server, newcomerEmail, "Noor Haddad")
+	adminID, adminErr := recreateUser(ctx, server, adminEmail, "Mara Keller", adminToneProfile)
+	memberID, memberErr := recreateUser(ctx, server, memberEmail, "Theo Ortiz", "")
+	_, newcomerErr := recreateUser(ctx, server, newcomerEmail, "Noor Haddad", "")
 	if err := errors.Join(adminErr, memberErr, newcomerErr, appendDemoMail(mailServer)); err != nil {
 		return fmt.Errorf("create demo users and mail: %w", err)
 	}
@@ -101,7 +103,7 @@ func appendDemoMail(mailServer *mailserver.Server) error {
 	return nil
 }
 
-func recreateUser(ctx context.Context, server *app.App, email, displayName string) (uuid.UUID, error) {
+func recreateUser(ctx context.Context, server *app.App, email, displayName, toneProfile string) (uuid.UUID, error) {
 	var previousUsers []model.User
 	if err := server.DB.WithContext(ctx).Scopes(model.WithEmail(email)).Find(&previousUsers).Error; err != nil {
 		return uuid.Nil, err
@@ -115,7 +117,7 @@ func recreateUser(ctx context.Context, server *app.App, email, displayName strin
 	if err != nil {
 		return uuid.Nil, err
 	}
-	_, err = server.Services.Users.UpdateUser(ctx, user.ID, api.UserUpdate{DisplayName: &displayName})
+	_, err = server.Services.Users.UpdateUser(ctx, user.ID, api.UserUpdate{DisplayName: &displayName, ToneProfile: &toneProfile})
 	return user.ID, err
 }
 

@@ -85,8 +85,8 @@ func (worker *Worker) Run(ctx context.Context) error {
 	defer cancel()
 
 	for _, workerPool := range newPools(worker.config) {
-		server := worker.newServer(ctx, workerPool)
-		if err := server.Start(worker.newMux()); err != nil {
+		server := worker.newServer(workerPool)
+		if err := server.Start(worker.newMux(ctx, workerPool)); err != nil {
 			return fmt.Errorf("start workers for queues %v: %w", workerPool.queues, err)
 		}
 		running.Go(func() {
@@ -98,10 +98,7 @@ func (worker *Worker) Run(ctx context.Context) error {
 	return nil
 }
 
-func (worker *Worker) newServer(ctx context.Context, workerPool pool) *asynq.Server {
-	if workerPool.finishesOnShutdown {
-		ctx = context.WithoutCancel(ctx)
-	}
+func (worker *Worker) newServer(workerPool pool) *asynq.Server {
 	priorities := map[string]int{}
 	for index, name := range workerPool.queues {
 		priorities[string(name)] = len(workerPool.queues) - index
@@ -110,7 +107,6 @@ func (worker *Worker) newServer(ctx context.Context, workerPool pool) *asynq.Ser
 		Concurrency:       workerPool.concurrency,
 		Queues:            priorities,
 		StrictPriority:    true,
-		BaseContext:       func() context.Context { return ctx },
 		TaskCheckInterval: taskCheckInterval,
 		ShutdownTimeout:   shutdownTimeout,
 		Logger:            asynqLogger{worker.logger},
@@ -118,7 +114,12 @@ func (worker *Worker) newServer(ctx context.Context, workerPool pool) *asynq.Ser
 	})
 }
 
-func (worker *Worker) newMux() *asynq.ServeMux {
+// newMux cancels handlers itself when runCtx ends. asynq's BaseContext would do that too, but then
+// Shutdown would not wait for them to release their leases.
+func (worker *Worker) newMux(runCtx context.Context, workerPool pool) *asynq.ServeMux {
+	if workerPool.finishesOnShutdown {
+		runCtx = context.WithoutCancel(runCtx)
+	}
 	mux := asynq.NewServeMux()
 	for _, job := range worker.jobs {
 		mux.HandleFunc(job.Type.Name, func(ctx context.Context, task *asynq.Task) error {
@@ -126,6 +127,10 @@ func (worker *Worker) newMux() *asynq.ServeMux {
 			if err != nil {
 				return fmt.Errorf("parse payload of %s task: %w", job.Type.Name, err)
 			}
+			ctx, cancel := context.WithCancel(ctx)
+			defer cancel()
+			stopWatching := context.AfterFunc(runCtx, cancel)
+			defer stopWatching()
 			worker.runJob(ctx, job, id)
 			return nil
 		})
