@@ -7,10 +7,13 @@ import { API_URL, IS_REUSING_DEV, PORT_OFFSET, PREVIEW_URL } from './e2e/support
 
 // A cold Go or Metro build takes minutes on a small machine.
 const BUILD_TIMEOUT_MS = 15 * 60_000;
+// The headless shell is the lightest.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
 
 function findChromium(): string {
   try {
-    return execSync('command -v chromium || command -v chromium-browser').toString().trim();
+    const command = CHROMIUM_NAMES.map((name) => `command -v ${name}`).join(' || ');
+    return execSync(command).toString().trim();
   } catch {
     throw new Error('The browser tests need `chromium` on PATH, or its path in CHROMIUM_PATH');
   }

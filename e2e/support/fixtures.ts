@@ -1,7 +1,9 @@
 import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
 
-// Chromium itself logs each failed request, also when a test goes offline or expects a refusal.
-const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
+// Chromium itself logs each failed request, also when a test goes offline or expects a refusal,
+// and each remote image that an email's content security policy blocks.
+const NETWORK_LOG =
+  /^(Failed to load resource|WebSocket connection to|Loading the image .* violates)/;
 
 interface Fixtures {
   /** Fails the test when it is not empty at the end. */

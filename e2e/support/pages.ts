@@ -8,6 +8,8 @@ import { callApi } from './api';
 import type { TestUser } from './users';
 
 const BLANK_PATH = '/blank';
+// These rules check the browser's Tab key order, which the app on a phone does not have.
+const BROWSER_ONLY_RULES = ['aria-hidden-focus', 'scrollable-region-focusable'];
 
 /** Starts the app after onboarding, signed in when `user` is given. `page.reload()` restarts it. */
 export async function openApp(page: Page, user?: TestUser): Promise<void> {
@@ -31,7 +33,10 @@ export async function openApp(page: Page, user?: TestUser): Promise<void> {
 export async function expectAccessible(page: Page): Promise<void> {
   async function findViolations() {
     // Frames hold the senders' own HTML, and their sandbox blocks the checker's script.
-    const { violations } = await new AxeBuilder({ page }).exclude('iframe').analyze();
+    const { violations } = await new AxeBuilder({ page })
+      .exclude('iframe')
+      .disableRules(BROWSER_ONLY_RULES)
+      .analyze();
     return violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) =>

@@ -70,6 +70,7 @@ export function createFormatters({ t, languageTag, uses24HourClock }: FormatterO
     formatTime,
     formatDate,
     formatWeekdayTime: createDateFormatter({ weekday: 'short', ...timeOptions }),
+    formatDayTime: createDateFormatter({ ...dayOptions, ...timeOptions }),
     formatFullDate: createDateFormatter({ ...dayOptions, year: 'numeric', ...timeOptions }),
     formatNumber,
     formatByteCount,
