@@ -3,24 +3,19 @@ package thread
 import (
 	"context"
 	"fmt"
-	"regexp"
 	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"dunlin/server/internal/mail/mime"
+	"dunlin/server/internal/mail/quote"
 	"dunlin/server/internal/mail/sanitize"
 	"dunlin/server/internal/model"
 )
 
 // maxBodiesSize is the number of bytes of newer bodies after which a message has only its snippet.
 const maxBodiesSize = 8_000_000
-
-var (
-	replySubjectPattern   = regexp.MustCompile(`(?i)^(re|aw|sv|antw|odp|res|回复|回覆) ?[:：]`)
-	forwardSubjectPattern = regexp.MustCompile(`(?i)^(fwd?|wg|tr|rv|enc|doorst|vb|pd|转发|轉寄|転送) ?[:：]`)
-)
 
 // Detail is a thread with its messages, oldest first.
 type Detail struct {
@@ -71,8 +66,8 @@ func (service *Service) renderMessage(message model.Message, imageByAttachmentID
 
 // isReply is false for a forward, whose quotation is what its sender wants read.
 func isReply(message model.Message) bool {
-	return replySubjectPattern.MatchString(message.Subject) ||
-		len(message.ReferencedMessageIDs) > 0 && !forwardSubjectPattern.MatchString(message.Subject)
+	return quote.IsReplySubject(message.Subject) ||
+		len(message.ReferencedMessageIDs) > 0 && !quote.IsForwardSubject(message.Subject)
 }
 
 func loadMessages(db *gorm.DB, threadID uuid.UUID) ([]model.Message, error) {

@@ -2,6 +2,7 @@ package thread
 
 import (
 	"context"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -28,7 +29,7 @@ func (service *Service) UpdateThread(ctx context.Context, userID, threadID uuid.
 		if err := lockAssignee(tx, userID, threadID, update); err != nil {
 			return err
 		}
-		if change.before, err = model.FindAccessibleThread(database.ForUpdate(tx), userID, threadID); err != nil {
+		if change.before, err = lockThread(tx, userID, threadID); err != nil {
 			return err
 		}
 		if change.after, err = applyUpdate(tx, change.before, update); err != nil {
@@ -41,6 +42,16 @@ func (service *Service) UpdateThread(ctx context.Context, userID, threadID uuid.
 	}
 	service.announceChange(ctx, change)
 	return change.after, nil
+}
+
+// lockThread reads twice when it finds nothing: if it waited for a merge that deleted the thread,
+// only a later statement sees the alias that the merge left.
+func lockThread(tx *gorm.DB, userID, threadID uuid.UUID) (model.Thread, error) {
+	thread, err := model.FindAccessibleThread(database.ForUpdate(tx), userID, threadID)
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return model.FindAccessibleThread(database.ForUpdate(tx), userID, threadID)
+	}
+	return thread, err
 }
 
 // threadChange is one user's update of a thread.

@@ -14,6 +14,8 @@ import (
 const (
 	maxFileNameLength  = 255
 	maxExtensionLength = 16
+	// maxInlineImageSize tells a logo from a pasted photo or scan, which the reader may want to save.
+	maxInlineImageSize = 100_000
 )
 
 var (
@@ -55,14 +57,14 @@ func newAttachment(part *enmime.Part) Attachment {
 	}
 }
 
-// markInlineImages leaves IsInline set only on the images that the HTML shows.
+// markInlineImages leaves IsInline set only on the small images that the HTML shows.
 func (message *Message) markInlineImages() {
 	if len(message.Attachments) == 0 {
 		return
 	}
 	isReferenced := markup.FindContentIDs(message.BodyHTML)
 	for index, attachment := range message.Attachments {
-		message.Attachments[index].IsInline = attachment.IsInline && isReferenced[attachment.ContentID]
+		message.Attachments[index].IsInline = attachment.IsInline && isReferenced[attachment.ContentID] && len(attachment.Content) <= maxInlineImageSize
 	}
 }
 

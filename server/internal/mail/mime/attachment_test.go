@@ -44,6 +44,12 @@ func TestParseMarksAnImageThatTheHTMLShowsAsInline(t *testing.T) {
 	assert.True(t, parseAttachment(t, "Content-Type: text/html\n\n<img src=\"cid:logo%40example.com\">", imagePart).IsInline)
 }
 
+func TestParseListsAPhotoThatIsPastedIntoTheHTML(t *testing.T) {
+	photoPart := "Content-Type: image/jpeg\nContent-ID: <photo>\n\n" + strings.Repeat("x", 200_000)
+
+	assert.False(t, parseAttachment(t, "Content-Type: text/html\n\n<img src=\"cid:photo\">", photoPart).IsInline)
+}
+
 func TestParseListsAnImageThatTheHTMLDoesNotShow(t *testing.T) {
 	assert.False(t, parseAttachment(t, htmlPart, imagePart).IsInline)
 }

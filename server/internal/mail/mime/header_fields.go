@@ -19,6 +19,8 @@ const (
 
 var (
 	bracketedPattern = regexp.MustCompile(`<([^<>]*)>`)
+	// placeholderMessageIDs are what faulty senders write for no parent. They would join unrelated mail.
+	placeholderMessageIDs = []string{"", "0", "null", "(null)", "nil", "none", "undefined", "false", "@"}
 	// net/mail reads the zone names of RFC 5322 section 4.3 as UTC.
 	obsoleteZoneReplacer = strings.NewReplacer(
 		" EST", " -0500", " EDT", " -0400", " CST", " -0600", " CDT", " -0500",
@@ -56,7 +58,8 @@ func parseHeaderFields(header textproto.MIMEHeader) Message {
 func (message *Message) addReferences(messageIDs ...string) {
 	references := message.ReferencedMessageIDs
 	for _, messageID := range messageIDs {
-		if messageID == "" || messageID == message.MessageID || slices.Contains(references, messageID) {
+		isPlaceholder := slices.Contains(placeholderMessageIDs, strings.ToLower(messageID))
+		if isPlaceholder || messageID == message.MessageID || slices.Contains(references, messageID) {
 			continue
 		}
 		if len(references) == maxReferenceCount {

@@ -85,6 +85,10 @@ func TestParseListsReferencesBeforeTheParent(t *testing.T) {
 	assert.Equal(t, []string{"a@x", "b@x", "c@x"}, message.ReferencedMessageIDs)
 }
 
+func TestParseIgnoresPlaceholderReferences(t *testing.T) {
+	assert.Empty(t, parseFields("References: undefined", "In-Reply-To: <NULL>").ReferencedMessageIDs)
+}
+
 func TestParseReadsTheIDThatAProviderReplaced(t *testing.T) {
 	assert.Equal(t, []string{"ours@x"}, parseFields("X-Google-Original-Message-ID: <ours@x>").AlternateMessageIDs)
 }

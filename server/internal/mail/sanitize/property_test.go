@@ -21,7 +21,7 @@ var (
 	layoutFragments = []string{
 		"<div>", "</div>", "<p>", "</p>", "<table>", "</table>", "<tr>", "<td>", "</td>", "<ul>", "<li>", "<b>", "</b>", "<br>", "<blockquote>",
 		"</blockquote>", "<body>", "</body>", "<o:p>", "<object>", "<frame>", "<form>", "<a href=x>", "</a>", " one ", " two ", " &lt;three&gt; ",
-		`<span style="display:none">`, "</span>", " " + attribution + "<br>",
+		`<span style="display:none">`, "</span>", "<noscript>", "<textarea>", " " + attribution + "<br>",
 	}
 	activeFragments = []string{
 		"<script>", "</script>", "<style>", "</style>", "<svg>", "<math>", "<noscript>", "</noscript>", "<textarea>", "<title>", "<xmp>",

@@ -88,13 +88,23 @@ func (rewriter *rewriter) writeStartTag(tag html.Token, isHistory bool) {
 }
 
 func (rewriter *rewriter) writeToken(token html.Token) {
-	if token.DataAtom == atom.Body {
-		token.Data = "div"
-	} else if token.Type != html.TextToken && token.DataAtom == 0 {
-		// Browsers style an unknown element, such as Word's <o:p>, as a span.
-		token.Data = "span"
+	if token.Type != html.TextToken {
+		token.Data = getElementName(token.DataAtom)
 	}
 	rewriter.output.WriteString(token.String())
+}
+
+// getElementName gives a span for an unknown element, such as Word's <o:p>, which browsers style as
+// one, and for the elements whose children bluemonday would escape as raw text.
+func getElementName(element atom.Atom) string {
+	switch element {
+	case atom.Body:
+		return "div"
+	case 0, atom.Noscript, atom.Noembed, atom.Noframes, atom.Textarea, atom.Xmp, atom.Plaintext:
+		return "span"
+	default:
+		return element.String()
+	}
 }
 
 // setAttribute replaces every attribute called name. An empty value removes them.

@@ -43,8 +43,9 @@ func TestSanitizeKeepsTheDesign(t *testing.T) {
 		`<table width=600 bgcolor=#eee><tr><td align=right>text`:       `<table width="600" bgcolor="#eee"><tr><td align="right">text</td></tr></table>`,
 		`<body text="#111" style="margin: 0">text</body>`:              `<div style="color:#111;margin:0">text</div>`,
 		`<webversion style="color:red">text</webversion>`:              `<span style="color:red">text</span>`,
-		`<frame><noscript>text`:                                        `text`,
-		`</div></td>text`:                                              `text`,
+		`<frame>text`:                      `text`,
+		`<noscript><b>text</b></noscript>`: `<span><b>text</b></span>`,
+		`</div></td>text`:                  `text`,
 	} {
 		assert.Equal(t, expected, sanitizeHTML(source).HTML, source)
 	}
