@@ -12,5 +12,4 @@ export const browserConnectivity: Connectivity = {
       window.removeEventListener('offline', reportState);
     };
   },
-  refresh: () => Promise.resolve(),
 };

@@ -59,27 +59,15 @@ test.each([
   expect(getCurrentRoute()).toEqual(expectedRoute);
 });
 
-describe('the tap that launched the app', () => {
-  function launchByTap() {
-    const device = createFakeDevice();
-    device.pushGateway.fireEvent({ action: 'opened', target: NOTIFICATION });
-    return renderWithNotification(device);
-  }
+test('does not repeat the notification whose tap launched the app', async () => {
+  const device = createFakeDevice();
+  device.pushGateway.fireEvent({ action: 'opened', target: NOTIFICATION });
+  const { api } = await renderWithNotification(device);
 
-  test('opens its screen', async () => {
-    await launchByTap();
+  await emitServerEvent({ type: 'ready' });
 
-    expect(getCurrentRoute().name).toBe('Thread');
-  });
-
-  test('is not followed by the same notification', async () => {
-    const { api, device } = await launchByTap();
-
-    await emitServerEvent({ type: 'ready' });
-
-    await waitFor(() => expect(api.data.notifications).toEqual([]));
-    expect(device.notificationCenter.presentNotification).not.toHaveBeenCalled();
-  });
+  await waitFor(() => expect(api.data.notifications).toEqual([]));
+  expect(device.notificationCenter.presentNotification).not.toHaveBeenCalled();
 });
 
 test.each([

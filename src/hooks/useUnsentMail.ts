@@ -6,9 +6,7 @@ export interface UnsentMail {
   /** Emails that the user sent and that are still on this phone. */
   queuedCount: number;
   failedCount: number;
-  /** Drafts that the user has not sent. */
-  draftCount: number;
-  /** All of the above: what signing out deletes. Scheduled emails are on the server. */
+  /** Those and the drafts: what signing out deletes. Scheduled emails are on the server. */
   unsentCount: number;
 }
 
@@ -20,7 +18,6 @@ export function useUnsentMail(): UnsentMail {
   return {
     queuedCount: countDrafts('queued', 'submitting'),
     failedCount: countDrafts('failed'),
-    draftCount: countDrafts('editing'),
     unsentCount: drafts.length - countDrafts('submitted'),
   };
 }

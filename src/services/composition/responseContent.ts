@@ -19,9 +19,7 @@ export const MAX_SUBJECT_LENGTH = 998;
 export function createResponseContent(source: ResponseSource): DraftContent {
   const { mode, thread, mailbox, messageId } = source;
   const message =
-    thread.messages.find(({ id }) => id === messageId) ??
-    thread.messages.findLast(({ isAutomatic }) => !isAutomatic) ??
-    thread.messages.at(-1);
+    thread.messages.find(({ id }) => id === messageId) ?? findLatestWrittenMessage(thread.messages);
   if (!message) throw new Error(`thread ${thread.id} has no messages`);
 
   const ownAddresses = [mailbox.address, ...mailbox.aliases];
@@ -34,6 +32,11 @@ export function createResponseContent(source: ResponseSource): DraftContent {
       ? getForwardFields(message)
       : getReplyFields(message, ownAddresses, mode === 'replyAll')),
   });
+}
+
+/** The last message that a person wrote or, when there is none, the last one. */
+export function findLatestWrittenMessage(messages: Message[]): Message | undefined {
+  return messages.findLast(({ isAutomatic }) => !isAutomatic) ?? messages.at(-1);
 }
 
 /** Returns the user's address that `message` was sent from or to. */

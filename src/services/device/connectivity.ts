@@ -4,6 +4,4 @@ export type ConnectionState = 'online' | 'offline' | 'unreachable';
 export interface Connectivity {
   /** Reports the current state once it is known, then each change. Returns the unsubscribe function. */
   subscribe(listener: (state: ConnectionState) => void): () => void;
-  /** Checks again now instead of at the next poll. */
-  refresh(): Promise<void>;
 }

@@ -16,5 +16,5 @@ export interface DateTimePickerProps {
   accessibilityLabel: string;
   onChange: (value: Date) => void;
   /** Draws the buttons that open Android's date dialog and time dialog. */
-  renderButton?: (button: DialogButton) => ReactNode;
+  renderButton: (button: DialogButton) => ReactNode;
 }

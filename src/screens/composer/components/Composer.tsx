@@ -4,7 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { SnoozeSheet } from '@/components/SnoozeSheet';
 import { SuggestionsSheet } from '@/components/SuggestionsSheet';
-import { Button, ConfirmDialog, ScrollTemplate, type TextInputHandle } from '@/design-system';
+import { Button, ScrollTemplate, type TextInputHandle } from '@/design-system';
 import { useMailbox } from '@/hooks/useMailboxes';
 import { useThread } from '@/hooks/useThread';
 import type { DraftContent } from '@/services/outbox';
@@ -23,7 +23,7 @@ import { DraftAttachmentTile } from './DraftAttachmentTile';
 import { HeaderFields } from './HeaderFields';
 import { QuotedOriginal } from './QuotedOriginal';
 import { ReplyNotices } from './ReplyNotices';
-import { SendWarnings } from './SendWarnings';
+import { SendWarnings, SendWarningsDialog } from './SendWarnings';
 
 interface ComposerProps {
   draftId: string;
@@ -125,17 +125,12 @@ export function Composer({ draftId, initialContent, onClose }: ComposerProps) {
         onSelect={sendFlow.requestSend}
         onClose={closeSheet}
       />
-      <ConfirmDialog
+      <SendWarningsDialog
         visible={sendFlow.isConfirming}
-        icon="alert-triangle"
-        title={t('composer.checkTitle')}
-        confirmLabel={t('drafts.sendAnyway')}
-        cancelLabel={t('common.keepEditing')}
+        warnings={warnings}
         onConfirm={sendFlow.confirmSend}
         onClose={sendFlow.cancelSend}
-      >
-        <SendWarnings warnings={warnings} />
-      </ConfirmDialog>
+      />
       <CameraDeniedDialog
         visible={attachments.isPermissionDenied}
         onClose={attachments.dismissDenial}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { TypingNotice } from '@/components/TypingNotice';
 import { spacing, useThemedStyles, type Theme } from '@/design-system';
 import type { ThreadDetail } from '@/services/api/endpoints/api.schemas';
+import { findLatestWrittenMessage } from '@/services/composition/responseContent';
 
 import { OpenQuestionsCard } from './OpenQuestionsCard';
 
@@ -17,7 +18,7 @@ interface ReplyNoticesProps {
 export const ReplyNotices = memo(function ReplyNotices(props: ReplyNoticesProps) {
   const { thread, unansweredQuestions = thread.openQuestions } = props;
   const styles = useThemedStyles(createStyles);
-  const lastMessage = thread.messages.findLast(({ isAutomatic }) => !isAutomatic);
+  const lastMessage = findLatestWrittenMessage(thread.messages);
 
   return (
     <>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ContentText } from '@/components/ContentText';
-import { Banner } from '@/design-system';
+import { Banner, ConfirmDialog } from '@/design-system';
 
 import type { SendWarning } from '../hooks/useSendWarnings';
 
@@ -17,4 +17,26 @@ export function SendWarnings({ warnings }: { warnings: SendWarning[] }) {
       <ContentText text={details.join('\n')} variant="smallBody" numberOfLines={6} />
     </Banner>
   ));
+}
+
+interface SendWarningsDialogProps {
+  visible: boolean;
+  warnings: SendWarning[];
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function SendWarningsDialog({ warnings, ...dialogProps }: SendWarningsDialogProps) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      {...dialogProps}
+      icon="alert-triangle"
+      title={t('composer.checkTitle')}
+      confirmLabel={t('drafts.sendAnyway')}
+      cancelLabel={t('common.keepEditing')}
+    >
+      <SendWarnings warnings={warnings} />
+    </ConfirmDialog>
+  );
 }

@@ -88,7 +88,7 @@ function useQueueDraft(draftId: string, content: DraftContent) {
       showToast({ tone: 'error', message: t('composer.notSaved') });
       return;
     }
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     showToast({
       message: describeQueuedEmail(sendAt),
       action: { label: t('common.undo'), onPress: () => editDraft(draftId) },

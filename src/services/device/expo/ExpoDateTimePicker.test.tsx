@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Button, Platform } from 'react-native';
 
 import { ExpoDateTimePicker } from './ExpoDateTimePicker';
 
@@ -25,6 +25,7 @@ function renderPicker(platform: 'ios' | 'android') {
       colorScheme="light"
       accessibilityLabel="Time"
       onChange={onChange}
+      renderButton={({ label, onPress }) => <Button title={label} onPress={onPress} />}
     />,
   );
   return onChange;

@@ -1,7 +1,7 @@
 import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { Button, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { DateTimePickerProps } from '../dateTimePicker';
 
@@ -9,7 +9,7 @@ export function ExpoDateTimePicker(props: DateTimePickerProps) {
   return Platform.OS === 'ios' ? <WheelPicker {...props} /> : <DialogButtons {...props} />;
 }
 
-function WheelPicker({ colorScheme, onChange, ...pickerProps }: DateTimePickerProps) {
+function WheelPicker({ colorScheme, onChange, renderButton, ...pickerProps }: DateTimePickerProps) {
   return (
     <NativeDateTimePicker
       {...pickerProps}
@@ -23,7 +23,13 @@ function WheelPicker({ colorScheme, onChange, ...pickerProps }: DateTimePickerPr
 }
 
 /** Android has no inline picker, only one dialog for the date and another for the time. */
-function DialogButtons({ value, minimumDate, locale, onChange }: DateTimePickerProps) {
+function DialogButtons({
+  value,
+  minimumDate,
+  locale,
+  onChange,
+  renderButton,
+}: DateTimePickerProps) {
   const openDialog = (mode: 'date' | 'time') =>
     DateTimePickerAndroid.open({
       mode,
@@ -34,14 +40,16 @@ function DialogButtons({ value, minimumDate, locale, onChange }: DateTimePickerP
 
   return (
     <View style={styles.buttons}>
-      <Button
-        title={value.toLocaleDateString(locale, { dateStyle: 'full' })}
-        onPress={() => openDialog('date')}
-      />
-      <Button
-        title={value.toLocaleTimeString(locale, { timeStyle: 'short' })}
-        onPress={() => openDialog('time')}
-      />
+      {renderButton({
+        icon: 'calendar',
+        label: value.toLocaleDateString(locale, { weekday: 'long', month: 'long', day: 'numeric' }),
+        onPress: () => openDialog('date'),
+      })}
+      {renderButton({
+        icon: 'clock',
+        label: value.toLocaleTimeString(locale, { hour: '2-digit', minute: '2-digit' }),
+        onPress: () => openDialog('time'),
+      })}
     </View>
   );
 }

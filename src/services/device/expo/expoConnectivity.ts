@@ -1,9 +1,4 @@
-import {
-  addEventListener,
-  configure,
-  refresh,
-  type NetInfoState,
-} from '@react-native-community/netinfo';
+import { addEventListener, configure, type NetInfoState } from '@react-native-community/netinfo';
 
 import type { ConnectionState, Connectivity } from '../connectivity';
 
@@ -18,9 +13,6 @@ export function createExpoConnectivity(apiUrl: string): Connectivity {
 
   return {
     subscribe: (listener) => addEventListener((state) => listener(toConnectionState(state))),
-    async refresh() {
-      await refresh();
-    },
   };
 }
 
