@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Banner } from '@/design-system';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useMailboxes } from '@/hooks/useMailboxes';
 import { useReconnectMailbox } from '@/hooks/useReconnectMailbox';
 import { describeErrorCode } from '@/i18n/describeError';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -25,7 +25,8 @@ export function MailboxAlert({ mailbox, showLabel = false, style }: MailboxAlert
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
   const reconnectMailbox = useReconnectMailbox();
-  const staleTime = getStaleSyncTime(mailbox, useCurrentTime());
+  // Measured from the list's fetch, so that an old cached list raises no alert at startup.
+  const staleTime = getStaleSyncTime(mailbox, new Date(useMailboxes().dataUpdatedAt));
   const staleText = staleTime && t('accounts.lastSynced', { time: formatRelativeTime(staleTime) });
   const message = showLabel ? [mailbox.address, staleText].filter(Boolean).join(' · ') : undefined;
 
