@@ -2,8 +2,9 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 /** Presses the last matching button, which is the dialog's when one is open. */
 export async function pressButton(name: string | RegExp): Promise<void> {
-  const buttons = await screen.findAllByRole('button', { name, disabled: false });
-  await fireEventAsync.press(buttons.at(-1));
+  const button = (await screen.findAllByRole('button', { name, disabled: false })).at(-1);
+  if (!button) throw new Error(`no enabled button matches ${name}`);
+  await fireEventAsync.press(button);
 }
 
 export async function selectOption(name: string | RegExp): Promise<void> {

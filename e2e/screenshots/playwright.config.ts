@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import baseConfig from '../../playwright.config';
 import type { VariantOptions } from './scenario';
 
-const localeTags = (process.env.SCREENSHOT_LOCALES ?? 'de').split(',');
+const localeTags: string[] = (process.env.SCREENSHOT_LOCALES ?? 'de').split(',');
 
 /** Each project is a variant: `npm run screenshots -- --project dark --grep settings`. */
 export default defineConfig<VariantOptions>({

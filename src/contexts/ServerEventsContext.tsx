@@ -13,20 +13,19 @@ import type { ServerEvent, ServerEventType } from '@/services/api/endpoints/api.
 import { getHealth } from '@/services/api/endpoints/health';
 import { openEventStream } from '@/services/events/eventStream';
 import { createEventInvalidator } from '@/services/events/invalidation';
+import { createEmitter, type Emitter } from '@/utils/createEmitter';
 
 import { useIsOnline } from './QueryProvider';
 import { useSession } from './SessionContext';
 
-type ServerEventListener = (event: ServerEvent) => void;
-
-const ServerEventsContext = createContext<Set<ServerEventListener> | undefined>(undefined);
+const ServerEventsContext = createContext<Emitter<ServerEvent> | undefined>(undefined);
 
 /** Holds the WebSocket of the current session and keeps the query cache current. */
 export function ServerEventsProvider({ children }: PropsWithChildren) {
   const { session, signOut } = useSession();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const [listeners] = useState(() => new Set<ServerEventListener>());
+  const [events] = useState(createEmitter<ServerEvent>);
 
   useEffect(() => {
     if (!session || !isOnline) return;
@@ -39,7 +38,7 @@ export function ServerEventsProvider({ children }: PropsWithChildren) {
         setServerReachable(true);
         // Changes made offline go first, or a refetch would show the state before them.
         void offlineChanges.then(() => invalidateQueries(event));
-        listeners.forEach((listener) => listener(event));
+        events.emit(event);
       },
       // A proxy may close an idle socket, so only a failed request proves the server unreachable.
       onDisconnect: () => void getHealth().catch(() => setServerReachable(false)),
@@ -52,22 +51,25 @@ export function ServerEventsProvider({ children }: PropsWithChildren) {
       unsubscribe();
       stream.close();
     };
-  }, [session, isOnline, queryClient, listeners, signOut]);
+  }, [session, isOnline, queryClient, events, signOut]);
 
-  return <ServerEventsContext value={listeners}>{children}</ServerEventsContext>;
+  return <ServerEventsContext value={events}>{children}</ServerEventsContext>;
 }
 
 /** Calls the latest `listener` for each server event of `type`. */
-export function useServerEvent(type: ServerEventType, listener: ServerEventListener): void {
-  const listeners = use(ServerEventsContext);
-  if (!listeners) throw new Error('useServerEvent must be called inside ServerEventsProvider');
+export function useServerEvent(
+  type: ServerEventType,
+  listener: (event: ServerEvent) => void,
+): void {
+  const events = use(ServerEventsContext);
+  if (!events) throw new Error('useServerEvent must be called inside ServerEventsProvider');
   const notifyListener = useEffectEvent(listener);
 
-  useEffect(() => {
-    const filterEvent: ServerEventListener = (event) => {
-      if (event.type === type) notifyListener(event);
-    };
-    listeners.add(filterEvent);
-    return () => void listeners.delete(filterEvent);
-  }, [listeners, type]);
+  useEffect(
+    () =>
+      events.subscribe((event) => {
+        if (event.type === type) notifyListener(event);
+      }),
+    [events, type],
+  );
 }

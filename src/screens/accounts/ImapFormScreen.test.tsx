@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { i18n } from '@/i18n/i18n';
 import type { RootStackParamList } from '@/navigation/routes';
@@ -152,9 +152,9 @@ describe('presets', () => {
 
 it('moves a standard port along with its security', async () => {
   await renderScreen('ImapForm', ImapFormScreen);
-  const [imapStartTlsChoice] = await screen.findAllByRole('radio', { name: 'STARTTLS' });
+  const securityGroup = within(await screen.findByLabelText('IMAP security'));
 
-  await userEvent.press(imapStartTlsChoice);
+  await userEvent.press(securityGroup.getByRole('radio', { name: 'STARTTLS' }));
 
   expect(screen.getByLabelText('IMAP port')).toHaveDisplayValue('143');
 });

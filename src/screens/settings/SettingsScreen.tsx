@@ -13,7 +13,7 @@ import type { TabScreenProps } from '@/navigation/routes';
 import { AppearanceRow } from './components/AppearanceRow';
 import { DeleteAccountRow } from './components/DeleteAccountRow';
 import { NotificationsRow } from './components/NotificationsRow';
-import { ProfileHeader } from './components/ProfileHeader';
+import { ProfileRow } from './components/ProfileRow';
 import { SignOutRow } from './components/SignOutRow';
 import { useSortingRules } from './hooks/useSortingRules';
 
@@ -30,7 +30,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
 
   return (
     <ScrollTemplate title={t('common.tabs.settings')} contentStyle={styles.content}>
-      <ProfileHeader user={user} onPress={() => navigation.navigate('Profile')} />
+      <ProfileRow user={user} onPress={() => navigation.navigate('Profile')} />
 
       <SectionHeader title={t('settings.section.mail')} />
       <ListRow

@@ -42,11 +42,10 @@ function getStaleQueryKeys(event: ServerEvent): QueryKey[] {
       return [queryKeys.mailboxes];
     case 'contactChanged':
       return [queryKeys.contacts];
-    case 'notificationCreated':
-      return [queryKeys.notifications];
     case 'userChanged':
       return [queryKeys.currentUser];
     default:
+      // Drafts, notifications and typing are not queries; their listeners use useServerEvent.
       return [];
   }
 }

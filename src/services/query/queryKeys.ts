@@ -7,7 +7,6 @@ export const queryKeys = {
   teams: ['teams'],
   invitations: ['invitations'],
   sortingRules: ['sortingRules'],
-  notifications: ['notifications'],
   oauthProviders: ['oauthProviders'],
   toneSamples: ['toneSamples'],
 

@@ -1,5 +1,9 @@
-const listeners = new Set<() => void>();
+import { createEmitter } from '@/utils/createEmitter';
+
+const changes = createEmitter();
 let isReachable = true;
+
+export const subscribeToServerReachability = changes.subscribe;
 
 /** Reports whether the server answered the most recent request. */
 export function isServerReachable(): boolean {
@@ -9,10 +13,5 @@ export function isServerReachable(): boolean {
 export function setServerReachable(value: boolean): void {
   if (value === isReachable) return;
   isReachable = value;
-  listeners.forEach((listener) => listener());
-}
-
-export function subscribeToServerReachability(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+  changes.emit();
 }

@@ -4,19 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Icon, PressableScale, pressScales, spacing, Text } from '@/design-system';
 import type { User } from '@/services/api/endpoints/api.schemas';
 
-interface ProfileHeaderProps {
+interface ProfileRowProps {
   user: User | undefined;
   onPress: () => void;
 }
 
-export function ProfileHeader({ user, onPress }: ProfileHeaderProps) {
+export function ProfileRow({ user, onPress }: ProfileRowProps) {
   const { t } = useTranslation();
   return (
     <PressableScale
       accessibilityHint={t('settings.profile.title')}
       pressScale={pressScales.row}
       onPress={onPress}
-      style={styles.header}
+      style={styles.row}
     >
       <Avatar address={user?.email ?? ''} name={user?.displayName} size={48} />
       <View style={styles.labels}>
@@ -35,6 +35,6 @@ export function ProfileHeader({ user, onPress }: ProfileHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingTop: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingTop: spacing.sm },
   labels: { flex: 1 },
 });
