@@ -1,12 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { EmptyState, IconButton, ScrollTemplate, TabStrip } from '@/design-system';
+import { useInvitations } from '@/hooks/useInvitations';
 import { useTeams } from '@/hooks/useTeams';
 import type { TabScreenProps } from '@/navigation/routes';
-import { listInvitations } from '@/services/api/endpoints/teams';
-import { queryKeys } from '@/services/query/queryKeys';
 
 import { InvitationCard } from './components/InvitationCard';
 import { TeamOverview } from './components/TeamOverview';
@@ -17,10 +15,7 @@ export function TeamScreen({ navigation }: TabScreenProps<'Team'>) {
   const teamsQuery = useTeams();
   const teams = teamsQuery.data ?? [];
   const { team, selectTeam } = useSelectedTeam(teamsQuery.data);
-  const { data: invitations } = useQuery({
-    queryKey: queryKeys.invitations,
-    queryFn: async () => (await listInvitations()).items,
-  });
+  const { data: invitations } = useInvitations();
   const createAction = {
     icon: 'plus',
     label: t('team.create'),

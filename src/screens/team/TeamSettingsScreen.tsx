@@ -11,7 +11,6 @@ import type { Team } from '@/services/api/endpoints/api.schemas';
 
 import { LeaveTeamRow } from './components/LeaveTeamRow';
 import { MemberRow } from './components/MemberRow';
-import { NoMailboxBanner } from './components/NoMailboxBanner';
 import { useSharedMailboxes } from './hooks/useSharedMailboxes';
 
 export function TeamSettingsScreen({ route, navigation }: RootScreenProps<'TeamSettings'>) {
@@ -66,12 +65,12 @@ function TeamSettings({ team }: { team: Team }) {
         />
       )}
 
-      <SectionHeader title={t('team.sharedMailboxes')} />
+      {!!mailboxes?.length && <SectionHeader title={t('team.sharedMailboxes')} />}
       {mailboxes?.map((mailbox) => (
         <MailboxCard key={mailbox.id} mailbox={mailbox} />
       ))}
+      {isAdmin && <SectionHeader title={t('team.addMailbox')} />}
       {isAdmin && <AddMailboxRows teamId={teamId} />}
-      {!isAdmin && mailboxes?.length === 0 && <NoMailboxBanner teamRole={team.role} />}
 
       <LeaveTeamRow team={team} />
     </>

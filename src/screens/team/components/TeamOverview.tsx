@@ -6,13 +6,12 @@ import { QueryBoundary } from '@/components/QueryBoundary';
 import { getCorrespondentName } from '@/components/threadList/threadRowText';
 import { ThreadLinkRow } from '@/components/ThreadLinkRow';
 import { WaitingChip } from '@/components/WaitingChip';
-import { ListRow, SectionHeader } from '@/design-system';
+import { Banner, ListRow, SectionHeader } from '@/design-system';
 import type { Team } from '@/services/api/endpoints/api.schemas';
 import { getTeamWorkload } from '@/services/api/endpoints/teams';
 import { queryKeys } from '@/services/query/queryKeys';
 
 import { useSharedMailboxes } from '../hooks/useSharedMailboxes';
-import { NoMailboxBanner } from './NoMailboxBanner';
 import { WorkloadRows } from './WorkloadRows';
 
 export function TeamOverview({ team }: { team: Team }) {
@@ -33,7 +32,13 @@ export function TeamOverview({ team }: { team: Team }) {
         subtitle={t('team.settings')}
         onPress={() => navigation.navigate('TeamSettings', { teamId: team.id })}
       />
-      {mailboxes?.length === 0 && <NoMailboxBanner teamRole={team.role} />}
+      {mailboxes?.length === 0 && (
+        <Banner
+          icon="inbox"
+          title={t('team.noMailbox')}
+          message={t(`team.noMailboxHint.${team.role}`)}
+        />
+      )}
       {oldestThread && (
         <>
           <SectionHeader title={t('team.oldestUnanswered')} />

@@ -17,7 +17,7 @@ interface ReplyDockProps {
 }
 
 /** The width, at the default text size, that two labelled buttons and one icon button need. */
-const MIN_LABELLED_WIDTH = 338;
+const MIN_LABELLED_WIDTH = 356;
 
 export function ReplyDock({ thread, messages, mailbox }: ReplyDockProps) {
   const { t } = useTranslation();

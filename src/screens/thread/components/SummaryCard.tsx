@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ContentText } from '@/components/ContentText';
 import { useIsOnline } from '@/contexts/QueryProvider';
-import { Card, Icon, PressableScale, Pulse, spacing, Text } from '@/design-system';
+import { Card, Icon, PressableScale, Pulse, spacing, Text, useTheme } from '@/design-system';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { Thread, TriageState } from '@/services/api/endpoints/api.schemas';
+import { getTextDirection } from '@/utils/textDirection';
 
 import { useTriageRequest } from '../hooks/useTriageRequest';
 import { describePriorityReason } from '../utils/priorityReason';
@@ -90,11 +91,13 @@ function SummaryText({ summary = '', triageState, isOnline }: SummaryTextProps) 
 
 function QuestionList({ questions }: { questions: string[] }) {
   const { t } = useTranslation();
+  const { isRtl } = useTheme();
+  const isReversed = (getTextDirection(questions.join()) === 'rtl') !== isRtl;
 
   return (
     <View role="list" aria-label={t('thread.summary.openQuestions')} style={styles.questions}>
       {questions.map((question, index) => (
-        <View key={index} role="listitem" style={styles.question}>
+        <View key={index} role="listitem" style={[styles.question, isReversed && styles.reversed]}>
           <View style={styles.questionIcon}>
             <Icon name="help-circle" size={14} tone="accent" />
           </View>
@@ -113,5 +116,6 @@ const styles = StyleSheet.create({
   action: { justifyContent: 'center', marginVertical: -14 },
   questions: { gap: 2, paddingTop: spacing.xs },
   question: { flexDirection: 'row', gap: spacing.sm },
+  reversed: { flexDirection: 'row-reverse' },
   questionIcon: { paddingTop: 3 },
 });

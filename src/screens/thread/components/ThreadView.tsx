@@ -68,6 +68,7 @@ export function ThreadView({
       subheader={detail && <ConnectionBanner />}
     >
       <MessageList
+        threadId={thread.id}
         mailboxId={thread.mailboxId}
         messages={detail?.messages}
         header={
@@ -85,6 +86,6 @@ export function ThreadView({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: spacing.xs },
+  header: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   typingNotice: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 });

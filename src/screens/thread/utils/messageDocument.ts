@@ -23,6 +23,16 @@ const DARK_TEXT_STYLE = `
   body, body * { color: ${darkColors.text} !important; }
   body a, body a * { color: ${darkColors.accent} !important; }`;
 
+// The view scales a designed email as a whole. In any other, a wide table must not shrink the text.
+const SCROLLING_TABLE_STYLE = `
+  table:not([width$="%"]):not([style*="%"]) {
+    display: block;
+    box-sizing: border-box;
+    width: fit-content;
+    max-width: 100%;
+    overflow-x: auto;
+  }`;
+
 const HIDDEN_IMAGE_STYLE = 'img:not([src^="data:"]) { display: none !important; }';
 const HIDDEN_QUOTE_STYLE = '.dunlin-quote { display: none !important; }';
 
@@ -42,6 +52,7 @@ function buildStyleSheet(message: Message, options: MessageDocumentOptions): str
       overflow-wrap: break-word;
     }
     a { color: ${colors.accent}; }
+    p { margin: 0 0 0.7em; }
     img { max-width: 100%; height: auto; }
     pre { white-space: pre-wrap; }
     blockquote {
@@ -50,6 +61,7 @@ function buildStyleSheet(message: Message, options: MessageDocumentOptions): str
       border-inline-start: 2px solid ${colors.border};
     }
     ${hasDarkCanvas ? DARK_TEXT_STYLE : ''}
+    ${message.hasOwnColors ? '' : SCROLLING_TABLE_STYLE}
     ${options.allowsRemoteImages ? '' : HIDDEN_IMAGE_STYLE}
     ${options.showsQuotedHistory ? '' : HIDDEN_QUOTE_STYLE}`;
 }

@@ -43,22 +43,22 @@ export function MessageHeader({ message, mailboxId, onCollapse }: MessageHeaderP
         >
           <Avatar {...message.from} size={32} />
         </PressableScale>
-        <PressableScale
-          aria-expanded={showsDetails}
-          pressScale={pressScales.row}
-          onPress={toggleDetails}
-          style={[styles.target, styles.names]}
-        >
+        <View style={styles.names}>
           <Text variant="label" numberOfLines={1} onPress={openSender} style={styles.sender}>
             {senderName}
           </Text>
-          <View style={styles.recipients}>
+          <PressableScale
+            aria-expanded={showsDetails}
+            pressScale={pressScales.row}
+            onPress={toggleDetails}
+            style={styles.recipients}
+          >
             <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.shrinking}>
               {describeRecipients(t, message, mailbox)}
             </Text>
             <Icon name={showsDetails ? 'chevron-up' : 'chevron-down'} size={12} tone="secondary" />
-          </View>
-        </PressableScale>
+          </PressableScale>
+        </View>
         <PressableScale
           aria-label={t('thread.message.collapse', { time })}
           onPress={onCollapse}
@@ -80,7 +80,14 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   target: { justifyContent: 'center' },
   names: { flex: 1, paddingEnd: spacing.sm },
-  sender: { alignSelf: 'flex-start', maxWidth: '100%' },
-  recipients: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  sender: { alignSelf: 'flex-start', maxWidth: '100%', paddingTop: spacing.xs, zIndex: 1 },
+  // The 44 pt target extends upwards, behind the sender's name.
+  recipients: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginTop: -spacing.xxl,
+    paddingTop: spacing.xl,
+  },
   shrinking: { flexShrink: 1 },
 });

@@ -7,24 +7,28 @@ import { useMailbox } from '@/hooks/useMailboxes';
 import type { Message } from '@/services/api/endpoints/api.schemas';
 
 import { useMessageLayout } from '../../hooks/useMessageLayout';
+import { useScrollToSentDraft } from '../../hooks/useScrollToSentDraft';
 import { describeSender } from '../../utils/participants';
 import { CollapsedMessage } from './CollapsedMessage';
 import { ExpandedMessage } from './ExpandedMessage';
 
 interface MessageListProps {
+  threadId: string;
   mailboxId: string;
   messages: Message[] | undefined;
   header: ReactElement;
   footer: ReactElement | null;
 }
 
-export function MessageList({ mailboxId, messages, header, footer }: MessageListProps) {
+export function MessageList({ threadId, mailboxId, messages, header, footer }: MessageListProps) {
   const { t } = useTranslation();
   const mailbox = useMailbox(mailboxId);
+  const listRef = useScrollToSentDraft(threadId);
   const { rows, hiddenCount, toggleMessage, revealHiddenMessages } = useMessageLayout(messages);
 
   return (
-    <FlatList
+    <FlatList<(typeof rows)[number]>
+      ref={listRef}
       data={rows}
       keyExtractor={({ message }) => message.id}
       renderItem={({ item: { message, isCollapsed }, index }) => (

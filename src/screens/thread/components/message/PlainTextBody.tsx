@@ -11,7 +11,10 @@ import { useOpenLink } from '../../hooks/useOpenLink';
 export const PlainTextBody = memo(function PlainTextBody({ text }: { text: string }) {
   const styles = useThemedStyles(createStyles);
   const openLink = useOpenLink();
-  const paragraphs = text.trim().split(/\r?\n\s*\n/);
+  const paragraphs = text
+    .trim()
+    .split(/\r?\n\s*\n/)
+    .filter(Boolean);
 
   function renderTokens(paragraph: string) {
     return tokenize(paragraph).map((token, index) => {
