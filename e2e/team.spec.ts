@@ -117,7 +117,7 @@ test('a reply queued offline is held when a teammate has answered', async ({
   await expect.poll(listCustomerEmails).toHaveLength(1);
 
   await memberPage.context().setOffline(false);
-  await expect(getButton(memberPage, 'Review')).toBeVisible();
+  await expect(memberPage.getByText('Someone else has already replied.')).toBeVisible();
   expect(await listCustomerEmails()).toHaveLength(1);
 
   await getButton(memberPage, 'Send anyway').click();

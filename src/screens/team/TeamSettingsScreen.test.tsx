@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Membership, Team } from '@/services/api/endpoints/api.schemas';
 import { buildMailbox, buildTeam, TEAM_ID, TEAMMATE_ID } from '@test/builders';
@@ -97,8 +97,8 @@ test('leaves the team and closes', async () => {
   const { api } = await renderSettings();
 
   await pressButton('Leave team');
-  const dialog = within(screen.getByLabelText('Leave Studio?'));
-  await fireEventAsync.press(dialog.getByRole('button', { name: 'Leave team' }));
+  await screen.findByRole('heading', { name: 'Leave Studio?' });
+  await pressButton('Leave team');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
   expect(api.getRequests('DELETE /memberships/:id')).toMatchObject([{ id: 'membership-mara' }]);
