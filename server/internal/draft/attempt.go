@@ -18,6 +18,7 @@ const recordTimeout = 30 * time.Second
 
 // attemptDelivery makes one attempt and records its outcome, also when ctx has ended.
 func (service *Service) attemptDelivery(ctx context.Context, draft *Draft) error {
+	earlierSubmittedAt := draft.SubmittedAt
 	submitErr := service.submitDraft(ctx, draft)
 	if errors.Is(submitErr, errSuperseded) {
 		return submitErr
@@ -25,6 +26,10 @@ func (service *Service) attemptDelivery(ctx context.Context, draft *Draft) error
 	recordCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), recordTimeout)
 	defer cancel()
 	if submitErr != nil {
+		if classifyFailure(submitErr).code != api.ErrorCodeMayHaveBeenSent {
+			// This attempt delivered nothing, but the outcome of an earlier one stays unknown.
+			draft.SubmittedAt = earlierSubmittedAt
+		}
 		return service.recordFailure(recordCtx, draft, submitErr)
 	}
 	accepted := draft.Delivery

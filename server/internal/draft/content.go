@@ -1,11 +1,6 @@
 package draft
 
 import (
-	"cmp"
-	"errors"
-	"fmt"
-	"slices"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -98,58 +93,4 @@ func parseRecipients(field string, typedRecipients []api.Address) (model.List[mo
 		}
 	}
 	return recipients, nil
-}
-
-// setSource resolves the thread and the message that a reply or forward refers to. They may be in
-// another of the user's mailboxes than the one that sends.
-func (content *Content) setSource(db *gorm.DB, userID uuid.UUID, draftInput api.DraftInput) error {
-	if draftInput.ThreadID == nil {
-		return apperror.NewInvalidField("threadId", api.ErrorCodeRequired, "is required for kind %s", content.Kind)
-	}
-	thread, err := model.FindAccessibleThread(db, userID, *draftInput.ThreadID)
-	if err != nil {
-		return err
-	}
-	content.ThreadID = &thread.ID
-	content.LastSeenMessageID = cmp.Or(draftInput.LastSeenMessageID, &thread.LastMessageID)
-	content.SourceMessageID = cmp.Or(draftInput.SourceMessageID, content.LastSeenMessageID)
-	if err := checkMessageInThread(db, "lastSeenMessageId", *content.LastSeenMessageID, thread.ID); err != nil {
-		return err
-	}
-	if err := checkMessageInThread(db, "sourceMessageId", *content.SourceMessageID, thread.ID); err != nil {
-		return err
-	}
-	if content.Kind == api.DraftKindForward {
-		content.ForwardedAttachmentIDs, err = selectAttachmentIDs(db, *content.SourceMessageID, draftInput.ForwardedAttachmentIDs)
-	}
-	return err
-}
-
-func checkMessageInThread(db *gorm.DB, field string, messageID, threadID uuid.UUID) error {
-	err := db.Select("id").Take(&model.Message{}, "id = ? AND thread_id = ?", messageID, threadID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return apperror.NewInvalidField(field, api.ErrorCodeInvalidValue, "message %s is not in thread %s", messageID, threadID)
-	}
-	return err
-}
-
-// selectAttachmentIDs returns requestedIDs, or all of the message's files when it is nil.
-func selectAttachmentIDs(db *gorm.DB, messageID uuid.UUID, requestedIDs []uuid.UUID) ([]uuid.UUID, error) {
-	var attachments []model.Attachment
-	if err := db.Find(&attachments, "message_id = ?", messageID).Error; err != nil {
-		return nil, fmt.Errorf("list attachments of message %s: %w", messageID, err)
-	}
-	for _, requestedID := range requestedIDs {
-		if !slices.ContainsFunc(attachments, func(attachment model.Attachment) bool { return attachment.ID == requestedID }) {
-			return nil, apperror.NewInvalidField("forwardedAttachmentIds", api.ErrorCodeInvalidValue,
-				"attachment %s is not in message %s", requestedID, messageID)
-		}
-	}
-	var selectedIDs []uuid.UUID
-	for _, attachment := range attachments {
-		if slices.Contains(requestedIDs, attachment.ID) || (requestedIDs == nil && !attachment.IsInline) {
-			selectedIDs = append(selectedIDs, attachment.ID)
-		}
-	}
-	return selectedIDs, nil
 }

@@ -1,6 +1,7 @@
 package draft
 
 import (
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -25,6 +26,8 @@ type Draft struct {
 
 	Uploads              []Upload
 	ForwardedAttachments []model.Attachment `gorm:"-"`
+	// inlineImages belong to a forwarded message's body, so the author cannot remove them.
+	inlineImages []model.Attachment
 }
 
 // Content is what the author saves. It changes only while the draft is editing.
@@ -97,13 +100,19 @@ func (draft Draft) findUpload(uploadID uuid.UUID) (Upload, bool) {
 	return Upload{}, false
 }
 
+// listFiles returns everything that is sent with the draft.
+func (draft Draft) listFiles() []model.Attachment {
+	files := slices.Concat(draft.inlineImages, draft.ForwardedAttachments)
+	for _, upload := range draft.Uploads {
+		files = append(files, model.Attachment{Name: upload.Name, Mime: upload.Mime, Size: upload.Size, StorageKey: upload.StorageKey})
+	}
+	return files
+}
+
 func (draft Draft) sumAttachmentSizes() int64 {
 	var totalSize int64
-	for _, upload := range draft.Uploads {
-		totalSize += upload.Size
-	}
-	for _, attachment := range draft.ForwardedAttachments {
-		totalSize += attachment.Size
+	for _, file := range draft.listFiles() {
+		totalSize += file.Size
 	}
 	return totalSize
 }

@@ -83,9 +83,10 @@ func (service *Service) recordFailure(ctx context.Context, draft *Draft, err err
 		next.NextAttemptAt = new(service.Clock.Now().Add(sentCopyDelay))
 	case failure.isTemporary && !draft.isLastAttempt():
 		next = service.scheduleRetry(next)
-		next.SendState, next.SubmittedAt = api.SendStateQueued, nil
+		next.SendState = api.SendStateQueued
+	case failure.isTemporary && draft.SubmittedAt != nil:
+		return service.markFailed(ctx, draft, sendFailure{code: api.ErrorCodeMayHaveBeenSent})
 	default:
-		draft.SubmittedAt = nil
 		return service.markFailed(ctx, draft, failure)
 	}
 	if err := saveDelivery(service.DB.WithContext(ctx), draft, next); err != nil {

@@ -6,7 +6,6 @@ import (
 	"slices"
 	"time"
 
-	"dunlin/server/api"
 	"dunlin/server/internal/mail"
 	"dunlin/server/internal/mail/smtp"
 	"dunlin/server/internal/model"
@@ -37,15 +36,15 @@ func (service *Service) buildMessage(ctx context.Context, draft Draft, submitted
 		Subject:   draft.Subject,
 		Text:      draft.Body,
 	}
-	var source model.Message
 	if draft.SourceMessageID != nil {
+		var source model.Message
 		if err := service.DB.WithContext(ctx).Preload("Attachments").Take(&source, "id = ?", draft.SourceMessageID).Error; err != nil {
 			return smtp.Message{}, fmt.Errorf("load source message %s: %w", draft.SourceMessageID, err)
 		}
 		message.InReplyTo, message.References = source.ProviderMessageID, listReferences(source)
 		message.Text, message.HTML = appendQuote(draft.Content, source, service.Catalog.GetTranslator(author.Locale))
 	}
-	message.Attachments, err = service.readAttachments(ctx, listFiles(draft, source))
+	message.Attachments, err = service.readAttachments(ctx, draft.listFiles())
 	return message, err
 }
 
@@ -64,26 +63,11 @@ func (service *Service) loadSender(ctx context.Context, draft Draft) (sender, er
 
 // listReferences follows RFC 5322 section 3.6.4, keeping the root and the newest ancestors.
 func listReferences(parent model.Message) []string {
-	references := append(slices.Clone(parent.ReferencedMessageIDs), parent.ProviderMessageID)
+	references := slices.Concat(parent.ReferencedMessageIDs, []string{parent.ProviderMessageID})
 	if excessCount := len(references) - maxReferenceCount; excessCount > 0 {
 		references = slices.Delete(references, 1, 1+excessCount)
 	}
 	return references
-}
-
-// listFiles returns the inline images of a forwarded message, its chosen files and the uploads.
-func listFiles(draft Draft, source model.Message) []model.Attachment {
-	var files []model.Attachment
-	for _, attachment := range source.Attachments {
-		if draft.Kind == api.DraftKindForward && (attachment.IsInline || slices.Contains(draft.ForwardedAttachmentIDs, attachment.ID)) {
-			files = append(files, attachment)
-		}
-	}
-	slices.SortFunc(files, func(left, right model.Attachment) int { return left.PartIndex - right.PartIndex })
-	for _, upload := range draft.Uploads {
-		files = append(files, model.Attachment{Name: upload.Name, Mime: upload.Mime, StorageKey: upload.StorageKey})
-	}
-	return files
 }
 
 func (service *Service) readAttachments(ctx context.Context, files []model.Attachment) ([]smtp.Attachment, error) {

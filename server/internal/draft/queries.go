@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -79,12 +80,19 @@ func withUploads(db *gorm.DB) *gorm.DB {
 }
 
 func loadForwardedAttachments(db *gorm.DB, draft *Draft) error {
-	if len(draft.ForwardedAttachmentIDs) == 0 {
+	if draft.Kind != api.DraftKindForward {
 		return nil
 	}
-	err := db.Order("part_index").Find(&draft.ForwardedAttachments, "id IN ?", []uuid.UUID(draft.ForwardedAttachmentIDs)).Error
-	if err != nil {
+	var attachments []model.Attachment
+	if err := db.Order("part_index").Find(&attachments, "message_id = ?", draft.SourceMessageID).Error; err != nil {
 		return fmt.Errorf("load forwarded attachments of draft %s: %w", draft.ID, err)
+	}
+	for _, attachment := range attachments {
+		if slices.Contains(draft.ForwardedAttachmentIDs, attachment.ID) {
+			draft.ForwardedAttachments = append(draft.ForwardedAttachments, attachment)
+		} else if attachment.IsInline {
+			draft.inlineImages = append(draft.inlineImages, attachment)
+		}
 	}
 	return nil
 }

@@ -70,12 +70,28 @@ func (service *Service) processDraft(ctx context.Context, draftID uuid.UUID) err
 		return err
 	}
 	switch {
-	case draft.IsAccepted, draft.SubmittedAt != nil && service.isInSent(ctx, draft):
+	case draft.IsAccepted:
 		return service.markSent(ctx, &draft)
-	case draft.SendState == api.SendStateSending:
-		return service.markFailed(ctx, &draft, sendFailure{code: api.ErrorCodeMayHaveBeenSent})
+	case draft.SubmittedAt != nil:
+		return service.resolveUnknownOutcome(ctx, &draft)
 	default:
 		return service.attemptDelivery(ctx, &draft)
+	}
+}
+
+// resolveUnknownOutcome searches Sent for an earlier submission. The message is submitted again
+// only when the author has asked for a retry and Sent is known not to hold it.
+func (service *Service) resolveUnknownOutcome(ctx context.Context, draft *Draft) error {
+	isInSent, err := service.SentMailbox.HasSentMessage(ctx, draft.MailboxID, draft.ProviderMessageID)
+	switch {
+	case isInSent:
+		return service.markSent(ctx, draft)
+	case draft.SendState == api.SendStateSending:
+		return service.markFailed(ctx, draft, sendFailure{code: api.ErrorCodeMayHaveBeenSent})
+	case err != nil:
+		return service.recordFailure(ctx, draft, err)
+	default:
+		return service.attemptDelivery(ctx, draft)
 	}
 }
 
@@ -84,14 +100,6 @@ func (service *Service) dueIn(sendStates ...api.SendState) model.Scope {
 	return func(db *gorm.DB) *gorm.DB {
 		return db.Where("send_state IN ? AND next_attempt_at <= ?", sendStates, service.Clock.Now())
 	}
-}
-
-func (service *Service) isInSent(ctx context.Context, draft Draft) bool {
-	isFound, err := service.SentMailbox.HasSentMessage(ctx, draft.MailboxID, draft.ProviderMessageID)
-	if err != nil {
-		service.Logger.WarnContext(ctx, "search Sent for a submission with an unknown outcome", "draftId", draft.ID, "error", err)
-	}
-	return isFound
 }
 
 // ignoreObsolete drops the errors of a job whose draft was deleted or changed after it was enqueued.

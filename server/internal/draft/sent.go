@@ -118,6 +118,10 @@ func (service *Service) appendSentCopy(ctx context.Context, draft Draft) error {
 	if storesOwnSentCopy(mailbox) {
 		return nil
 	}
+	// Repeating a rejected login can lock the account.
+	if mailbox.SyncState == model.SyncStateAuthError {
+		return fmt.Errorf("mailbox %s must be reconnected before its Sent copy is stored", mailbox.ID)
+	}
 	raw, err := service.ingestSentMessage(ctx, draft)
 	if err != nil {
 		return err

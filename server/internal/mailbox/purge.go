@@ -28,7 +28,7 @@ func (service *Service) findRemovedMailboxIDs(ctx context.Context) ([]uuid.UUID,
 // could store an object after the purge. The next poll tries again.
 func (service *Service) purgeMailbox(ctx context.Context, mailboxID uuid.UUID) error {
 	query := service.DB.WithContext(ctx).Where("id = ? AND removed_at IS NOT NULL", mailboxID)
-	for _, taskType := range []queue.TaskType{queue.ImportMailbox, queue.WatchMailbox, queue.SyncMailbox, queue.SendDraft} {
+	for _, taskType := range []queue.TaskType{queue.ImportMailbox, queue.WatchMailbox, queue.SendDraft} {
 		query = query.Scopes(queue.WithoutLease(taskType, "mailboxes.id"))
 	}
 	var mailbox model.Mailbox

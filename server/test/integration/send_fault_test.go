@@ -91,7 +91,7 @@ func TestDraftWithAnInterruptedUploadIsNotSent(t *testing.T) {
 	request, err := http.NewRequestWithContext(t.Context(), http.MethodPut, f.URL+draft.GetUploadPath(attachmentID, "estimate.pdf"), interrupted)
 	require.NoError(t, err)
 	request.Header.Set("Authorization", "Bearer "+f.mara.Token)
-	_, err = f.mara.HTTP.Do(request) //nolint:bodyclose // A failed request has no body.
+	_, err = f.mara.HTTP.Do(request)
 	require.ErrorContains(t, err, "connection cut")
 
 	actual := f.mara.RequireError(http.MethodPost, draft.GetPath("/send"), api.SendOptions{AttachmentIDs: []uuid.UUID{attachmentID}})
@@ -159,6 +159,31 @@ func TestRetryAfterAnUnknownOutcomeSkipsAMessageThatReachedSentLate(t *testing.T
 
 	draft.WaitForState(api.SendStateSent)
 	f.requireOneSubmission()
+}
+
+func TestRetryAfterAnUnknownOutcomeSendsNothingWhileSentIsUnreachable(t *testing.T) {
+	t.Parallel()
+	f := startSender(t)
+	draft := f.queueWithCutAt(mailserver.SMTPStepDelivered)
+	f.mailbox.Account.StartIMAPOutage()
+
+	draft.Post("/retry", nil)
+	f.advanceClockUntil("the draft has failed", draft.IsSettled)
+
+	assert.Equal(t, api.ErrorCodeMayHaveBeenSent, draft.WaitForError())
+	f.requireOneSubmission()
+}
+
+func TestFailedRetryKeepsAnEarlierOutcomeUnknown(t *testing.T) {
+	t.Parallel()
+	f := startSender(t)
+	draft := f.queueWithCutAt(mailserver.SMTPStepDelivered)
+	f.mailbox.Account.FailSMTPStep(mailserver.SMTPStepMailFrom, errSMTPBusy)
+
+	draft.Post("/retry", nil)
+	f.advanceClockUntil("the draft has failed", draft.IsSettled)
+
+	assert.Equal(t, api.ErrorCodeMayHaveBeenSent, draft.WaitForError())
 }
 
 func TestStaleSendingDraftIsNotRetriedAfterARestart(t *testing.T) {

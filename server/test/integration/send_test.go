@@ -75,6 +75,42 @@ func TestForwardOmitsTheFilesThatWereRemoved(t *testing.T) {
 	assert.Equal(t, []string{"logo.png", "contract.pdf"}, listAttachmentNames(f.requireOneSubmission()))
 }
 
+func TestReplyDoesNotQuoteAForwardThatItsRecipientNeverGot(t *testing.T) {
+	t.Parallel()
+	f := startSender(t)
+	forward := apiclient.NewReplyInput(f.mailbox.ReceiveEmail(harness.Email{Subject: "Price", Body: "Any discount?"}))
+	forward.Kind, forward.To, forward.Body = new(api.DraftKindForward), []api.Address{{Address: "theo@studio.example"}}, "Offer 5% at most."
+	f.mara.SendDraft(forward)
+
+	f.mara.SendDraft(apiclient.NewReplyInput(f.mara.WaitForThread("Price")))
+
+	actual := mime.Parse(f.mailbox.Account.ListSubmissions()[1].Raw).BodyText
+	assert.Contains(t, actual, "> Any discount?")
+	assert.NotContains(t, actual, forward.Body)
+}
+
+func TestMessageWithoutStoredContentCannotBeForwarded(t *testing.T) {
+	t.Parallel()
+	f := startSender(t)
+	input := apiclient.NewReplyInput(f.mailbox.ReceiveEmail(harness.Email{Subject: "Price"}))
+	input.Kind = new(api.DraftKindForward)
+	require.NoError(t, f.DB.Exec("UPDATE messages SET notice = ?", mime.NoticeTooLarge).Error)
+
+	assert.Contains(t, f.mara.RequireError(http.MethodPut, "/drafts/"+uuid.NewString(), input).Fields, "sourceMessageId")
+}
+
+func TestInlineImagesOfAForwardCountTowardTheSizeLimit(t *testing.T) {
+	t.Parallel()
+	f := startSender(t)
+	input := apiclient.NewReplyInput(f.receiveEmailWithFiles())
+	input.Kind = new(api.DraftKindForward)
+	require.NoError(t, f.DB.Exec("UPDATE attachments SET size = 25000000 WHERE is_inline").Error)
+
+	actual := f.mara.RequireError(http.MethodPost, f.mara.CreateDraft(input).GetPath("/send"), nil)
+
+	assert.Equal(t, api.ErrorCodeAttachmentsTooLarge, actual.Code)
+}
+
 func TestTypedTextStaysTextInAForwardsHTML(t *testing.T) {
 	t.Parallel()
 	f := startSender(t)

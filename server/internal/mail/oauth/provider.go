@@ -49,7 +49,7 @@ func GenerateVerifier() string { return oauth2.GenerateVerifier() }
 
 // BuildAuthorizationURL returns the consent page. A non-empty loginHint preselects that account.
 func (provider *Provider) BuildAuthorizationURL(state, verifier, loginHint string) string {
-	options := append(slices.Clone(provider.authOptions), oauth2.S256ChallengeOption(verifier))
+	options := append([]oauth2.AuthCodeOption{oauth2.S256ChallengeOption(verifier)}, provider.authOptions...)
 	if loginHint != "" {
 		options = append(options, oauth2.SetAuthURLParam("login_hint", loginHint))
 	}

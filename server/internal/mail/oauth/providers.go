@@ -2,6 +2,7 @@
 package oauth
 
 import (
+	"slices"
 	"strings"
 
 	"golang.org/x/oauth2"
@@ -65,7 +66,7 @@ func NewProviders(config Config, publicURL string) Providers {
 func NewGoogleProvider(registration Registration, publicURL string, endpoints Endpoints) *Provider {
 	mailScopes := []string{"https://mail.google.com/"}
 	return &Provider{
-		config:     newOAuth2Config(registration, publicURL, endpoints, append(mailScopes, "openid", "email")),
+		config:     newOAuth2Config(registration, publicURL, endpoints, slices.Concat(mailScopes, []string{"openid", "email"})),
 		endpoints:  endpoints,
 		mailScopes: mailScopes,
 		// Google returns a refresh token for a repeated authorization only with prompt=consent.
@@ -76,7 +77,7 @@ func NewGoogleProvider(registration Registration, publicURL string, endpoints En
 // NewMicrosoftProvider returns a provider that speaks Microsoft's dialect to endpoints.
 func NewMicrosoftProvider(registration Registration, publicURL string, endpoints Endpoints) *Provider {
 	mailScopes := []string{"https://outlook.office.com/IMAP.AccessAsUser.All", "https://outlook.office.com/SMTP.Send"}
-	scopes := append(mailScopes, "offline_access", "openid", "email", "profile")
+	scopes := slices.Concat(mailScopes, []string{"offline_access", "openid", "email", "profile"})
 	return &Provider{
 		config:     newOAuth2Config(registration, publicURL, endpoints, scopes),
 		endpoints:  endpoints,
