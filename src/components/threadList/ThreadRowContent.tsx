@@ -1,7 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Icon, PriorityDot, Pulse, radii, spacing, Text, useTheme } from '@/design-system';
+import {
+  Avatar,
+  Icon,
+  maxFontScales,
+  PriorityDot,
+  Pulse,
+  radii,
+  spacing,
+  Text,
+  useTheme,
+} from '@/design-system';
 import { useFormatters } from '@/i18n/useFormatters';
 
 import { CategoryChip } from '../CategoryChip';
@@ -63,7 +73,7 @@ function SenderLine({ thread, timeText }: ThreadRowData) {
         <Text
           variant={thread.isRead ? 'caption' : 'captionStrong'}
           tone={isSnoozed ? 'orange' : arrivalTone}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={maxFontScales.header}
         >
           {timeText}
         </Text>

@@ -47,6 +47,9 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** Limits on the system's text scale: for content, for headers, and for labels of a fixed width. */
+export const maxFontScales = { content: 2, header: 1.4, fixedWidth: 1.2 } as const;
+
 const FONT_WEIGHTS: Record<FontName, TextStyle['fontWeight']> = {
   CrimsonPro_700Bold: '700',
   Inter_400Regular: '400',

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '../../hooks';
-import { sizes, spacing, type Tone } from '../../tokens';
+import { maxFontScales, sizes, spacing, type Tone } from '../../tokens';
 import { BUTTON_TONES, createButtonVariantStyles, type ButtonVariant } from './buttonVariants';
 import { Icon, type IconName } from './Icon';
 import { PressableScale, type PressableScaleProps } from './PressableScale';
@@ -18,6 +18,7 @@ export interface ButtonProps extends Omit<PressableScaleProps, 'children'> {
   compact?: boolean;
   loading?: boolean;
   numberOfLines?: number;
+  maxFontSizeMultiplier?: number;
 }
 
 /** A button that another component renders on behalf of its caller. */
@@ -37,6 +38,7 @@ export function Button({
   compact = false,
   loading = false,
   numberOfLines,
+  maxFontSizeMultiplier = maxFontScales.content,
   disabled,
   style,
   ...pressableProps
@@ -57,6 +59,7 @@ export function Button({
           tone={tone}
           align="center"
           numberOfLines={numberOfLines}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={styles.label}
         >
           {label}

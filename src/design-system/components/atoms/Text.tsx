@@ -2,15 +2,19 @@ import { Children, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from '../../hooks';
-import { getToneColor, resolveTypography, type TextVariant, type Tone } from '../../tokens';
+import {
+  getToneColor,
+  maxFontScales,
+  resolveTypography,
+  type TextVariant,
+  type Tone,
+} from '../../tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
   align?: 'start' | 'center' | 'end';
 }
-
-export const MAX_FONT_SCALE = 2;
 
 export function Text({
   variant = 'body',
@@ -23,7 +27,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScales.content}
       {...textProps}
       style={[
         resolveTypography(variant, joinStrings(textProps.children)),

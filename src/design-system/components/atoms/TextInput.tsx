@@ -7,8 +7,7 @@ import {
 } from 'react-native';
 
 import { useIsInSheet, useTheme } from '../../hooks';
-import { resolveTypography, type TextVariant } from '../../tokens';
-import { MAX_FONT_SCALE } from './Text';
+import { maxFontScales, resolveTypography, type TextVariant } from '../../tokens';
 
 export type TextInputHandle = NativeTextInput;
 
@@ -41,7 +40,7 @@ export function TextInput({
     <BaseInput
       cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScales.content}
       placeholderTextColor={colors.textSecondary}
       {...inputProps}
       style={[

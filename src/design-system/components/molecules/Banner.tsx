@@ -86,8 +86,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.row,
   },
-  // Below this width, the action wraps onto its own line.
-  summary: { flexGrow: 1, flexBasis: 150, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  labels: { flex: 1, paddingVertical: 6 },
+  // The action wraps onto its own line when it does not fit beside the unwrapped text.
+  summary: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  labels: { flexGrow: 1, flexShrink: 1, paddingVertical: 6 },
   dismiss: { alignSelf: 'flex-start', marginEnd: -spacing.md },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
-import { pressScales, radii, spacing, type Tint, type Tone } from '../../tokens';
+import { pressScales, radii, spacing, type Tint } from '../../tokens';
 import { Card, Icon, IconTile, PressableScale, Text, type IconName } from '../atoms';
 
 export interface ListRowProps extends AccessibilityProps {
@@ -41,38 +41,17 @@ export function ListRow({
   trailing = onPress && <RowIndicator selected={selected} />,
   ...accessibilityProps
 }: ListRowProps) {
-  const titleTone: Tone = destructive ? 'danger' : 'default';
   const content = (
     <>
       {leading}
       {icon && (subtitle ? <IconTile icon={icon} tint={tint} /> : <Icon name={icon} tone={tint} />)}
-      <View style={styles.labels}>
-        <Text
-          variant={subtitle ? 'label' : 'bodyStrong'}
-          tone={titleTone}
-          numberOfLines={numberOfLines}
-        >
-          {title}
-        </Text>
-        {typeof subtitle === 'string' ? (
-          <Text variant="caption" tone="secondary" numberOfLines={numberOfLines}>
-            {subtitle}
-          </Text>
-        ) : (
-          subtitle
-        )}
-      </View>
-      {!!value && (
-        <Text
-          variant={subtitle ? 'caption' : 'smallBody'}
-          tone="secondary"
-          align="end"
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      )}
+      <RowLabels
+        title={title}
+        subtitle={subtitle}
+        value={value}
+        destructive={destructive}
+        numberOfLines={numberOfLines}
+      />
       {trailing}
     </>
   );
@@ -101,6 +80,52 @@ export function ListRow({
   );
 }
 
+type RowLabelsProps = Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'value' | 'destructive' | 'numberOfLines'
+>;
+
+function RowLabels({ title, subtitle, value, destructive, numberOfLines }: RowLabelsProps) {
+  const titleText = (
+    <Text
+      variant={subtitle ? 'label' : 'bodyStrong'}
+      tone={destructive ? 'danger' : 'default'}
+      numberOfLines={numberOfLines}
+    >
+      {title}
+    </Text>
+  );
+  const valueText = !!value && (
+    <Text variant={subtitle ? 'caption' : 'smallBody'} tone="secondary" numberOfLines={2}>
+      {value}
+    </Text>
+  );
+
+  if (!subtitle) {
+    return (
+      <View style={[styles.labels, styles.wrappingLabels]}>
+        {titleText}
+        {valueText}
+      </View>
+    );
+  }
+  return (
+    <>
+      <View style={styles.labels}>
+        {titleText}
+        {typeof subtitle === 'string' ? (
+          <Text variant="caption" tone="secondary" numberOfLines={numberOfLines}>
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
+      </View>
+      {valueText && <View style={styles.value}>{valueText}</View>}
+    </>
+  );
+}
+
 function RowIndicator({ selected }: Pick<ListRowProps, 'selected'>) {
   if (selected === undefined) return <Icon name="chevron-right" size={16} tone="secondary" />;
   return selected ? <Icon name="check" tone="accent" /> : null;
@@ -119,6 +144,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   labels: { flex: 1 },
-  value: { maxWidth: '48%' },
+  wrappingLabels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  value: { maxWidth: '40%' },
   footer: { gap: spacing.sm, paddingHorizontal: ROW_PADDING, paddingBottom: spacing.md },
 });

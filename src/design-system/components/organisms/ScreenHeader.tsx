@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../tokens';
+import { maxFontScales, spacing } from '../../tokens';
 import { IconButton, Text } from '../atoms';
 
 export interface ScreenHeaderProps {
@@ -36,14 +36,20 @@ export function ScreenHeader({
     <View style={styles.header}>
       {onBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
       {onClose && <IconButton icon="x" label={t('common.close')} onPress={onClose} />}
-      <View style={[styles.titles, isLarge && styles.largeTitles]}>
+      <View
+        style={[
+          styles.titles,
+          isLarge && styles.largeTitles,
+          isLarge && !!trailing && styles.rigidTitles,
+        ]}
+      >
         {!!titleControl && <View style={styles.titleControl}>{titleControl}</View>}
         {!!title && (
           <Text
             role="heading"
             variant={isLarge ? 'display' : smallVariant}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={maxFontScales.header}
           >
             {title}
           </Text>
@@ -55,7 +61,9 @@ export function ScreenHeader({
         )}
       </View>
       {actions}
-      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+      {!!trailing && (
+        <View style={[styles.trailing, isLarge && styles.shrinkingTrailing]}>{trailing}</View>
+      )}
     </View>
   );
 }
@@ -66,4 +74,7 @@ const styles = StyleSheet.create({
   largeTitles: { paddingHorizontal: spacing.md },
   titleControl: { paddingEnd: spacing.sm, paddingVertical: spacing.xs },
   trailing: { maxWidth: '50%', paddingEnd: spacing.md },
+  // A large title is often one long word, so the control beside it shrinks first.
+  rigidTitles: { flexShrink: 0, maxWidth: '65%' },
+  shrinkingTrailing: { flexShrink: 1, maxWidth: '100%', marginStart: 'auto' },
 });

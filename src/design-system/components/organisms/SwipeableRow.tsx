@@ -13,7 +13,7 @@ import { SwipeRow } from 'react-native-swipe-list-view';
 
 import { triggerHaptic } from '../../haptics';
 import { useTheme } from '../../hooks';
-import { opacities, radii, spacing, type Tint } from '../../tokens';
+import { maxFontScales, opacities, radii, spacing, type Tint } from '../../tokens';
 import { Icon, Text, type IconName } from '../atoms';
 
 export interface SwipeAction {
@@ -136,7 +136,12 @@ function SwipeUnderlay({
     >
       <View style={[styles.action, styles[edge], !isActivated && styles.inactiveAction]}>
         <Icon name={action.icon} size={22} tone={action.tint} />
-        <Text variant="captionStrong" tone={action.tint} align="center">
+        <Text
+          variant="captionStrong"
+          tone={action.tint}
+          align="center"
+          maxFontSizeMultiplier={maxFontScales.fixedWidth}
+        >
           {action.label}
         </Text>
       </View>

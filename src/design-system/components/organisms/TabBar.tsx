@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayoutHeight, useThemedStyles, useToastInset, type Theme } from '../../hooks';
-import { radii, sizes, spacing } from '../../tokens';
+import { maxFontScales, radii, sizes, spacing } from '../../tokens';
 import { Icon, PressableScale, Text, type IconName } from '../atoms';
 
 export interface TabBarItem<Value extends string> {
@@ -16,9 +16,6 @@ interface TabBarProps<Value extends string> {
   value: Value;
   onChange: (value: Value) => void;
 }
-
-// Four labels share the screen's width, as in the platforms' own tab bars.
-const MAX_LABEL_SCALE = 1.2;
 
 export function TabBar<Value extends string>({ tabs, value, onChange }: TabBarProps<Value>) {
   const styles = useThemedStyles(createStyles);
@@ -48,7 +45,7 @@ export function TabBar<Value extends string>({ tabs, value, onChange }: TabBarPr
               align="center"
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={maxFontScales.fixedWidth}
             >
               {tab.label}
             </Text>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/design-system';
+import { Button, maxFontScales } from '@/design-system';
 
 import type { InboxFilter } from '../hooks/useInboxFilter';
 import { FilterSheet } from './FilterSheet';
@@ -24,6 +24,7 @@ export function FilterButton({ filter }: { filter: InboxFilter }) {
         label={label}
         aria-label={t('inbox.filter.button', { selection: label })}
         numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.header}
         onPress={() => setIsSheetVisible(true)}
       />
       <FilterSheet
