@@ -1,7 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type FlatList } from 'react-native';
+import { StyleSheet, View, type FlatList, type ListRenderItem } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { Button, ROW_TRANSITION, spacing, Spinner } from '@/design-system';
@@ -24,13 +24,20 @@ interface ThreadFlatListProps {
   onMove: (threads: Thread[], status: ThreadStatus) => void;
 }
 
-const ROWS_PER_SCREEN = 7;
-const RENDERED_SCREEN_COUNT = 7;
-const PRELOAD_SCREEN_COUNT = 2;
+const VIRTUALIZATION_PROPS = {
+  // In rows: about one screen.
+  initialNumToRender: 6,
+  maxToRenderPerBatch: 6,
+  // In screens.
+  windowSize: 5,
+  onEndReachedThreshold: 2,
+  // Cells skip rendering while `renderItem` keeps its identity.
+  strictMode: true,
+};
 
 export function ThreadFlatList({
   list,
-  selection,
+  selection: { isSelecting, selectedIds, toggleThread },
   banners,
   emptyState,
   bottomPadding,
@@ -46,22 +53,27 @@ export function ThreadFlatList({
   );
   useScrollToTop(listRef);
 
+  const renderRow = useCallback<ListRenderItem<Thread>>(
+    ({ item: thread }) => (
+      <ThreadRow
+        {...buildRowData(thread)}
+        isSelected={isSelecting ? selectedIds.has(thread.id) : undefined}
+        onOpen={openThread}
+        onMove={onMove}
+        onToggleSelection={toggleThread}
+        onSwipingChange={setIsSwiping}
+      />
+    ),
+    [buildRowData, isSelecting, onMove, openThread, selectedIds, toggleThread],
+  );
+
   return (
     <Animated.FlatList
       ref={listRef}
       testID="thread-list"
       data={list.threads}
       keyExtractor={(thread) => thread.id}
-      renderItem={({ item: thread }) => (
-        <ThreadRow
-          {...buildRowData(thread)}
-          isSelected={selection.isSelecting ? selection.selectedIds.has(thread.id) : undefined}
-          onOpen={openThread}
-          onMove={onMove}
-          onToggleSelection={selection.toggleThread}
-          onSwipingChange={setIsSwiping}
-        />
-      )}
+      renderItem={renderRow}
       itemLayoutAnimation={ROW_TRANSITION}
       ListHeaderComponent={banners}
       ListEmptyComponent={
@@ -77,10 +89,7 @@ export function ThreadFlatList({
       refreshControl={<MailRefreshControl />}
       onStartReached={list.dropOlderPages}
       onEndReached={() => !list.query.isFetchNextPageError && void list.loadNextPage()}
-      onEndReachedThreshold={PRELOAD_SCREEN_COUNT}
-      initialNumToRender={ROWS_PER_SCREEN}
-      maxToRenderPerBatch={ROWS_PER_SCREEN}
-      windowSize={RENDERED_SCREEN_COUNT}
+      {...VIRTUALIZATION_PROPS}
       scrollEnabled={!isSwiping}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

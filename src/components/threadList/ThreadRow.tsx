@@ -63,7 +63,7 @@ export const ThreadRow = memo(function ThreadRow({
         onLongPress={selectAction.onTrigger}
         style={({ pressed }) => (pressed || isSelected) && styles.highlighted}
       >
-        <ThreadRowContent {...row} isSelected={isSelected} />
+        <ThreadRowContent {...row} isSelected={!!isSelected} />
       </Pressable>
     </SwipeableRow>
   );

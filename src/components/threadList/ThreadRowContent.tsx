@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +26,11 @@ import {
 
 export const ROW_AVATAR_SIZE = 40;
 
-export function ThreadRowContent({ isSelected, ...row }: ThreadRowData & { isSelected?: boolean }) {
+/** Memoized on its own, because selection mode changes the role of every `ThreadRow`. */
+export const ThreadRowContent = memo(function ThreadRowContent({
+  isSelected,
+  ...row
+}: ThreadRowData & { isSelected: boolean }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { thread } = row;
@@ -40,33 +45,27 @@ export function ThreadRowContent({ isSelected, ...row }: ThreadRowData & { isSel
         <Avatar {...thread.correspondent} size={ROW_AVATAR_SIZE} />
       )}
       <View style={styles.lines}>
-        <SenderLine {...row} />
+        <SenderLine {...row} name={getCorrespondentName(t, thread)} />
         <Text variant={thread.isRead ? 'labelRegular' : 'labelStrong'} numberOfLines={1}>
           {thread.subject || t('common.noSubject')}
         </Text>
-        <PreviewLine {...row} />
+        <PreviewLine text={getPreviewText(t, row)} isPending={isSummarizing(row)} />
         <DetailLine {...row} />
       </View>
     </View>
   );
-}
+});
 
-function SenderLine({ thread, timeText }: ThreadRowData) {
-  const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+function SenderLine({ thread, timeText, name }: ThreadRowData & { name: string }) {
   const isSnoozed = thread.status === 'snoozed';
   const arrivalTone = thread.isRead ? 'secondary' : 'accent';
 
   return (
     <View style={styles.line}>
       <Text variant={thread.isRead ? 'name' : 'strong'} numberOfLines={1} style={styles.shrinking}>
-        {getCorrespondentName(t, thread)}
+        {name}
       </Text>
-      {thread.messageCount > 1 && (
-        <Text variant="caption" tone="secondary">
-          {formatNumber(thread.messageCount)}
-        </Text>
-      )}
+      {thread.messageCount > 1 && <MessageCount count={thread.messageCount} />}
       {isClassified(thread) && <PriorityDot priority={thread.priority} />}
       <View style={styles.time}>
         {isSnoozed && <Icon name="clock" size={12} tone="orange" />}
@@ -82,14 +81,20 @@ function SenderLine({ thread, timeText }: ThreadRowData) {
   );
 }
 
-function PreviewLine(row: ThreadRowData) {
-  const { t } = useTranslation();
-  const previewText = getPreviewText(t, row);
+function MessageCount({ count }: { count: number }) {
+  const { formatNumber } = useFormatters();
+  return (
+    <Text variant="caption" tone="secondary">
+      {formatNumber(count)}
+    </Text>
+  );
+}
 
-  if (!isSummarizing(row)) {
+function PreviewLine({ text, isPending }: { text: string; isPending: boolean }) {
+  if (!isPending) {
     return (
       <Text variant="smallBody" tone="secondary" numberOfLines={1}>
-        {previewText}
+        {text}
       </Text>
     );
   }
@@ -99,7 +104,7 @@ function PreviewLine(row: ThreadRowData) {
         <Icon name="zap" size={13} tone="accent" />
       </Pulse>
       <Text variant="smallBody" tone="accent" numberOfLines={1} style={styles.shrinking}>
-        {previewText}
+        {text}
       </Text>
     </View>
   );

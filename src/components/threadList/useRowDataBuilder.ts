@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useMailboxes } from '@/hooks/useMailboxes';
@@ -13,23 +15,27 @@ export function useRowDataBuilder(): (thread: Thread) => ThreadRowData {
   const formatters = useFormatters();
   const now = useCurrentTime();
   const summariesEnabled = useCurrentUser().data?.summariesEnabled ?? true;
-  const mailboxes = useMailboxes().data ?? [];
-  const members = useTeams().data?.flatMap((team) => team.members) ?? [];
+  const mailboxes = useMailboxes().data;
+  const teams = useTeams().data;
 
-  return (thread) => {
-    const { status, snoozeUntil, assigneeUserId } = thread;
-    const mailbox = mailboxes.find(({ id }) => id === thread.mailboxId);
-    return {
-      thread,
-      summariesEnabled,
-      timeText:
-        status === 'snoozed' && snoozeUntil
-          ? formatUpcomingTime(formatters, snoozeUntil)
-          : formatters.formatListTime(thread.lastMessageAt, now),
-      mailboxLabel: mailboxes.length > 1 ? mailbox?.label : undefined,
-      assignee: assigneeUserId
-        ? members.find(({ userId }) => userId === assigneeUserId)
-        : undefined,
-    };
-  };
+  return useCallback(
+    (thread) => {
+      const { status, snoozeUntil, assigneeUserId } = thread;
+      const members = teams?.flatMap((team) => team.members) ?? [];
+      const mailbox = mailboxes?.find(({ id }) => id === thread.mailboxId);
+      return {
+        thread,
+        summariesEnabled,
+        timeText:
+          status === 'snoozed' && snoozeUntil
+            ? formatUpcomingTime(formatters, snoozeUntil)
+            : formatters.formatListTime(thread.lastMessageAt, now),
+        mailboxLabel: mailboxes?.length === 1 ? undefined : mailbox?.label,
+        assignee: assigneeUserId
+          ? members.find(({ userId }) => userId === assigneeUserId)
+          : undefined,
+      };
+    },
+    [formatters, mailboxes, now, summariesEnabled, teams],
+  );
 }

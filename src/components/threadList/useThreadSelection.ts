@@ -1,20 +1,21 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { triggerHaptic, useBackHandler } from '@/design-system';
 import type { Thread } from '@/services/api/endpoints/api.schemas';
 
+const NO_IDS: ReadonlySet<string> = new Set();
+
 export type ThreadSelection = ReturnType<typeof useThreadSelection>;
 
 /** A thread that leaves `threads` also leaves the selection. */
 export function useThreadSelection(threads: Thread[] = []) {
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+  const [selectedIds, setSelectedIds] = useState(NO_IDS);
   const selectedThreads = threads.filter(({ id }) => selectedIds.has(id));
   const isSelecting = selectedThreads.length > 0;
 
   const selectThreads = (selection: Thread[]) =>
     setSelectedIds(new Set(selection.map(({ id }) => id)));
-  const clearSelection = useCallback(() => setSelectedIds(new Set()), []);
+  const clearSelection = useCallback(() => setSelectedIds(NO_IDS), []);
   const toggleThread = useCallback(({ id }: Thread) => {
     triggerHaptic('light');
     setSelectedIds((current) => {
@@ -25,7 +26,7 @@ export function useThreadSelection(threads: Thread[] = []) {
   }, []);
 
   if (selectedThreads.length < selectedIds.size) selectThreads(selectedThreads);
-  useBackHandler(useIsFocused() && isSelecting, clearSelection);
+  useBackHandler(isSelecting, clearSelection);
 
   return {
     isSelecting,

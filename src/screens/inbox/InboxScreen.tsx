@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ThreadListTemplate } from '@/components/threadList/ThreadListTemplate';
@@ -19,7 +19,7 @@ export function InboxScreen() {
   const list = useThreadList(filter.listParams);
   const isInboxView = filter.view === 'inbox';
   const showInboxView = () => filter.updateFilter({ view: 'inbox' });
-  useBackHandler(useIsFocused() && !isInboxView, showInboxView);
+  useBackHandler(!isInboxView, showInboxView);
 
   return (
     <>

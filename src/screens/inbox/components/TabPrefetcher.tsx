@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useDevice } from '@/contexts/DeviceContext';
 import { useConnectionStatus } from '@/hooks/useConnectionStatus';
@@ -17,6 +17,8 @@ export function TabPrefetcher({ tab }: { tab: ThreadTab }) {
   const { fileStore } = useDevice();
   const isOnline = useConnectionStatus() === 'online';
   const firstPage = useInfiniteQuery(getThreadListOptions({ tab })).data?.pages[0];
+  // An unchanged thread keeps its identity, so a list update does not check its file again.
+  const handledThreads = useRef(new WeakSet<Thread>());
 
   useEffect(() => {
     if (!isOnline || !firstPage) return;
@@ -24,8 +26,10 @@ export function TabPrefetcher({ tab }: { tab: ThreadTab }) {
 
     async function prefetchThreads(threads: Thread[]) {
       for (const thread of threads) {
-        if (isCancelled) return;
+        if (handledThreads.current.has(thread)) continue;
         await prefetchThread(queryClient, fileStore, thread);
+        if (isCancelled) return;
+        handledThreads.current.add(thread);
       }
     }
 
