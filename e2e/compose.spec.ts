@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import {
+  callApi,
   connectMailbox,
   createMailAccount,
   createTeam,
@@ -141,17 +144,23 @@ test('a rejected recipient is named, and can be corrected', async ({ page }) => 
 
 test('a reply queued offline is stopped when a teammate has answered', async ({
   page,
-  secondPage,
   context,
 }) => {
   const [admin, member] = await Promise.all([createUser('Mara Keller'), createUser('Theo Olsen')]);
   const team = await createTeam(admin, [member]);
-  const { senderAddress, threadId } = await createConversation(admin, team.id);
+  const { senderAddress, mailbox, threadId } = await createConversation(admin, team.id);
   await startReply(page, admin, threadId, 'From Mara.');
   await context.setOffline(true);
   await getButton(page, 'Send').tap();
-  await startReply(secondPage, member, threadId, 'From Theo.');
-  await getButton(secondPage, 'Send').tap();
+  const draftPath = `/drafts/${randomUUID()}`;
+  const reply = { mailboxId: mailbox.id, threadId, to: [{ address: senderAddress }] };
+  await callApi(
+    'PUT',
+    draftPath,
+    { ...reply, subject: SUBJECT, body: 'From Theo.', origin: 'user' },
+    member.token,
+  );
+  await callApi('POST', `${draftPath}/send`, {}, member.token);
   await waitForSingleEmail(senderAddress);
 
   await context.setOffline(false);

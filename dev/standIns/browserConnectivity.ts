@@ -12,4 +12,5 @@ export const browserConnectivity: Connectivity = {
       window.removeEventListener('offline', reportState);
     };
   },
+  refresh: () => Promise.resolve(),
 };

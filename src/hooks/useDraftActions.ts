@@ -1,11 +1,10 @@
 import { StackActions } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useOutbox } from '@/contexts/OutboxContext';
-import { useToast } from '@/design-system';
-import { describeError } from '@/i18n/describeError';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { DraftContent } from '@/services/outbox';
+
+import { useErrorToast } from './useErrorToast';
 
 /** Pushes a Composer, also above another one, which `navigate` would reuse. */
 export function openDraftInComposer(draftId: string): void {
@@ -14,12 +13,8 @@ export function openDraftInComposer(draftId: string): void {
 
 /** Each action reports its own failure, and still works from a toast after its screen has closed. */
 export function useDraftActions() {
-  const { t } = useTranslation();
   const outbox = useOutbox();
-  const { showToast } = useToast();
-
-  const reportError = (error: unknown) =>
-    showToast({ tone: 'error', message: describeError(t, error) });
+  const reportError = useErrorToast();
 
   async function reopenInComposer(draftId: string, changes?: Partial<DraftContent>) {
     await outbox.reopenDraft(draftId);

@@ -36,12 +36,12 @@ export function useShareOpener(): void {
     await shares.removeItem(id);
   });
 
-  const explainWait = useEffectEvent(() =>
+  const showMailboxRequiredToast = useEffectEvent(() =>
     showToast({ tone: 'info', message: t('composer.shareNeedsMailbox') }),
   );
 
   useEffect(() => {
     if (share && canOpen) void openShare(share);
-    if (share && needsMailbox) explainWait();
+    if (share && needsMailbox) showMailboxRequiredToast();
   }, [share, canOpen, needsMailbox]);
 }

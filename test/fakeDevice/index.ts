@@ -59,6 +59,7 @@ function createFakeConnectivity() {
       listener(currentState);
       return changes.subscribe(listener);
     },
+    refresh: async () => changes.emit(currentState),
     setState(state: ConnectionState) {
       currentState = state;
       changes.emit(state);

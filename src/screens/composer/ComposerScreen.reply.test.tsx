@@ -1,8 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { queryKeys } from '@/services/query/queryKeys';
+import { startApiServer } from '@test/apiServer';
 import {
   buildComment,
   buildMailbox,
+  buildMessage,
   buildSuggestion,
   buildTeam,
   buildThread,
@@ -14,7 +17,9 @@ import { renderComposer } from '@test/composer';
 import { fillField, pressButton } from '@test/controls';
 import { readStoredDrafts } from '@test/drafts';
 import { emitServerEvent } from '@test/events';
-import { getCurrentRoute } from '@test/render';
+import { getCurrentRoute, renderScreen } from '@test/render';
+
+import { ComposerScreen } from './ComposerScreen';
 
 const REPLY = { mode: 'reply', threadId: THREAD_ID } as const;
 const QUESTIONS = ['Can you send a quote?', 'Could we start on 1 February?'];
@@ -23,6 +28,31 @@ test('a forward shows the original', async () => {
   await renderComposer({ mode: 'forward', threadId: THREAD_ID });
 
   expect(screen.getByText('Can you send a revised quote by Friday?')).toBeOnTheScreen();
+});
+
+test('a picked suggestion is kept as a draft without any typing', async () => {
+  const suggestion = buildSuggestion();
+  await renderComposer({ ...REPLY, suggestion });
+
+  await pressButton('Close');
+
+  expect(await readStoredDrafts()).toMatchObject([
+    { state: 'editing', content: { body: suggestion.body } },
+  ]);
+});
+
+test('a suggestion replies to the newest message, not to the stored copy’s', async () => {
+  const messages = [buildMessage(), buildMessage({ id: 'newest', subject: 'New dates' })];
+  const api = startApiServer({ threads: [buildThread({ messages })] });
+  const releaseResponse = api.deferRoute('GET /threads/:id');
+  const params = { ...REPLY, suggestion: buildSuggestion() };
+  const { queryClient } = await renderScreen('Composer', ComposerScreen, { params, api });
+  await waitFor(() => expect(queryClient.getQueryData(queryKeys.mailboxes)).toBeDefined());
+  await act(async () => queryClient.setQueryData(queryKeys.thread(THREAD_ID), buildThread()));
+
+  releaseResponse();
+
+  expect(await screen.findByLabelText('Subject')).toHaveDisplayValue('Re: New dates');
 });
 
 describe('open questions', () => {
@@ -75,7 +105,7 @@ describe('an amount that the model made up', () => {
     await pressButton('Send');
 
     expect(screen.getByLabelText('Check before sending')).toHaveTextContent(/€450/);
-    expect(await readStoredDrafts()).toEqual([]);
+    expect(getCurrentRoute().name).toBe('Composer');
   });
 
   test('is sent once the user confirms it', async () => {

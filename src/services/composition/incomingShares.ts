@@ -1,7 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { DeviceServices, FileStore, SharedItem } from '../device';
-import { importAttachments, type DraftContent, type RefusedFile } from '../outbox';
+import {
+  deleteAttachmentFiles,
+  importAttachments,
+  type DraftContent,
+  type RefusedFile,
+} from '../outbox';
 import { PersistedCollection } from '../PersistedCollection';
 import { isMailtoUrl, parseMailto } from './parseMailto';
 import { MAX_SUBJECT_LENGTH } from './responseContent';
@@ -48,6 +53,17 @@ export function collectIncomingShares(
     unsubscribeFromLinks();
     unsubscribeFromShares();
   };
+}
+
+/** Deletes the waiting shares and their files, so that the next user does not get them. */
+export async function deleteIncomingShares(
+  fileStore: FileStore,
+  shares: IncomingShares,
+): Promise<void> {
+  for (const { id, fields } of shares.getItems()) {
+    await shares.removeItem(id);
+    await deleteAttachmentFiles(fileStore, fields?.attachments ?? []);
+  }
 }
 
 /** Copies the files at once, because access to the other app's ends when this one is closed. */

@@ -104,8 +104,8 @@ export class SendQueue {
 
   private recordFailedAttempt(draft: LocalDraft, error: unknown): Promise<void> {
     const failedAttemptCount = draft.failedAttemptCount + 1;
-    const mayPass = isTemporaryError(error) || hasErrorCode(error, 'rateLimited');
-    if (!mayPass || failedAttemptCount >= MAX_ATTEMPT_COUNT) {
+    const isRetryable = isTemporaryError(error) || hasErrorCode(error, 'rateLimited');
+    if (!isRetryable || failedAttemptCount >= MAX_ATTEMPT_COUNT) {
       const code = error instanceof ApiError ? error.code : 'internal';
       return this.store.markFailed(draft, { code });
     }

@@ -12,7 +12,7 @@ export async function reconcileDrafts(store: DraftStore, signal: AbortSignal): P
   const knownDrafts = store.getItems();
   const { items: serverDrafts } = await listDrafts({ signal });
 
-  for (const draft of knownDrafts.filter(followsServer)) {
+  for (const draft of knownDrafts.filter(isServerAuthoritative)) {
     // The list omits sent drafts.
     const serverDraft =
       serverDrafts.find(({ id }) => id === draft.id) ??
@@ -35,7 +35,7 @@ export function ignoreNotFound(error: unknown): undefined {
 }
 
 /** The send queue reads the server's state itself for the drafts that it holds. */
-function followsServer({ state, serverStage }: LocalDraft): boolean {
+function isServerAuthoritative({ state, serverStage }: LocalDraft): boolean {
   return serverStage !== 'none' && state !== 'queued' && state !== 'submitting';
 }
 

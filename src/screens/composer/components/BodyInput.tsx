@@ -18,7 +18,7 @@ export function BodyInput({ value, onFocus, ...inputProps }: BodyInputProps) {
   // A body that is only a signature starts with blank lines, where the caret belongs.
   const [isCaretAtStart, setIsCaretAtStart] = useState(value.startsWith('\n'));
 
-  function releaseCaret() {
+  function clearInitialSelection() {
     setIsCaretAtStart(false);
     onFocus();
   }
@@ -32,7 +32,7 @@ export function BodyInput({ value, onFocus, ...inputProps }: BodyInputProps) {
       placeholder={t('composer.bodyPlaceholder')}
       value={value}
       selection={isCaretAtStart ? START_SELECTION : undefined}
-      onFocus={releaseCaret}
+      onFocus={clearInitialSelection}
       style={[styles.input, !!value && styles[getTextDirection(value)]]}
     />
   );

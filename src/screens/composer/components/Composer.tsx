@@ -9,7 +9,7 @@ import { useMailbox } from '@/hooks/useMailboxes';
 import { useThread } from '@/hooks/useThread';
 import type { DraftContent } from '@/services/outbox';
 
-import { useAttachments } from '../hooks/useAttachments';
+import { useAttachmentPicker } from '../hooks/useAttachmentPicker';
 import { useAutosave } from '../hooks/useAutosave';
 import { useBodyEditor } from '../hooks/useBodyEditor';
 import { useComposerForm } from '../hooks/useComposerForm';
@@ -42,7 +42,7 @@ export function Composer({ draftId, initialContent, onClose }: ComposerProps) {
 
   const { isSaved, saveChanges } = useAutosave(draftId, form);
   useSavedToast(draftId, saveChanges);
-  const attachments = useAttachments(form);
+  const attachments = useAttachmentPicker(form);
   const { changeBody, applySuggestion } = useBodyEditor(form, teamThreadId);
   const warnings = useSendWarnings(content, teamThreadId);
   const sendFlow = useSendFlow(draftId, form, warnings.length > 0);

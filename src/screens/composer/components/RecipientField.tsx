@@ -1,6 +1,6 @@
 import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, Text, TextInput, type TextInputHandle } from '@/design-system';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -48,13 +48,6 @@ export const RecipientField = memo(function RecipientField(props: RecipientField
     inputRef.current?.focus();
   }
 
-  function removeLastOnBackspace({ nativeEvent }: TextInputKeyPressEvent) {
-    const lastRecipient = recipients.at(-1);
-    if (nativeEvent.key === 'Backspace' && !text && lastRecipient) {
-      editor.removeRecipient(lastRecipient);
-    }
-  }
-
   return (
     <View>
       <FieldRow label={label}>
@@ -88,7 +81,7 @@ export const RecipientField = memo(function RecipientField(props: RecipientField
               returnKeyType="next"
               submitBehavior="submit"
               onChangeText={editor.changeText}
-              onKeyPress={removeLastOnBackspace}
+              onKeyPress={({ nativeEvent }) => editor.handleKeyPress(nativeEvent.key)}
               onSubmitEditing={text ? editor.commitText : onNext}
               onFocus={activateField}
               style={[styles.input, !!text && styles.activeInput]}

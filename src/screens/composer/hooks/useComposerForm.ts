@@ -49,7 +49,8 @@ export function useComposerForm(initialContent: DraftContent) {
     ...state,
     /** What is saved and sent: `fields` with `recipientTexts` as recipients. */
     content,
-    isDirty: state.fields !== initialContent,
+    /** A picked AI suggestion is worth keeping even when the user has not changed it. */
+    isDirty: state.fields !== initialContent || initialContent.origin === 'ai',
     updateFields,
     updateRecipients,
     commitRecipientTexts,

@@ -31,6 +31,8 @@ export function useInitialDraft(params: ComposerParams) {
         return defaultMailbox && createNewContent(defaultMailbox, parseMailto(params.url));
       default:
         if (!thread || !threadMailbox) return undefined;
+        // A suggestion answers the server's newest message, which the stored copy may lack.
+        if (params.suggestion && !params.messageId && threadQuery.isFetching) return undefined;
         return {
           ...createResponseContent({ ...params, thread, mailbox: threadMailbox }),
           ...(params.suggestion && getSuggestionFields(params.suggestion, threadMailbox)),

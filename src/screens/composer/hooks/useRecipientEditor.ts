@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import type { Address } from '@/services/api/endpoints/api.schemas';
 import {
   isRecipientTextComplete,
@@ -15,8 +17,12 @@ export interface RecipientEditorOptions {
   onChange: ComposerForm['updateRecipients'];
 }
 
+// Android reports the Backspace that deletes the last letter after the text has become empty.
+const KEY_EVENT_DELAY_MS = 100;
+
 /** The edits that turn a field's text into chips, and a chip back into text. */
 export function useRecipientEditor({ name, recipients, text, onChange }: RecipientEditorOptions) {
+  const textChangedAt = useRef(0);
   const addRecipients = (added: Address[]) =>
     onChange(name, mergeRecipients(recipients, added), '');
   const listOthers = (recipient: Address) => recipients.filter((other) => other !== recipient);
@@ -24,8 +30,14 @@ export function useRecipientEditor({ name, recipients, text, onChange }: Recipie
   return {
     addRecipients,
     changeText(nextText: string) {
+      textChangedAt.current = Date.now();
       if (isRecipientTextComplete(text, nextText)) addRecipients(parseRecipients(nextText));
       else onChange(name, recipients, nextText);
+    },
+    handleKeyPress(key: string) {
+      const isSeparateKeyPress = Date.now() - textChangedAt.current > KEY_EVENT_DELAY_MS;
+      if (key === 'Backspace' && !text && recipients.length > 0 && isSeparateKeyPress)
+        onChange(name, recipients.slice(0, -1), '');
     },
     commitText() {
       if (text) addRecipients(parseRecipients(text));

@@ -1,4 +1,9 @@
-import { addEventListener, configure, type NetInfoState } from '@react-native-community/netinfo';
+import {
+  addEventListener,
+  configure,
+  refresh,
+  type NetInfoState,
+} from '@react-native-community/netinfo';
 
 import type { ConnectionState, Connectivity } from '../connectivity';
 
@@ -13,6 +18,9 @@ export function createExpoConnectivity(apiUrl: string): Connectivity {
 
   return {
     subscribe: (listener) => addEventListener((state) => listener(toConnectionState(state))),
+    async refresh() {
+      await refresh();
+    },
   };
 }
 

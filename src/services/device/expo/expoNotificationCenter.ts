@@ -20,17 +20,14 @@ import { parseNotificationData, toNotificationData } from './notificationData';
 const CHANNEL_ID = 'mail';
 
 export function createExpoNotificationCenter(): NotificationCenter {
+  // Without a handler, a notification that arrives while the app is open is not shown.
   setNotificationHandler({
-    // An open app presents each notification itself, so the relay's copy stays hidden.
-    handleNotification: async ({ request: { trigger } }) => {
-      const isVisible = !(trigger && 'type' in trigger && trigger.type === 'push');
-      return {
-        shouldShowBanner: isVisible,
-        shouldShowList: isVisible,
-        shouldPlaySound: isVisible,
-        shouldSetBadge: false,
-      };
-    },
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
   });
 
   return {
@@ -77,7 +74,7 @@ async function createChannel() {
   });
 }
 
-/** The relay may have delivered the notification while the app was closed. */
+/** An earlier run of the app may have shown it without acknowledging it. */
 async function isPresented(notificationId: string): Promise<boolean> {
   const notifications = await getPresentedNotificationsAsync();
   return notifications.some(

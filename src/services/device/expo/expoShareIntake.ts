@@ -16,9 +16,11 @@ export const expoShareIntake: ShareIntake = {
     const shareSubscription = ShareIntentModule?.addListener('onChange', ({ value }) => {
       // iOS keeps the item in the app group and would deliver it again after a reload.
       void ShareIntentModule?.clearShareIntent(getShareExtensionKey());
-      const item = toSharedItem(parseShareIntent(value, {}));
-      if (item.text || item.files.length > 0) onShare(item);
-      else onError(new Error('share intent has neither text nor files'));
+      try {
+        onShare(toSharedItem(parseShareIntent(value, {})));
+      } catch (cause) {
+        onError(new Error('parse share intent', { cause }));
+      }
     });
     const errorSubscription = ShareIntentModule?.addListener('onError', ({ value }) =>
       onError(new Error(`read share intent: ${value}`)),
@@ -43,6 +45,7 @@ function readExtensionLink(url: string | null) {
 }
 
 function toSharedItem({ files, text, meta }: ShareIntent): SharedItem {
+  if (!text && !files?.length) throw new Error('share intent has neither text nor files');
   return { files: files?.map(toExternalFile) ?? [], text: text ?? undefined, title: meta?.title };
 }
 

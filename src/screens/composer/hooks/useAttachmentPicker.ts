@@ -9,7 +9,7 @@ import { deleteAttachmentFiles, importAttachments, type DraftAttachment } from '
 
 import type { ComposerForm } from './useComposerForm';
 
-export function useAttachments({ fields, updateFields }: ComposerForm) {
+export function useAttachmentPicker({ fields, updateFields }: ComposerForm) {
   const { t } = useTranslation();
   const { filePicker, fileStore } = useDevice();
   const { showToast } = useToast();
