@@ -56,9 +56,10 @@ func (service *Service) buildOverview(db *gorm.DB, userID uuid.UUID, contact Con
 	}
 	participations := db.Model(&model.ThreadParticipant{}).
 		Where("mailbox_id IN ? AND address IN ?", mailboxIDs, []string(contact.Emails)).Session(&gorm.Session{})
-	threads := db.Where("mailbox_id IN ?", mailboxIDs).Order("last_message_at DESC, id DESC").Limit(maxListedThreadCount).Session(&gorm.Session{})
-	threadIDs := participations.Select("thread_id")
-	// The surplus stands in for threads that are discarded, or that two of the addresses share.
+	newestThreads := db.Order("last_message_at DESC, id DESC").Limit(maxListedThreadCount).Session(&gorm.Session{})
+	// IS TRUE makes the subquery a hash lookup, where a join can be planned as a quadratic loop.
+	threads := newestThreads.Where("mailbox_id IN ? AND (id IN (?)) IS TRUE", mailboxIDs, participations.Select("thread_id")).Session(&gorm.Session{})
+	// The higher limit allows for threads that are discarded, or that two of the addresses share.
 	recentThreadIDs := participations.Select("thread_id").Order("last_seen_at DESC").Limit(5 * maxListedThreadCount)
 	latestName := participations.Select("name").Where("name <> ''").Order("last_seen_at DESC").Limit(1)
 
@@ -66,9 +67,9 @@ func (service *Service) buildOverview(db *gorm.DB, userID uuid.UUID, contact Con
 	err := errors.Join(
 		participations.Select(`count(DISTINCT thread_id) AS thread_count, min(first_seen_at) AS first_seen_at,
 			max(last_seen_at) AS last_seen_at, (?) AS latest_name`, latestName).Scan(&overview.History).Error,
-		threads.Where("id = ANY(ARRAY(?))", recentThreadIDs).Scopes(model.NotDiscarded).Find(&overview.RecentThreads).Error,
-		threads.Where("id IN (?)", threadIDs).Scopes(model.WithOpenFollowUp(service.Clock.Now())).Find(&overview.FollowUpThreads).Error,
-		threads.Where("id IN (?) AND status = ? AND assignee_user_id IS NOT NULL", threadIDs, model.ThreadStatusOpen).Find(&overview.AssignedThreads).Error,
+		newestThreads.Where("id = ANY(ARRAY(?))", recentThreadIDs).Scopes(model.NotDiscarded).Find(&overview.RecentThreads).Error,
+		threads.Scopes(model.WithOpenFollowUp(service.Clock.Now())).Find(&overview.FollowUpThreads).Error,
+		threads.Where("status = ? AND assignee_user_id IS NOT NULL", model.ThreadStatusOpen).Find(&overview.AssignedThreads).Error,
 	)
 	if err != nil {
 		return Overview{}, fmt.Errorf("load threads of contact %s: %w", contact.ID, err)

@@ -53,13 +53,17 @@ func (selection selection) findMatches(candidates *gorm.DB, words []string, limi
 	return threads, nil
 }
 
+// queryByIndex fetches each match by its primary key. Given a plain join, PostgreSQL reads all
+// threads whenever it misjudges the number of matches.
 func (selection selection) queryByIndex(words []string) *gorm.DB {
 	threadIDQueries := make([]any, len(words))
 	for index, word := range words {
-		threadIDQueries[index] = selection.db.Table("search_documents").Select("thread_id").
+		threadIDQueries[index] = selection.db.Table("search_documents").Distinct("thread_id").
 			Where("mailbox_id IN ? AND terms @@ ?::tsquery", selection.mailboxIDs, word)
 	}
-	return selection.filtered.Where("id = ANY(ARRAY(?))", repeatExpression("?", " INTERSECT ", threadIDQueries)).Order(newestFirst)
+	return selection.db.Table("(?) AS matches, LATERAL (?) AS threads",
+		repeatExpression("?", " INTERSECT ", threadIDQueries), selection.filtered.Where("id = matches.thread_id").Limit(1),
+	).Select("threads.*").Order(newestFirst)
 }
 
 // partitionWords chooses, by their frequency in the newest threads, the words for which reading the
