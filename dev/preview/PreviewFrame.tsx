@@ -6,13 +6,13 @@ import { i18n } from '@/i18n/i18n';
 import { getLocale } from '@/i18n/localeTable';
 import { resolveLocaleTag } from '@/i18n/resolveLocale';
 
-import { addInputStyles, defineFocusedInputGetter, mirrorTextAlignment } from './nativeBehavior';
+import { addInputStyles, defineMissingFunctions, mirrorTextAlignment } from './nativeBehavior';
 
 const INSETS = { top: 54, bottom: 34, left: 0, right: 0 };
 const MAX_WIDTH = 430;
 
 addInputStyles();
-defineFocusedInputGetter();
+defineMissingFunctions();
 
 function subscribeToLanguage(listener: () => void) {
   i18n.on('languageChanged', listener);

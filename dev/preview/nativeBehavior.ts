@@ -1,11 +1,13 @@
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
 
 // React Native behavior that react-native-web lacks.
 
 const MIRRORED_ALIGNMENTS: Partial<Record<string, string>> = { left: 'right', right: 'left' };
 
-/** @gorhom/bottom-sheet calls this getter, which react-native-web has under its former name. */
-export function defineFocusedInputGetter(): void {
+export function defineMissingFunctions(): void {
+  // The preview has no native dialogs to restyle.
+  Object.assign(Appearance, { setColorScheme: () => {} });
+  // @gorhom/bottom-sheet calls this getter, which react-native-web has under its former name.
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });

@@ -24,7 +24,7 @@ export async function openApp(page: Page, user?: TestUser): Promise<void> {
   await page.evaluate(
     (entries) =>
       entries.forEach(([key, value]) => localStorage.setItem(key, JSON.stringify(value))),
-    Object.entries({ preferences, session }),
+    Object.entries({ preferences, session, hasSignedIn: true }),
   );
   await page.goto('/');
 }

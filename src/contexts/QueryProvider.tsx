@@ -21,11 +21,13 @@ export function QueryProvider({
   );
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state !== 'background'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state !== 'background');
+      // iOS reports no network change that happened while the app was in the background.
+      if (state === 'active') void connectivity.refresh();
+    });
     return () => subscription.remove();
-  }, []);
+  }, [connectivity]);
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>

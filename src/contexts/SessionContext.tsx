@@ -33,7 +33,7 @@ const SessionContext = createContext<SessionContextValue | undefined>(undefined)
 
 /** Renders its children once the stored session and the query cache are loaded. */
 export function SessionProvider({ children }: PropsWithChildren) {
-  const { secureStorage, fileStore } = useDevice();
+  const { secureStorage, fileStore, pushGateway } = useDevice();
   const queryClient = useQueryClient();
   const isRestoring = useIsRestoring();
   const [session, setSession] = useState<StoredSession | null>();
@@ -45,9 +45,11 @@ export function SessionProvider({ children }: PropsWithChildren) {
       setSession(null);
       // A requested sign-out revokes the token, so a rejection of it may follow.
       setSignOutReason((current) => (reason === 'expired' ? (current ?? reason) : reason));
+      // The server has ended the session already, but the delivered notifications remain.
+      if (reason !== 'requested') pushGateway.unregister().catch(() => undefined);
       await deleteSession(secureStorage);
     },
-    [secureStorage],
+    [secureStorage, pushGateway],
   );
 
   const activateSession = useCallback(

@@ -2,7 +2,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { Appearance, View } from 'react-native';
 
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { ThemeProvider, useTheme } from '@/design-system';
@@ -10,15 +10,20 @@ import { useActiveLocale } from '@/i18n/useActiveLocale';
 
 /** Applies the appearance and the layout direction to the whole window. */
 export function AppFrame({ children }: PropsWithChildren) {
-  const { preferences } = usePreferences();
+  const { appearance } = usePreferences().preferences;
   const { direction } = useActiveLocale();
 
   useEffect(() => {
     hideSplashScreen();
   }, []);
 
+  // Native dialogs, menus and sheets follow this setting and not the theme.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
+
   return (
-    <ThemeProvider appearance={preferences.appearance} direction={direction}>
+    <ThemeProvider appearance={appearance} direction={direction}>
       <ThemedWindow>{children}</ThemedWindow>
     </ThemeProvider>
   );

@@ -128,6 +128,12 @@ describe('a 401', () => {
     expect(device.secureStorage.items.size).toBe(0);
   });
 
+  it('clears the delivered notifications', async () => {
+    const { device } = await rejectSession();
+
+    expect(device.pushGateway.unregister).toHaveBeenCalledTimes(1);
+  });
+
   it('clears the cached mail', async () => {
     const { queryClient, device } = await rejectSession();
 

@@ -38,15 +38,15 @@ export function OnboardingScreen({ onFinish }: { onFinish: () => void }) {
   const { name, Illustration } = PAGES[pageIndex] ?? PAGES[0];
   const isLastPage = pageIndex === PAGES.length - 1;
 
-  function turnPage(offset: 1 | -1) {
+  function changePage(offset: 1 | -1) {
     setPageIndex((index) => (PAGES[index + offset] ? index + offset : index));
   }
 
-  useBackHandler(pageIndex > 0, () => turnPage(-1));
+  useBackHandler(pageIndex > 0, () => changePage(-1));
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => turnPage(translationX > 0 === isRtl ? 1 : -1));
+    .onEnd(({ translationX }) => changePage(translationX > 0 === isRtl ? 1 : -1));
 
   return (
     <ScrollTemplate
@@ -76,7 +76,7 @@ export function OnboardingScreen({ onFinish }: { onFinish: () => void }) {
       <Button
         label={isLastPage ? t('onboarding.start') : t('common.next')}
         endIcon="arrow-right"
-        onPress={isLastPage ? onFinish : () => turnPage(1)}
+        onPress={isLastPage ? onFinish : () => changePage(1)}
       />
     </ScrollTemplate>
   );

@@ -24,7 +24,7 @@ export function SignInScreen({ link, onLinkHandled }: SignInScreenProps) {
 
   return (
     <ScrollTemplate gradient contentStyle={styles.content}>
-      <View style={styles.masthead}>
+      <View style={styles.header}>
         <Wordmark />
       </View>
       {signOutReason === 'expired' && <Banner icon="info" title={t('errors.unauthorized')} />}
@@ -53,7 +53,7 @@ export function SignInScreen({ link, onLinkHandled }: SignInScreenProps) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.xxl },
-  masthead: { flexGrow: 1, justifyContent: 'flex-end', paddingBottom: spacing.xxxl },
+  header: { flexGrow: 1, justifyContent: 'flex-end', paddingBottom: spacing.xxxl },
   card: { gap: spacing.md, padding: spacing.xxl },
   footer: { flexGrow: 2, justifyContent: 'flex-end' },
   privacyNote: {

@@ -26,7 +26,7 @@ export function ServerFields({ protocol, form }: ServerFieldsProps) {
   const labelValues = { protocol: protocol.toUpperCase() };
   const exampleHost = `${protocol}.example.com`;
 
-  function followPort(text: string) {
+  function syncTlsWithPort(text: string) {
     const port = normalizeDigits(text);
     if (port === tlsPort || port === startTlsPort) setValue(tlsField, port === tlsPort);
   }
@@ -60,7 +60,7 @@ export function ServerFields({ protocol, form }: ServerFieldsProps) {
         name={portField}
         label={t('accounts.form.port', labelValues)}
         inputMode="numeric"
-        onChangeText={followPort}
+        onChangeText={syncTlsWithPort}
       />
       <ChoiceGroup
         grid

@@ -7,13 +7,13 @@ import { deleteCurrentUser } from '@/services/api/endpoints/user';
 
 export function useDeleteAccount() {
   const { signOut } = useSession();
-  const { unregisterDevice, deleteUnsentMail } = useDeviceCleanup();
+  const { deleteUnsentMail } = useDeviceCleanup();
 
   return useMutation({
     // The server goes first, so that a failed deletion leaves the device as it was.
     mutationFn: async () => {
       await deleteCurrentUser();
-      await Promise.all([signOut('deleted'), deleteUnsentMail(), unregisterDevice()]);
+      await Promise.all([signOut('deleted'), deleteUnsentMail()]);
     },
     onError: useErrorToast(),
   });
