@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { requestSync } from '@/services/api/endpoints/mailboxes';
 import { queryKeys } from '@/services/query/queryKeys';
@@ -14,13 +15,21 @@ const REFRESHED_QUERY_KEYS = [
 /** Requests a sync of each mailbox and refetches the lists. `ConnectionBanner` reports a failure. */
 export function useMailRefresh() {
   const queryClient = useQueryClient();
-  const { isPending, mutate } = useMutation({
+  // RefreshControl closes unless `refreshing` is set during onRefresh; isPending follows a tick later.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { mutate } = useMutation({
     mutationFn: () =>
       Promise.all([
         requestSync(),
         ...REFRESHED_QUERY_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
       ]),
+    onSettled: () => setIsRefreshing(false),
   });
 
-  return { isRefreshing: isPending, refreshMail: () => mutate() };
+  function refreshMail() {
+    setIsRefreshing(true);
+    mutate();
+  }
+
+  return { isRefreshing, refreshMail };
 }

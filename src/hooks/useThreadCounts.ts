@@ -16,6 +16,8 @@ export function useThreadCounts(filter: GetThreadCountsParams = {}): ThreadCount
   const { data: counts } = useQuery({
     queryKey: queryKeys.threadCounts(filter),
     queryFn: () => getThreadCounts(filter),
+    // Counts fetched during a change may or may not include it, so they could not be adjusted.
+    enabled: changes.length === 0,
   });
   if (!counts) return undefined;
 

@@ -145,3 +145,16 @@ test('an update is retried for as long as the server does not answer', async () 
 
   await waitFor(() => expect(api.data.threads).toMatchObject([{ status: 'archived' }]));
 });
+
+test('a retry stops once sign-out has cleared the cache', async () => {
+  const { api, queryClient, sendUpdate } = await renderThreadState();
+  api.failRoute(UPDATE_ROUTE, 'network');
+  await sendUpdate({ status: 'archived' });
+  const mutation = queryClient.getMutationCache().getAll().at(-1);
+
+  await act(async () => queryClient.clear());
+  api.restoreRoute(UPDATE_ROUTE);
+
+  await waitFor(() => expect(mutation?.state.status).toBe('error'));
+  expect(api.data.threads).toMatchObject([{ status: 'open' }]);
+});

@@ -9,7 +9,6 @@ import { MailRefreshControl } from '@/components/MailRefreshControl';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { SnoozeSheet } from '@/components/SnoozeSheet';
 import { SuggestionsSheet } from '@/components/SuggestionsSheet';
-import { useIsOnline } from '@/contexts/QueryProvider';
 import {
   Button,
   EmptyState,
@@ -18,6 +17,7 @@ import {
   SectionHeader,
   spacing,
 } from '@/design-system';
+import { useConnectionStatus } from '@/hooks/useConnectionStatus';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { Thread } from '@/services/api/endpoints/api.schemas';
 
@@ -30,7 +30,7 @@ export function FollowUpsScreen() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const isOnline = useConnectionStatus() === 'online';
   const { items, query, expandFirstGroup } = useFollowUps();
   const { completeFollowUp, snoozeFollowUp } = useFollowUpActions();
   const [sheet, setSheet] = useState<{ kind: 'draft' | 'snooze'; thread: Thread }>();

@@ -1,4 +1,4 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { FetchStatus, InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import { isConnectionError, isTemporaryError } from '../api/core/apiError';
 import type {
@@ -80,15 +80,20 @@ function storeUpdatedThread(queryClient: QueryClient, before: Thread, after: Thr
         canUnsubscribe: detail.canUnsubscribe,
       },
   );
+  void queryClient.invalidateQueries({ queryKey: queryKeys.thread(before.id) });
+}
 
-  // This also cancels requests in flight, whose responses may predate the update.
-  for (const queryKey of [
-    queryKeys.threadLists,
-    queryKeys.allThreadCounts,
-    queryKeys.thread(before.id),
-  ]) {
-    void queryClient.invalidateQueries({ queryKey });
+function invalidateLists(queryClient: QueryClient, fetchStatus?: FetchStatus): void {
+  for (const queryKey of [queryKeys.threadLists, queryKeys.allThreadCounts]) {
+    void queryClient.invalidateQueries({ queryKey, fetchStatus });
   }
+}
+
+async function sendThreadChange(queryClient: QueryClient, change: ThreadChange): Promise<Thread> {
+  // Sign-out clears the cache but does not stop a retry, which would use the next user's token.
+  const isQueued = queryClient.isMutating({ predicate: ({ state }) => state.variables === change });
+  if (!isQueued) throw new Error(`The update of thread ${change.thread.id} outlived its session`);
+  return updateThread(change.thread.id, change.update);
 }
 
 /**
@@ -98,7 +103,7 @@ function storeUpdatedThread(queryClient: QueryClient, before: Thread, after: Thr
  */
 export function registerThreadMutationDefaults(queryClient: QueryClient): void {
   queryClient.setMutationDefaults(UPDATE_THREAD_MUTATION_KEY, {
-    mutationFn: ({ thread, update }: ThreadChange) => updateThread(thread.id, update),
+    mutationFn: (change: ThreadChange) => sendThreadChange(queryClient, change),
     networkMode: 'online',
     scope: { id: 'updateThread' },
     retry: (failureCount, error) =>
@@ -106,5 +111,10 @@ export function registerThreadMutationDefaults(queryClient: QueryClient): void {
       (isTemporaryError(error) && failureCount < MAX_SERVER_ERROR_RETRY_COUNT),
     onSuccess: (updatedThread, { thread }) =>
       storeUpdatedThread(queryClient, thread, updatedThread),
+    onSettled: () => {
+      // Until the last update, only requests in flight restart: their responses may predate it.
+      const isLast = queryClient.isMutating({ mutationKey: UPDATE_THREAD_MUTATION_KEY }) === 1;
+      invalidateLists(queryClient, isLast ? undefined : 'fetching');
+    },
   });
 }

@@ -44,6 +44,7 @@ function ToastProvider({ children }: PropsWithChildren) {
   );
 
   const bottom = Math.max(safeArea.bottom, ...insets.map((inset) => inset.bottom)) + spacing.lg;
+  const hasBottomControl = insets.some((inset) => inset.bottom > 0);
   const end = Math.max(spacing.gutter, ...insets.map((inset) => inset.end));
 
   return (
@@ -51,7 +52,7 @@ function ToastProvider({ children }: PropsWithChildren) {
       {children}
       {toast && (
         <KeyboardStickyView
-          offset={{ opened: safeArea.bottom }}
+          offset={{ opened: hasBottomControl ? 0 : safeArea.bottom }}
           style={[styles.host, { bottom, end }]}
         >
           <Toast key={toast.id} {...toast.options} onHide={controller.hideToast} />

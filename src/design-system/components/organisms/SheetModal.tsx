@@ -70,7 +70,14 @@ export function SheetModal({ label, detached = false, onClose, children }: Sheet
       style={detached && styles.detached}
       onDismiss={reportUserDismissal}
     >
-      <View role="dialog" aria-label={label} onAccessibilityEscape={onClose} style={styles.dialog}>
+      <View
+        role="dialog"
+        aria-label={label}
+        onAccessibilityEscape={onClose}
+        // While the sheet slides out, a second tap must not repeat its action.
+        onStartShouldSetResponderCapture={() => !modalRef.current}
+        style={styles.dialog}
+      >
         <InSheetContext value>{children}</InSheetContext>
       </View>
     </BottomSheetModal>

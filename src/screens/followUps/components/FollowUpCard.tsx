@@ -16,8 +16,7 @@ import {
 } from '@/design-system';
 import type { Thread } from '@/services/api/endpoints/api.schemas';
 import type { AwaitingState } from '@/services/threads/threadCounts';
-
-import { getWaitingSince } from '../hooks/useFollowUps';
+import { getWaitingSince } from '@/utils/getWaitingSince';
 
 interface FollowUpCardProps {
   thread: Thread;

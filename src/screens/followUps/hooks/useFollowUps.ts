@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useThreadList } from '@/hooks/useThreadList';
 import type { Thread } from '@/services/api/endpoints/api.schemas';
 import type { AwaitingState } from '@/services/threads/threadCounts';
+import { getWaitingSince } from '@/utils/getWaitingSince';
 
 export type FollowUpItem = { key: string } & (
   | { kind: 'header'; state: AwaitingState; threadCount: number }
@@ -12,10 +13,6 @@ export type FollowUpItem = { key: string } & (
 
 // With more cards in the first group, the second one would start below the screen.
 const COLLAPSED_CARD_COUNT = 3;
-
-export function getWaitingSince(thread: Thread): string {
-  return thread.followUpSince ?? thread.lastMessageAt;
-}
 
 function compareLongestWaitFirst(first: Thread, second: Thread): number {
   return Date.parse(getWaitingSince(first)) - Date.parse(getWaitingSince(second));
