@@ -78,10 +78,10 @@ CREATE TABLE messages (
     has_one_click_unsubscribe boolean NOT NULL,
     sent_at                   timestamptz NOT NULL,
     created_at                timestamptz NOT NULL,
-    UNIQUE (mailbox_id, content_hash)
+    UNIQUE (content_hash, mailbox_id)
 );
 CREATE INDEX messages_thread_id ON messages (thread_id, sent_at);
-CREATE INDEX messages_header_hash ON messages (header_hash);
+CREATE INDEX messages_header_hash ON messages (header_hash, mailbox_id);
 
 CREATE TABLE attachments (
     id          uuid PRIMARY KEY,

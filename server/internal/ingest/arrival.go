@@ -18,7 +18,7 @@ func (update *mailboxUpdate) handleNewMessages(threads []*threadUpdate) error {
 	if len(threads) == 0 {
 		return nil
 	}
-	if threads[0].newMessages[0].isBacklog {
+	if update.isBacklog {
 		return update.handleBacklog(threads)
 	}
 	for _, thread := range threads {

@@ -17,15 +17,21 @@ const (
 
 // deriveThreadFields takes the thread's messages oldest first.
 func deriveThreadFields(thread *model.Thread, messages []messageSummary) {
-	newest := messages[len(messages)-1]
-	thread.LastMessageID, thread.LastMessageAt, thread.Snippet = newest.ID, newest.SentAt, newest.Snippet
-	thread.MessageCount = len(messages)
-	thread.Correspondent = findCorrespondent(messages)
-	thread.Participants = listParticipants(messages)
-
-	if status := deriveStatus(messages); status != model.ThreadStatusOpen || thread.Status != model.ThreadStatusSnoozed {
+	if status := deriveStatus(messages, thread.Status); status != model.ThreadStatusOpen || thread.Status != model.ThreadStatusSnoozed {
 		thread.Status, thread.SnoozeUntil = status, nil
 	}
+	thread.MessageCount = len(messages)
+
+	// Spam that cites a thread must not become what its row shows.
+	if !rolesByStatus[thread.Status].IsDiscarded() {
+		messages = filterOrKeepAll(messages, func(message messageSummary) bool {
+			return message.impliesStatus(thread.Status) || !message.hasRole(imap.RoleTrash, imap.RoleJunk)
+		})
+	}
+	newest := messages[len(messages)-1]
+	thread.LastMessageID, thread.LastMessageAt, thread.Snippet = newest.ID, newest.SentAt, newest.Snippet
+	thread.Correspondent = findCorrespondent(messages)
+	thread.Participants = listParticipants(messages)
 
 	thread.Subject, thread.HasAttachments, thread.HasOutgoing = "", false, false
 	for _, message := range messages {
@@ -39,13 +45,18 @@ func deriveThreadFields(thread *model.Thread, messages []messageSummary) {
 }
 
 // deriveStatus never returns snoozed, which the provider knows nothing about.
-func deriveStatus(messages []messageSummary) model.ThreadStatus {
+func deriveStatus(messages []messageSummary, currentStatus model.ThreadStatus) model.ThreadStatus {
 	for _, status := range []model.ThreadStatus{
 		model.ThreadStatusOpen, model.ThreadStatusArchived, model.ThreadStatusSpam, model.ThreadStatusTrashed,
 	} {
 		if slices.ContainsFunc(messages, func(message messageSummary) bool { return message.impliesStatus(status) }) {
 			return status
 		}
+	}
+	// Providers empty Trash and Junk, which must not bring their mail back.
+	isExpunged := func(message messageSummary) bool { return len(message.Roles) == 0 }
+	if rolesByStatus[currentStatus].IsDiscarded() && slices.ContainsFunc(messages, isExpunged) {
+		return currentStatus
 	}
 	return model.ThreadStatusArchived
 }

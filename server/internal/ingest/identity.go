@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"slices"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"dunlin/server/internal/mail/imap"
@@ -16,16 +17,24 @@ import (
 // MaxHeaderSize is the number of bytes of a header that identify its message.
 const MaxHeaderSize = 128 << 10
 
-// hashHeader gives the same result for a whole message and for its header alone.
-func hashHeader(content []byte) []byte {
+// hashContent includes mailboxID, so a hash alone identifies a message and never matches another mailbox's.
+func hashContent(mailboxID uuid.UUID, content []byte) []byte {
 	hash := sha256.New()
+	hash.Write(mailboxID[:])
+	hash.Write(content)
+	return hash.Sum(nil)
+}
+
+// hashHeader gives the same result for a whole message and for its header alone.
+func hashHeader(mailboxID uuid.UUID, content []byte) []byte {
+	var header []byte
 	for line := range bytes.Lines(content[:min(len(content), MaxHeaderSize)]) {
 		if line = bytes.TrimRight(line, "\r\n"); len(line) == 0 {
 			break
 		}
-		hash.Write(line)
+		header = append(header, line...)
 	}
-	return hash.Sum(nil)
+	return hashContent(mailboxID, header)
 }
 
 // selectIdentity loads the columns that tell whether a message is already stored.
@@ -35,13 +44,21 @@ func selectIdentity(db *gorm.DB) *gorm.DB {
 
 // LinkMovedMessages stores the new locations of the messages that it recognizes by header and size,
 // and returns the others, which have to be downloaded.
-func (service *Service) LinkMovedMessages(ctx context.Context, source IMAPMailbox, headers []imap.Message) ([]imap.Message, error) {
-	headerHashes := mapSlice(headers, func(header imap.Message) []byte { return hashHeader(header.Content) })
+func (service *Service) LinkMovedMessages(ctx context.Context, source IMAPMailbox, headers []imap.Message) (unknown []imap.Message, err error) {
+	err = service.updateConnectedMailbox(ctx, source.MailboxID, func(update *mailboxUpdate) (err error) {
+		unknown, err = update.linkByHeader(source, headers)
+		return err
+	})
+	return unknown, err
+}
+
+func (update *mailboxUpdate) linkByHeader(source IMAPMailbox, headers []imap.Message) ([]imap.Message, error) {
+	headerHashes := mapSlice(headers, func(header imap.Message) []byte { return hashHeader(source.MailboxID, header.Content) })
 	var candidates []model.Message
 	// A second copy in the same IMAP mailbox is no move, and only its body can tell whether it differs.
-	err := service.DB.WithContext(ctx).Scopes(selectIdentity).
-		Where("mailbox_id = ? AND header_hash IN ? AND notice <> ?", source.MailboxID, headerHashes, NoticeHeadersOnly).
-		Where("NOT EXISTS (SELECT FROM locations WHERE message_id = messages.id AND imap_mailbox_id = ? AND uid_validity = ?)",
+	err := update.tx.Scopes(selectIdentity).
+		Where("header_hash IN ? AND notice <> ?", headerHashes, NoticeHeadersOnly).
+		Where("(SELECT bool_or(imap_mailbox_id = ? AND uid_validity = ?) FROM locations WHERE message_id = messages.id) IS NOT TRUE",
 			source.ID, source.UIDValidity).
 		Find(&candidates).Error
 	if err != nil {
@@ -63,7 +80,7 @@ func (service *Service) LinkMovedMessages(ctx context.Context, source IMAPMailbo
 		locations = append(locations, location)
 		candidates = slices.Delete(candidates, candidateIndex, candidateIndex+1)
 	}
-	return unknown, service.UpdateLocations(ctx, source.MailboxID, locations)
+	return unknown, update.saveLocations(locations)
 }
 
 // loadCandidates returns the stored messages of which one of messages may be a copy.
@@ -71,9 +88,7 @@ func (update *mailboxUpdate) loadCandidates(messages []*preparedMessage) ([]*mod
 	contentHashes := mapSlice(messages, func(message *preparedMessage) []byte { return message.ContentHash })
 	headerHashes := mapSlice(messages, func(message *preparedMessage) []byte { return message.HeaderHash })
 	var candidates []*model.Message
-	err := update.tx.Scopes(selectIdentity).
-		Where("mailbox_id = ? AND (content_hash IN ? OR header_hash IN ?)", update.mailbox.ID, contentHashes, headerHashes).
-		Find(&candidates).Error
+	err := update.tx.Scopes(selectIdentity).Find(&candidates, "content_hash IN ? OR header_hash IN ?", contentHashes, headerHashes).Error
 	if err != nil {
 		return nil, fmt.Errorf("find messages by hash: %w", err)
 	}

@@ -66,16 +66,20 @@ func selectMessagesToMove(messages []messageSummary, oldStatus, newStatus model.
 		return nil
 	}
 	if !rolesByStatus[newStatus].IsDiscarded() {
-		return selectListedMessages(messages, oldStatus)
+		// Mail that the user has filed stays there, except for the one message that the inbox needs.
+		listed := selectListedMessages(messages, oldStatus)
+		isUnfiled := func(message messageSummary) bool {
+			return oldStatus != model.ThreadStatusArchived || !message.hasRole(imap.RoleCustom)
+		}
+		if unfiled := filterSlice(listed, isUnfiled); unfiled != nil {
+			return unfiled
+		}
+		return []messageSummary{findRepresentative(listed)}
 	}
 	// The user's own replies stay in Sent, unless the thread has nothing else.
-	received := filterSlice(messages, func(message messageSummary) bool {
+	return filterOrKeepAll(messages, func(message messageSummary) bool {
 		return message.isIncoming() || message.impliesStatus(oldStatus) || message.impliesStatus(model.ThreadStatusArchived)
 	})
-	if received == nil {
-		return messages
-	}
-	return received
 }
 
 // RecordReadChange is RecordStatusChange for the read state. Read applies to every message of the

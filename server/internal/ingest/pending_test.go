@@ -36,9 +36,24 @@ func TestDeriveStatus(t *testing.T) {
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
 			messages := mapSlice(testCase.rolesByMessage, func(roles []imap.Role) messageSummary { return messageSummary{Roles: roles} })
-			assert.Equal(t, testCase.expected, deriveStatus(messages))
+			assert.Equal(t, testCase.expected, deriveStatus(messages, model.ThreadStatusOpen))
 		})
 	}
+}
+
+func TestExpungedSpamStaysSpam(t *testing.T) {
+	assert.Equal(t, model.ThreadStatusSpam, deriveStatus([]messageSummary{{}}, model.ThreadStatusSpam))
+}
+
+func TestUndoOfAnArchiveLeavesFiledMailWhereItIs(t *testing.T) {
+	f := newFixture(t)
+	f.receiveEmails(imap.RoleCustom, firstEmail)
+	f.receiveEmails(imap.RoleInbox, secondEmail)
+	f.changeStatus("first", model.ThreadStatusArchived)
+
+	f.changeStatus("first", model.ThreadStatusOpen)
+
+	assert.Equal(t, []string{"second to inbox"}, f.listPendingMoves())
 }
 
 func TestPendingMoveOverridesSyncedLocations(t *testing.T) {

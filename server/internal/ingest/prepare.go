@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"cmp"
 	"context"
-	"crypto/sha256"
 	"fmt"
 	"slices"
 	"time"
@@ -42,6 +41,7 @@ type FetchedMessage struct {
 // Batch holds parsed messages whose attachments are in S3, oldest first.
 type Batch struct {
 	mailboxID uuid.UUID
+	isBacklog bool
 	messages  []*preparedMessage
 }
 
@@ -50,8 +50,7 @@ type preparedMessage struct {
 	searchDocument string
 	role           imap.Role
 	// location is nil for our own message, of which the provider has no copy yet.
-	location  *Location
-	isBacklog bool
+	location *Location
 }
 
 func (message *preparedMessage) isIncoming() bool { return message.Direction == model.DirectionIn }
@@ -60,7 +59,7 @@ func (message *preparedMessage) isIncoming() bool { return message.Direction == 
 // earlier batch. isBacklog says that the messages were at the provider before it was connected.
 func (service *Service) PrepareBatch(ctx context.Context, source IMAPMailbox, fetched []FetchedMessage, isBacklog bool) (Batch, error) {
 	slices.SortFunc(fetched, func(left, right FetchedMessage) int { return cmp.Compare(left.UID, right.UID) })
-	batch := Batch{mailboxID: source.MailboxID, messages: make([]*preparedMessage, len(fetched))}
+	batch := Batch{mailboxID: source.MailboxID, isBacklog: isBacklog, messages: make([]*preparedMessage, len(fetched))}
 	group, ctx := errgroup.WithContext(ctx)
 	group.SetLimit(prepareConcurrency)
 	for index, message := range fetched {
@@ -68,7 +67,7 @@ func (service *Service) PrepareBatch(ctx context.Context, source IMAPMailbox, fe
 		messageID := model.NewID()
 		group.Go(func() error {
 			prepared, err := service.prepareMessage(ctx, source.MailboxID, messageID, message)
-			prepared.role, prepared.location, prepared.isBacklog = source.Role, new(newLocation(source, message.Message)), isBacklog
+			prepared.role, prepared.location = source.Role, new(newLocation(source, message.Message))
 			batch.messages[index] = &prepared
 			return err
 		})
@@ -79,17 +78,16 @@ func (service *Service) PrepareBatch(ctx context.Context, source IMAPMailbox, fe
 func (service *Service) prepareMessage(ctx context.Context, mailboxID, messageID uuid.UUID, fetched FetchedMessage) (preparedMessage, error) {
 	parsed := parseMessage(fetched)
 	now := service.Clock.Now().UTC()
-	contentHash := sha256.Sum256(fetched.Content)
 
 	message := convertMessage(parsed)
 	message.ID, message.MailboxID = messageID, mailboxID
-	message.ContentHash, message.HeaderHash, message.Size = contentHash[:], hashHeader(fetched.Content), fetched.Size
-	message.IsRead = fetched.IsSeen
+	message.ContentHash, message.HeaderHash = hashContent(mailboxID, fetched.Content), hashHeader(mailboxID, fetched.Content)
+	message.Size, message.IsRead = fetched.Size, fetched.IsSeen
 	message.SentAt, message.CreatedAt = chooseSentAt(parsed.Date, fetched.ReceivedAt, now), now
 
 	for index, attachment := range parsed.Attachments {
 		// The key derives from the content, so a repeated upload leaves no second object.
-		key := fmt.Sprintf("%s%x/%d", storage.GetMailboxPrefix(mailboxID), contentHash, index)
+		key := fmt.Sprintf("%s%x/%d", storage.GetMailboxPrefix(mailboxID), message.ContentHash, index)
 		if err := service.Storage.PutObject(ctx, key, bytes.NewReader(attachment.Content)); err != nil {
 			return preparedMessage{}, err
 		}

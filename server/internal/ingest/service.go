@@ -45,6 +45,7 @@ type mailboxUpdate struct {
 	mailbox       model.Mailbox
 	now           time.Time
 	backfillLimit int
+	isBacklog     bool
 	// threads are new or locked. Their derived fields are recomputed before the commit.
 	threads map[uuid.UUID]*threadUpdate
 
@@ -70,6 +71,9 @@ func (service *Service) updateMailbox(ctx context.Context, mailboxID uuid.UUID, 
 	}
 	err := service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		update.tx = tx
+		if err := tx.Exec(transactionSettings).Error; err != nil {
+			return err
+		}
 		if err := update.lockMailbox(mailboxID); err != nil {
 			return err
 		}

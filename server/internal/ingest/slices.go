@@ -21,3 +21,11 @@ func mapSlice[Item, Result any](items []Item, convert func(Item) Result) []Resul
 func filterSlice[Item any](items []Item, isKept func(Item) bool) []Item {
 	return GroupBy(items, isKept)[true]
 }
+
+// filterOrKeepAll is filterSlice, except that it returns all items when it would return none.
+func filterOrKeepAll[Item any](items []Item, isKept func(Item) bool) []Item {
+	if kept := filterSlice(items, isKept); kept != nil {
+		return kept
+	}
+	return items
+}

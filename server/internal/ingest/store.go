@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"slices"
 
-	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"dunlin/server/internal/model"
@@ -15,6 +14,12 @@ import (
 func (service *Service) StoreBatch(ctx context.Context, batch Batch) error {
 	var sentCopies []*preparedMessage
 	err := service.updateConnectedMailbox(ctx, batch.mailboxID, func(update *mailboxUpdate) error {
+		if batch.isBacklog {
+			if err := update.tx.Exec(backlogSettings).Error; err != nil {
+				return err
+			}
+		}
+		update.isBacklog = batch.isBacklog
 		matches, err := update.matchMessages(batch.messages)
 		if err != nil {
 			return err
@@ -131,14 +136,4 @@ func listLocations(messages []*preparedMessage) []Location {
 		}
 	}
 	return locations
-}
-
-func insertRows[Row any](tx *gorm.DB, rows []Row) error {
-	if len(rows) == 0 {
-		return nil
-	}
-	if err := tx.Create(&rows).Error; err != nil {
-		return fmt.Errorf("insert %d rows of %T: %w", len(rows), rows[0], err)
-	}
-	return nil
 }

@@ -102,6 +102,15 @@ func TestThreadFieldsAreDerivedFromAllMessages(t *testing.T) {
 	assert.True(t, thread.HasAttachments && thread.HasOutgoing)
 }
 
+func TestSpamThatCitesAThreadIsNotItsNewestMessage(t *testing.T) {
+	f := newFixture(t)
+	f.receiveEmails(imap.RoleInbox, firstEmail)
+
+	f.receiveEmails(imap.RoleJunk, secondEmail)
+
+	assert.Equal(t, f.loadMessages()[0].ID, f.loadThread("second").LastMessageID)
+}
+
 func TestParticipantRowSpansTheThread(t *testing.T) {
 	f := newFixture(t)
 	f.receiveEmails(imap.RoleInbox, email{id: "question", age: time.Hour})

@@ -14,9 +14,11 @@ import (
 const (
 	// pageSize is the number of UIDs in one IMAP command.
 	pageSize     = 250
-	maxBatchSize = 4 << 20
+	maxBatchSize = 2 << 20
 	// maxBytesInFlight admits one batch per stage, or one larger message alone.
 	maxBytesInFlight = 3 * maxBatchSize
+	// batchesPerIndexFlush is large, because a term costs one index update per flush however often it occurs.
+	batchesPerIndexFlush = 50
 )
 
 // download is a pipeline whose three stages overlap: fetch, prepare (parse and upload) and store.
@@ -25,7 +27,7 @@ type download struct {
 	*session
 	source *imapMailbox
 	// afterBatch runs after each commit.
-	afterBatch func(context.Context) error
+	afterBatch func() error
 
 	bytesInFlight *semaphore.Weighted
 	fetched       chan fetchedBatch
@@ -47,7 +49,7 @@ func (session *session) newDownload(source *imapMailbox) *download {
 	return &download{
 		session:       session,
 		source:        source,
-		afterBatch:    func(context.Context) error { return nil },
+		afterBatch:    func() error { return nil },
 		bytesInFlight: semaphore.NewWeighted(maxBytesInFlight),
 		fetched:       make(chan fetchedBatch),
 		prepared:      make(chan preparedBatch),
@@ -58,7 +60,7 @@ func (session *session) newDownload(source *imapMailbox) *download {
 func (download *download) run(ctx context.Context, uids []imap.UID) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return download.prepareBatches(ctx) })
-	group.Go(func() error { return download.storeBatches(ctx) })
+	group.Go(func() error { return download.storeBatches(ctx, group) })
 
 	var fetchErr error
 	for page := range slices.Chunk(uids, pageSize) {
@@ -89,13 +91,16 @@ func (download *download) prepareBatches(ctx context.Context) error {
 	return nil
 }
 
-func (download *download) storeBatches(ctx context.Context) error {
+func (download *download) storeBatches(ctx context.Context, group *errgroup.Group) error {
 	for prepared := range download.prepared {
 		if err := download.ingest.StoreBatch(ctx, prepared.Batch); err != nil {
 			return err
 		}
 		download.bytesInFlight.Release(prepared.reservedSize)
-		if err := download.afterBatch(ctx); err != nil {
+		download.indexFlushLimiter.Do(func() {
+			group.Go(func() error { return download.ingest.FlushSearchIndex(ctx) })
+		})
+		if err := download.afterBatch(); err != nil {
 			return err
 		}
 	}

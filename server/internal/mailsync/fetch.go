@@ -1,13 +1,17 @@
 package mailsync
 
 import (
+	"cmp"
 	"context"
 	"slices"
+	"time"
 
 	"dunlin/server/internal/ingest"
 	"dunlin/server/internal/mail/imap"
 	"dunlin/server/internal/mail/mime"
 )
+
+const bodyRetryPollCount = 10
 
 // fetchPage passes the messages with uids to the next stage, except those that it finds already stored.
 func (download *download) fetchPage(ctx context.Context, uids []imap.UID) error {
@@ -65,8 +69,7 @@ func (download *download) fetchHeaders(ctx context.Context, uids []imap.UID, not
 	return download.submitBatch(ctx, headers, notice, 0)
 }
 
-// fetchBodies asks for an omitted message once more, alone. If the provider still cannot deliver it,
-// as Exchange does with a corrupt item, it is stored by its header.
+// fetchBodies asks for an omitted message once more, alone, because one corrupt message can end a FETCH.
 func (download *download) fetchBodies(ctx context.Context, uids []imap.UID, size int64) error {
 	reservedSize := min(size, maxBytesInFlight)
 	if err := download.bytesInFlight.Acquire(ctx, reservedSize); err != nil {
@@ -84,7 +87,7 @@ func (download *download) fetchBodies(ctx context.Context, uids []imap.UID, size
 		return err
 	}
 	if len(uids) == 1 && len(omittedUIDs) == 1 {
-		return download.fetchHeaders(ctx, uids, mime.NoticeUnparsable)
+		return download.handleOmittedBody(ctx, uids[0])
 	}
 	for _, uid := range omittedUIDs {
 		if err := download.fetchBodies(ctx, []imap.UID{uid}, size); err != nil {
@@ -92,6 +95,17 @@ func (download *download) fetchBodies(ctx context.Context, uids []imap.UID, size
 		}
 	}
 	return nil
+}
+
+// handleOmittedBody leaves uid to later syncs for a while, in case the fault is temporary. After that
+// the message is stored by its header.
+func (download *download) handleOmittedBody(ctx context.Context, uid imap.UID) error {
+	omittedSince := cmp.Or(download.source.omittedSince[uid], time.Now())
+	download.source.omittedSince[uid] = omittedSince
+	if time.Since(omittedSince) < bodyRetryPollCount*download.config.PollInterval {
+		return nil
+	}
+	return download.fetchHeaders(ctx, []imap.UID{uid}, mime.NoticeUnparsable)
 }
 
 func (download *download) fetchSection(ctx context.Context, uids []imap.UID, section imap.Section, maxSize int64) ([]imap.Message, error) {

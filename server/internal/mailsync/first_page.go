@@ -5,7 +5,6 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"dunlin/server/internal/mail/imap"
 	"dunlin/server/internal/platform/queue"
@@ -21,7 +20,7 @@ const (
 
 // importFirstPage shows a new mailbox's newest mail even while every import worker is busy.
 func (service *Service) importFirstPage(ctx context.Context, mailboxID uuid.UUID) error {
-	emptyIDs, err := service.findMailboxIDs(ctx, func(db *gorm.DB) *gorm.DB { return db.Where("id = ? AND synced_count = 0", mailboxID) })
+	emptyIDs, err := service.findDueMailboxIDs(ctx, queue.ImportMailbox, "id = ? AND synced_count = 0", mailboxID)
 	if err != nil || len(emptyIDs) == 0 {
 		return err
 	}

@@ -48,9 +48,12 @@ func (session *session) importBacklog(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("complete first sync: %w", err)
 	}
+	if err := session.recordProgress(ctx); err != nil {
+		return err
+	}
 	// Changes made during the import may concern messages that had no location yet.
-	defer session.wakeWatcher(ctx, session.mailbox.ID)
-	return session.recordProgress(ctx)
+	session.wakeWatcher(ctx, session.mailbox.ID)
+	return session.ingest.FlushSearchIndex(ctx)
 }
 
 func (session *session) importIMAPMailbox(ctx context.Context, source *imapMailbox) error {
@@ -60,7 +63,7 @@ func (session *session) importIMAPMailbox(ctx context.Context, source *imapMailb
 	}
 	progressLimiter := rate.Sometimes{Interval: progressInterval}
 	backlog := session.newDownload(source)
-	backlog.afterBatch = func(ctx context.Context) (err error) {
+	backlog.afterBatch = func() (err error) {
 		progressLimiter.Do(func() { err = session.recordProgress(ctx) })
 		return err
 	}

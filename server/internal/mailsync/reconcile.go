@@ -30,16 +30,31 @@ func (session *session) fetchNewMail(ctx context.Context, source *imapMailbox) e
 	if err != nil {
 		return err
 	}
+	listed := source.selection
+	if source.Role == imap.RoleAllMail {
+		if err := session.fetchInboxFirst(ctx, source); err != nil || source.selection.UIDValidity != listed.UIDValidity {
+			return err
+		}
+	}
 	if err := session.newDownload(source).run(ctx, uids); err != nil {
 		return err
 	}
-	source.NextUID = source.selection.NextUID
+	source.NextUID = listed.NextUID
 	err = session.queryIMAPMailbox(ctx, source).Where("uid_validity = ? AND next_uid < ?", source.UIDValidity, source.NextUID).
 		Update("next_uid", source.NextUID).Error
 	if err != nil {
 		return fmt.Errorf("advance next UID of %s mailbox to %d: %w", source.Role, source.NextUID, err)
 	}
 	return nil
+}
+
+// fetchInboxFirst keeps new mail, which Gmail also puts in allMail, from being stored as archived and
+// missing its triage. It leaves allMail selected.
+func (session *session) fetchInboxFirst(ctx context.Context, allMail *imapMailbox) error {
+	if err := session.fetchNewMail(ctx, session.findIMAPMailbox(imap.RoleInbox)); err != nil {
+		return err
+	}
+	return session.selectIMAPMailbox(ctx, allMail)
 }
 
 // listUnknownUIDs returns, in ascending order, the UIDs from firstUID up that have no location.
@@ -92,6 +107,7 @@ func (session *session) compareUIDs(ctx context.Context, source *imapMailbox) (v
 		return nil, err
 	}
 	source.syncedGapCount = gapCount
+	unknownUIDs = slices.DeleteFunc(unknownUIDs, func(uid imap.UID) bool { return uid >= source.NextUID })
 	for _, group := range ingest.GroupBy(unknownUIDs, func(uid imap.UID) bool { return uid < source.BacklogUID }) {
 		if err := session.newDownload(source).run(ctx, group); err != nil {
 			return nil, err

@@ -7,10 +7,12 @@ package mailsync
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/time/rate"
 	"gorm.io/gorm"
 
 	"dunlin/server/api"
@@ -37,22 +39,33 @@ type Service struct {
 	dialer      mail.Dialer
 	credentials *credential.Store
 	ingest      *ingest.Service
+	// indexFlushLimiter counts the batches of all mailboxes, which share one search index.
+	indexFlushLimiter *rate.Sometimes
 }
 
 // NewService returns a Service.
 func NewService(infrastructure platform.Infrastructure, config Config, dialer mail.Dialer, credentials *credential.Store, ingestService *ingest.Service) *Service {
-	return &Service{Infrastructure: infrastructure, config: config, dialer: dialer, credentials: credentials, ingest: ingestService}
+	return &Service{
+		Infrastructure:    infrastructure,
+		config:            config,
+		dialer:            dialer,
+		credentials:       credentials,
+		ingest:            ingestService,
+		indexFlushLimiter: &rate.Sometimes{Every: batchesPerIndexFlush},
+	}
 }
 
 // ListJobs returns the package's background work.
 func (service *Service) ListJobs() []queue.Job {
-	findDue := func(scope model.Scope) func(context.Context) ([]uuid.UUID, error) {
-		return func(ctx context.Context) ([]uuid.UUID, error) { return service.findMailboxIDs(ctx, scope) }
+	findDue := func(taskType queue.TaskType) func(context.Context) ([]uuid.UUID, error) {
+		return func(ctx context.Context) ([]uuid.UUID, error) {
+			return service.findDueMailboxIDs(ctx, taskType, "TRUE")
+		}
 	}
 	return []queue.Job{
 		{Type: queue.SyncMailbox, Handle: service.SyncMailbox},
-		{Type: queue.WatchMailbox, Handle: service.WatchMailbox, FindDue: findDue(withDueTask(queue.WatchMailbox))},
-		{Type: queue.ImportMailbox, Handle: service.ImportMailbox, FindDue: findDue(withDueImport)},
+		{Type: queue.WatchMailbox, Handle: service.WatchMailbox, FindDue: findDue(queue.WatchMailbox)},
+		{Type: queue.ImportMailbox, Handle: service.ImportMailbox, FindDue: findDue(queue.ImportMailbox)},
 	}
 }
 
@@ -62,29 +75,30 @@ func (service *Service) SyncMailbox(ctx context.Context, mailboxID uuid.UUID) er
 	if err := service.skipBackoff(ctx, mailboxID); err != nil {
 		return err
 	}
-	withID := func(db *gorm.DB) *gorm.DB { return db.Where("id = ?", mailboxID) }
-	watcherIDs, err := service.findMailboxIDs(ctx, withID, withDueTask(queue.WatchMailbox))
-	if err != nil {
-		return err
-	}
-	service.Queue.Enqueue(ctx, queue.WatchMailbox, watcherIDs...)
+	return errors.Join(
+		service.enqueueIfDue(ctx, queue.WatchMailbox, mailboxID),
+		service.importFirstPage(ctx, mailboxID),
+		service.enqueueIfDue(ctx, queue.ImportMailbox, mailboxID),
+	)
+}
 
-	importIDs, err := service.findMailboxIDs(ctx, withID, withDueImport)
-	if err != nil || len(importIDs) == 0 {
-		return err
-	}
-	defer service.Queue.Enqueue(ctx, queue.ImportMailbox, mailboxID)
-	return service.importFirstPage(ctx, mailboxID)
+func (service *Service) enqueueIfDue(ctx context.Context, taskType queue.TaskType, mailboxID uuid.UUID) error {
+	dueIDs, err := service.findDueMailboxIDs(ctx, taskType, "id = ?", mailboxID)
+	service.Queue.Enqueue(ctx, taskType, dueIDs...)
+	return err
 }
 
 func (service *Service) wakeWatcher(ctx context.Context, mailboxID uuid.UUID) {
 	service.Events.Publish(ctx, api.ServerEvent{Type: api.ServerEventTypeMailboxChanged}, mailboxID)
 }
 
-func (service *Service) findMailboxIDs(ctx context.Context, scopes ...model.Scope) ([]uuid.UUID, error) {
+// findDueMailboxIDs returns the mailboxes that meet condition and for which taskType is due but not running.
+func (service *Service) findDueMailboxIDs(ctx context.Context, taskType queue.TaskType, condition string, arguments ...any) ([]uuid.UUID, error) {
 	var mailboxIDs []uuid.UUID
-	if err := service.querySyncedMailboxes(ctx).Scopes(scopes...).Pluck("id", &mailboxIDs).Error; err != nil {
-		return nil, fmt.Errorf("find mailboxes to sync: %w", err)
+	err := service.querySyncedMailboxes(ctx).Scopes(withDueTask(taskType), queue.WithoutLease(taskType, "mailboxes.id")).
+		Where(condition, arguments...).Pluck("id", &mailboxIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("find mailboxes that are due for %s: %w", taskType.Name, err)
 	}
 	return mailboxIDs, nil
 }
@@ -102,14 +116,13 @@ func (service *Service) queryConnection(ctx context.Context, mailbox model.Mailb
 
 func withDueTask(taskType queue.TaskType) model.Scope {
 	return func(db *gorm.DB) *gorm.DB {
-		return queue.WithoutLease(taskType, "mailboxes.id")(db).
-			Where("NOT EXISTS (SELECT FROM sync_failures WHERE mailbox_id = mailboxes.id AND task_name = ? AND retry_at > now())", taskType.Name)
+		db = db.Where("id NOT IN (SELECT mailbox_id FROM sync_failures WHERE task_name = ? AND retry_at > now())", taskType.Name)
+		if taskType != queue.ImportMailbox {
+			return db
+		}
+		return db.Where(`(
+			first_sync_completed_at IS NULL
+			OR id IN (SELECT mailbox_id FROM imap_mailboxes WHERE NOT is_imported)
+			OR id IN (SELECT mailbox_id FROM sync_failures WHERE task_name = ?))`, taskType.Name)
 	}
-}
-
-func withDueImport(db *gorm.DB) *gorm.DB {
-	return withDueTask(queue.ImportMailbox)(db).Where(`(
-		first_sync_completed_at IS NULL
-		OR id IN (SELECT mailbox_id FROM imap_mailboxes WHERE NOT is_imported)
-		OR id IN (SELECT mailbox_id FROM sync_failures WHERE task_name = ?))`, queue.ImportMailbox.Name)
 }

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"hash/crc32"
 	"slices"
+	"time"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -33,6 +34,8 @@ type imapMailbox struct {
 	syncedStatus imap.Status
 	// syncedGapCount is the number of unused UIDs at the last comparison; 0 forces the next one.
 	syncedGapCount int
+	// omittedSince holds when the provider first failed to deliver the body of a UID.
+	omittedSince map[imap.UID]time.Time
 }
 
 func (service *Service) runSession(ctx context.Context, mailbox model.Mailbox, work func(*session, context.Context) error) error {
@@ -100,7 +103,7 @@ func (session *session) trackIMAPMailbox(row ingest.IMAPMailbox) *imapMailbox {
 			return tracked
 		}
 	}
-	return &imapMailbox{IMAPMailbox: row}
+	return &imapMailbox{IMAPMailbox: row, omittedSince: map[imap.UID]time.Time{}}
 }
 
 // findIMAPMailbox returns the IMAP mailbox to which mail of role is moved, or nil.

@@ -95,8 +95,11 @@ func (service *Service) clearFailures(ctx context.Context, taskType queue.TaskTy
 	return service.updateSyncState(ctx, mailbox)
 }
 
+// skipBackoff spares a throttled mailbox, where each further login prolongs the block.
 func (service *Service) skipBackoff(ctx context.Context, mailboxID uuid.UUID) error {
-	if err := service.DB.WithContext(ctx).Exec("UPDATE sync_failures SET retry_at = now() WHERE mailbox_id = ?", mailboxID).Error; err != nil {
+	err := service.DB.WithContext(ctx).Model(&syncFailure{}).
+		Where("mailbox_id = ? AND error_code <> ?", mailboxID, api.ErrorCodeProviderThrottled).Update("retry_at", gorm.Expr("now()")).Error
+	if err != nil {
 		return fmt.Errorf("skip backoff of mailbox %s: %w", mailboxID, err)
 	}
 	return nil

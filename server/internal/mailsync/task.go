@@ -21,7 +21,8 @@ func (service *Service) runTask(ctx context.Context, taskType queue.TaskType, ma
 	isUnfinished := false
 	err := queue.RunWithLease(ctx, service.DB, taskType, mailboxID, func(ctx context.Context) error {
 		var mailbox model.Mailbox
-		result := service.querySyncedMailboxes(ctx).Find(&mailbox, "id = ?", mailboxID)
+		// A task can wait in the queue, with duplicates, until long after it was due.
+		result := service.querySyncedMailboxes(ctx).Scopes(withDueTask(taskType)).Find(&mailbox, "id = ?", mailboxID)
 		if result.RowsAffected == 0 {
 			return result.Error
 		}

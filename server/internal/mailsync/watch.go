@@ -74,11 +74,16 @@ func (session *session) syncBothWays(ctx context.Context) error {
 	if connectionCount == 0 {
 		return ingest.ErrMailboxDisconnected
 	}
+	// New mail comes first, so that a change which keeps failing cannot hold it up.
+	inbox := session.findIMAPMailbox(imap.RoleInbox)
+	if err := session.fetchNewMail(ctx, inbox); err != nil {
+		return err
+	}
 	hadChanges, err := session.applyPendingChanges(ctx)
 	if err != nil {
 		return err
 	}
-	vanished, err := session.syncIMAPMailbox(ctx, session.findIMAPMailbox(imap.RoleInbox))
+	vanished, err := session.syncIMAPMailbox(ctx, inbox)
 	if err != nil {
 		return err
 	}

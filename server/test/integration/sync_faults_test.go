@@ -45,6 +45,17 @@ func TestSyncKeepsARefusedChangeUntilItSucceeds(t *testing.T) {
 	f.AssertMoved(mailserver.Inbox, mailserver.Archive, api.ThreadStatusArchived)
 }
 
+func TestSyncDeliversNewMailWhileAChangeKeepsFailing(t *testing.T) {
+	t.Parallel()
+	f := newSyncFixture(t, harness.Start(t))
+	f.failCommand("MOVE", mailserver.ErrDropConnection)
+	f.SetStatus(f.ConnectWithThread(mailserver.Inbox), api.ThreadStatusArchived)
+
+	f.OtherClient.AppendEmail(mailserver.Inbox, harness.Email{Subject: "Later"})
+
+	f.WaitForThread("Later")
+}
+
 func TestSyncDoesNotRepeatTheCopyOfAnInterruptedMove(t *testing.T) {
 	t.Parallel()
 	f := newSyncFixture(t, harness.Start(t, withoutIMAPMove))

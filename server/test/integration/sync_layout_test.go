@@ -1,7 +1,9 @@
 package integration
 
 import (
+	"errors"
 	"testing"
+	"time"
 
 	"github.com/emersion/go-imap/v2"
 	"github.com/emersion/go-imap/v2/imapclient"
@@ -9,6 +11,7 @@ import (
 
 	"dunlin/server/api"
 	"dunlin/server/dev/mailserver"
+	"dunlin/server/test/apiclient"
 	"dunlin/server/test/harness"
 	"dunlin/server/test/syncsuite"
 )
@@ -58,6 +61,21 @@ func TestGmailMessageStaysInAllMailWhenItReturnsToTheInbox(t *testing.T) {
 	f.OtherClient.WaitForMessageCount(mailserver.Inbox, 1)
 	f.WaitForFullSync()
 	assert.Len(t, f.OtherClient.ListMessages(gmailAllMail), 1)
+}
+
+func TestGmailMailThatIsFirstSeenInAllMailIsTriaged(t *testing.T) {
+	f := newGmailFixture(t)
+	f.Connect()
+	raw := harness.Email{Subject: "Between two steps of a poll", Date: f.Harness.Clock.Now()}.BuildRaw()
+
+	f.interceptCommand("LIST", func(callNumber int) error {
+		if callNumber > 1 {
+			return nil
+		}
+		return errors.Join(f.account.Append(mailserver.Inbox, raw, time.Time{}), f.account.Append(gmailAllMail, raw, time.Time{}))
+	})
+
+	f.WaitForThread("Between two steps of a poll", apiclient.IsTriaged)
 }
 
 func TestGmailDraftInAllMailIsNotSynced(t *testing.T) {

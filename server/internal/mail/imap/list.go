@@ -13,8 +13,15 @@ const (
 	gmailCapability = "X-GM-EXT-1"
 )
 
-// exchangeDataNames are the top-level folders in which Exchange lists items other than mail.
-var exchangeDataNames = []string{"Calendar", "Contacts", "Tasks", "Notes", "Journal", "Sync Issues"}
+// Exchange lists items other than mail in top-level folders with these names.
+var (
+	exchangeCalendarNames = []string{"Calendar", "Kalender", "Calendrier", "Calendario", "Calendário", "Agenda", "Kalendarz", "Календарь", "日历", "予定表"}
+	exchangeContactsNames = []string{"Contacts", "Kontakte", "Kontakter", "Contactos", "Contatti", "Contatos", "Contactpersonen", "Kontakty", "Контакты", "联系人", "連絡先"}
+	exchangeDataNames     = slices.Concat(exchangeCalendarNames, exchangeContactsNames, []string{
+		"Tasks", "Aufgaben", "Tâches", "Tareas", "Attività", "Tarefas", "Taken", "Zadania", "Задачи", "任务", "タスク",
+		"Notes", "Notizen", "Notas", "Notities", "Notatki", "Заметки", "Journal", "Sync Issues", "Synchronisierungsprobleme",
+	})
+)
 
 // Mailbox is an IMAP mailbox that holds mail.
 type Mailbox struct {
@@ -82,10 +89,10 @@ func classifyMailboxes(entries []*goimap.ListData, hasGmailCapability bool) []Ma
 
 // removeExchangeData recognizes Exchange by its Calendar and Contacts folders.
 func removeExchangeData(entries []*goimap.ListData) []*goimap.ListData {
-	hasName := func(name string) bool {
-		return slices.ContainsFunc(entries, func(entry *goimap.ListData) bool { return entry.Mailbox == name })
+	hasAnyName := func(names []string) bool {
+		return slices.ContainsFunc(entries, func(entry *goimap.ListData) bool { return slices.Contains(names, entry.Mailbox) })
 	}
-	if !hasName("Calendar") || !hasName("Contacts") {
+	if !hasAnyName(exchangeCalendarNames) || !hasAnyName(exchangeContactsNames) {
 		return entries
 	}
 	return slices.DeleteFunc(entries, func(entry *goimap.ListData) bool {
