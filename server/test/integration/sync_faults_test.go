@@ -33,7 +33,7 @@ func TestSyncDeletesNothingWhenTheCopyIsRefused(t *testing.T) {
 
 func TestSyncKeepsARefusedChangeUntilItSucceeds(t *testing.T) {
 	t.Parallel()
-	f := newSyncFixture(t, harness.Start(t))
+	f := newSyncFixture(t, harness.Start(t, syncsuite.WithPolling))
 	thread := f.ConnectWithThread(mailserver.Inbox)
 	f.failCommand("MOVE", newIMAPRefusal(imap.ResponseCodeOverQuota, "Quota exceeded"))
 
@@ -82,7 +82,7 @@ func TestSyncSendsNoCommandThatTheServerDoesNotAdvertise(t *testing.T) {
 
 func TestSyncPollsWhenIdleIsRefused(t *testing.T) {
 	t.Parallel()
-	f := newSyncFixture(t, harness.Start(t))
+	f := newSyncFixture(t, harness.Start(t, syncsuite.WithPolling))
 	f.failCommand("IDLE", newIMAPRefusal("", "IDLE is not allowed"))
 	f.Connect()
 
@@ -95,7 +95,7 @@ func TestSyncPollsWhenIdleIsRefused(t *testing.T) {
 
 func TestSyncReplacesASilentConnection(t *testing.T) {
 	t.Parallel()
-	f := newSyncFixture(t, harness.Start(t, func(h *harness.Harness) { h.Config.Sync.ResponseTimeout = time.Second }))
+	f := newSyncFixture(t, harness.Start(t, syncsuite.WithPolling, func(h *harness.Harness) { h.Config.Sync.ResponseTimeout = time.Second }))
 	f.Connect()
 
 	f.Proxy.SetMode(tcpproxy.Silent)
@@ -119,7 +119,7 @@ func TestSyncReportsThrottlingAsAnErrorAndNotAnAuthError(t *testing.T) {
 
 func TestSyncStoresTheHeaderOfAMessageThatTheProviderCannotDeliver(t *testing.T) {
 	t.Parallel()
-	f := newSyncFixture(t, harness.Start(t))
+	f := newSyncFixture(t, harness.Start(t, syncsuite.WithPolling))
 	f.failCommand("FETCH BODY", newIMAPRefusal("", "The requested message could not be converted"))
 
 	thread := f.ConnectWithThread(mailserver.Inbox)
@@ -129,7 +129,7 @@ func TestSyncStoresTheHeaderOfAMessageThatTheProviderCannotDeliver(t *testing.T)
 
 func TestSyncFetchesAMessageAgainThatItCouldNotList(t *testing.T) {
 	t.Parallel()
-	f := newSyncFixture(t, harness.Start(t))
+	f := newSyncFixture(t, harness.Start(t, syncsuite.WithPolling))
 	f.Connect()
 	f.failCommand("FETCH HEADER", newIMAPRefusal("", "Some messages could not be FETCHed"))
 	f.OtherClient.AppendEmail(mailserver.Inbox, harness.Email{Subject: syncsuite.Subject})

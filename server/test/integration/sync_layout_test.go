@@ -74,6 +74,7 @@ func TestGmailMailThatIsFirstSeenInAllMailIsTriaged(t *testing.T) {
 		}
 		return errors.Join(f.account.Append(mailserver.Inbox, raw, time.Time{}), f.account.Append(gmailAllMail, raw, time.Time{}))
 	})
+	f.RequestSync()
 
 	f.WaitForThread("Between two steps of a poll", apiclient.IsTriaged)
 }
@@ -108,12 +109,13 @@ func TestSyncDoesNotDownloadAMovedMessageAgain(t *testing.T) {
 	assert.Equal(t, 1, f.countCommands("FETCH BODY"))
 }
 
-func TestSyncKeepsTheThreadsOfADeletedIMAPMailbox(t *testing.T) {
+func TestSyncForgetsTheCopiesInADeletedIMAPMailbox(t *testing.T) {
 	t.Parallel()
-	f := newSyncFixture(t, harness.Start(t))
-	f.ConnectWithThread(mailserver.Junk)
+	f := newSyncFixture(t, harness.Start(t, syncsuite.WithPolling))
+	f.ConnectWithThread(mailserver.Archive)
+	f.OtherClient.CopyMessages(mailserver.Archive, mailserver.Trash)
 
-	f.OtherClient.Run(func(client *imapclient.Client) error { return client.Delete(mailserver.Junk).Wait() })
+	f.OtherClient.Run(func(client *imapclient.Client) error { return client.Delete(mailserver.Archive).Wait() })
 
-	f.WaitForThread(syncsuite.Subject, syncsuite.HasStatus(api.ThreadStatusArchived))
+	f.WaitForThread(syncsuite.Subject, syncsuite.HasStatus(api.ThreadStatusTrashed))
 }

@@ -53,6 +53,9 @@ func FindTokenOwner(accessToken string) string {
 	return address
 }
 
+// WithPolling makes the watcher poll often.
+func WithPolling(h *harness.Harness) { h.Config.Sync.PollInterval = 300 * time.Millisecond }
+
 // WithoutPolling leaves IDLE and sync requests as the only triggers of a sync.
 func WithoutPolling(h *harness.Harness) { h.Config.Sync.PollInterval = time.Hour }
 
@@ -64,7 +67,9 @@ func Run(t *testing.T, startProvider func(*harness.Harness, Profile) Provider) {
 			h := harness.Start(t, func(h *harness.Harness) {
 				provider = startProvider(h, profile)
 				h.Config.AuthRequestsPerMinute = 1000
-				if !profile.IsMinimal {
+				if profile.IsMinimal {
+					WithPolling(h)
+				} else {
 					WithoutPolling(h)
 				}
 			})
