@@ -58,16 +58,16 @@ func printDemoLogins(options options) {
 
 // recreateDemoData fills the mail server and connects its accounts through the product's own
 // services. The mail reaches the database only through sync and triage.
-func recreateDemoData(ctx context.Context, server *app.App, mailServer *mailserver.Server) error {
+func recreateDemoData(ctx context.Context, server *app.App, mailServer *mailserver.Server) (demoTeam, error) {
 	adminID, adminErr := recreateUser(ctx, server, adminEmail, "Mara Keller", adminToneProfile)
 	memberID, memberErr := recreateUser(ctx, server, memberEmail, "Theo Ortiz", "")
 	_, newcomerErr := recreateUser(ctx, server, newcomerEmail, "Noor Haddad", "")
 	if err := errors.Join(adminErr, memberErr, newcomerErr, appendDemoMail(mailServer)); err != nil {
-		return fmt.Errorf("create demo users and mail: %w", err)
+		return demoTeam{}, fmt.Errorf("create demo users and mail: %w", err)
 	}
 	teamID, err := createDemoTeam(ctx, server, adminID, memberID)
 	if err != nil {
-		return fmt.Errorf("create demo team: %w", err)
+		return demoTeam{}, fmt.Errorf("create demo team: %w", err)
 	}
 	for _, mailbox := range []demoMailbox{
 		{connectedBy: adminID, address: adminEmail, label: "Studio", senderName: "Mara Keller"},
@@ -76,10 +76,10 @@ func recreateDemoData(ctx context.Context, server *app.App, mailServer *mailserv
 		{connectedBy: memberID, address: memberEmail, label: "Studio", senderName: "Theo Ortiz"},
 	} {
 		if err := connectDemoMailbox(ctx, server, mailServer, mailbox); err != nil {
-			return fmt.Errorf("connect demo mailbox %s: %w", mailbox.address, err)
+			return demoTeam{}, fmt.Errorf("connect demo mailbox %s: %w", mailbox.address, err)
 		}
 	}
-	return nil
+	return demoTeam{id: teamID, adminID: adminID, memberID: memberID}, nil
 }
 
 func appendDemoMail(mailServer *mailserver.Server) error {

@@ -56,9 +56,15 @@ func runDevServer(isLAN, isTemporary bool) error {
 		return err
 	}
 	defer server.Close()
-	if err := recreateDemoData(ctx, server, environment.mailServer); err != nil {
+	team, err := recreateDemoData(ctx, server, environment.mailServer)
+	if err != nil {
 		return err
 	}
+	go func() {
+		if err := addTeamActivity(ctx, server, team); err != nil && ctx.Err() == nil {
+			server.Logger.Warn("add the demo team's activity", "error", err)
+		}
+	}()
 	server.Handler = addDevRoutes(server, environment)
 	printDemoLogins(options)
 	return server.Run(ctx, listener)
