@@ -20,7 +20,6 @@ const (
 )
 
 var (
-	forwardPrefixPattern = regexp.MustCompile(`(?i)^\s*(fwd?|wg|tr|rv|enc|doorst|pd|転送|转发|轉寄|전달)\s*[:：]`)
 	// The tail of a long URL is tracking data that costs many tokens and tells a model nothing.
 	longURLPattern    = regexp.MustCompile(`(https?://[!-;=?-~]{100})[!-;=?-~]+`)
 	blankLinesPattern = regexp.MustCompile(`\n{3,}`)
@@ -59,7 +58,7 @@ func BuildThread(subject string, messages []model.Message) Thread {
 // email that it carries, because the thread has no other copy of it.
 func GetOwnText(message model.Message) string {
 	text := quote.GetVisibleText(message.BodyText, message.BodyHTML)
-	if !forwardPrefixPattern.MatchString(message.Subject) {
+	if !quote.IsForwardSubject(message.Subject) {
 		text = quote.RemoveHistory(text)
 	}
 	return longURLPattern.ReplaceAllString(collapseWhitespace(removeControlCharacters(text)), "${1}"+ellipsis)

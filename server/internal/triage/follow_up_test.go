@@ -107,3 +107,14 @@ func TestFollowUpSnoozeEnds(t *testing.T) {
 
 	assert.Nil(t, f.loadThread().FollowUpSnoozeUntil)
 }
+
+func TestOutgoingQuestionIsFoundAfterModelOutage(t *testing.T) {
+	f := newFixtureWithSentQuestion(t)
+	f.provider.SetError(assert.AnError)
+	f.runJobsAfter(0, time.Minute, time.Minute, time.Minute)
+
+	f.provider.SetError(nil)
+	f.runJobsAfter(time.Hour, threeDays)
+
+	assert.Equal(t, model.FollowUpStateAwaitingThem, f.loadThread().FollowUpState)
+}

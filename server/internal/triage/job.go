@@ -59,6 +59,9 @@ func (service *Service) runAttempt(ctx context.Context, input snapshot) error {
 		if delay, isRetryable := getRetryDelay(analysisErr, input.thread.TriageAttemptCount); isRetryable {
 			return errors.Join(analysisErr, service.scheduleRetry(ctx, input.thread, delay))
 		}
+		if input.thread.TriageState != model.TriageStatePending && input.thread.TriageAttemptCount < maxQuestionRetryCount {
+			return errors.Join(analysisErr, service.scheduleRetry(ctx, input.thread, questionRetryDelay))
+		}
 		output.hasFailed = true
 	}
 	return errors.Join(analysisErr, service.storeAnalysis(ctx, input, output))

@@ -15,6 +15,10 @@ const (
 	initialRetryDelay = 2 * time.Second
 	// maxRetryDelay bounds how long an endpoint's Retry-After can keep a row on "Summarizing…".
 	maxRetryDelay = 15 * time.Minute
+	// A failed search for questions in sent mail is invisible and offers no "Try again", so it is
+	// repeated hourly for the 3 days after which the follow-up would be due.
+	questionRetryDelay    = time.Hour
+	maxQuestionRetryCount = maxRetryCount + 72
 )
 
 func getRetryDelay(err error, retryCount int) (delay time.Duration, isRetryable bool) {

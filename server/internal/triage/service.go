@@ -45,7 +45,8 @@ func (service *Service) ListJobs() []queue.Job {
 	}
 }
 
-// RequestTriage moves a deferred or failed thread to pending, ahead of any backlog.
+// RequestTriage moves a deferred or failed thread to pending, ahead of any backlog. It skips
+// trash and spam, whose bodies are not synced.
 func (service *Service) RequestTriage(ctx context.Context, userID, threadID uuid.UUID) error {
 	db := service.DB.WithContext(ctx)
 	thread, err := model.FindAccessibleThread(db, userID, threadID)
@@ -56,7 +57,7 @@ func (service *Service) RequestTriage(ctx context.Context, userID, threadID uuid
 		return err
 	}
 
-	result := db.Model(&model.Thread{}).
+	result := db.Model(&model.Thread{}).Scopes(model.NotDiscarded).
 		Where("id = ? AND triage_state IN ?", thread.ID, []model.TriageState{model.TriageStateDeferred, model.TriageStateFailed}).
 		Updates(columnValues{"triage_state": model.TriageStatePending, "triage_due_at": service.Clock.Now(), "triage_attempt_count": 0})
 	if result.Error != nil {

@@ -10,7 +10,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"dunlin/server/api"
-	"dunlin/server/internal/mail"
+	"dunlin/server/internal/input"
 	"dunlin/server/internal/model"
 	"dunlin/server/internal/platform/apperror"
 )
@@ -36,27 +36,27 @@ func (service *Service) ListSortingRules(ctx context.Context, userID uuid.UUID) 
 }
 
 // SaveSortingRule creates the sender's rule for the mailbox's owner, or sets the given fields on it.
-func (service *Service) SaveSortingRule(ctx context.Context, userID uuid.UUID, input api.SortingRuleInput) (SortingRule, error) {
-	senderAddress, err := mail.NormalizeAddress(input.SenderAddress)
+func (service *Service) SaveSortingRule(ctx context.Context, userID uuid.UUID, request api.SortingRuleInput) (SortingRule, error) {
+	senderAddress, err := input.ParseAddress("senderAddress", request.SenderAddress)
 	if err != nil {
-		return SortingRule{}, apperror.NewInvalidField("senderAddress", api.ErrorCodeInvalidEmail, "%w", err)
+		return SortingRule{}, err
 	}
-	if input.Category == nil && input.Priority == nil {
+	if request.Category == nil && request.Priority == nil {
 		return SortingRule{}, apperror.NewInvalidField("category", api.ErrorCodeRequired, "required when priority is absent")
 	}
 	db := service.DB.WithContext(ctx)
-	mailbox, err := model.FindAccessibleMailbox(db, userID, input.MailboxID)
+	mailbox, err := model.FindAccessibleMailbox(db, userID, request.MailboxID)
 	if err != nil {
 		return SortingRule{}, err
 	}
 
 	rule := SortingRule{ID: model.NewID(), Owner: mailbox.Owner, SenderAddress: senderAddress}
 	var givenColumns []string
-	if input.Category != nil {
-		rule.Category, givenColumns = model.Category(*input.Category), append(givenColumns, "category")
+	if request.Category != nil {
+		rule.Category, givenColumns = model.Category(*request.Category), append(givenColumns, "category")
 	}
-	if input.Priority != nil {
-		rule.Priority, givenColumns = model.Priority(*input.Priority), append(givenColumns, "priority")
+	if request.Priority != nil {
+		rule.Priority, givenColumns = model.Priority(*request.Priority), append(givenColumns, "priority")
 	}
 	ownerColumn := "owner_user_id"
 	if mailbox.TeamID != nil {
