@@ -837,6 +837,7 @@ paths:
       operationId: listNotifications
       tags: [notifications]
       summary: Lists the caller's unacknowledged notifications, oldest first.
+      description: Leaves out those that the push relay has already sent to this session's device.
       responses:
         '200':
           description: OK
@@ -958,7 +959,6 @@ components:
         - reconnectRequired
         # Threads and AI
         - assigneeNotMember
-        - unsubscribeFailed
         - aiUnavailable
         - aiDisabled
         # Sending
@@ -973,6 +973,7 @@ components:
         - alreadyAnswered
         # Teams and contacts
         - alreadyMember
+        - tooManyInvitations
         - lastAdmin
 
     Locale: { type: string, minLength: 2, maxLength: 35, description: A BCP 47 language tag. }
@@ -1448,14 +1449,16 @@ components:
         sourceMessageId:
           type: string
           format: uuid
-          description: The message replied to or forwarded. Defaults to lastSeenMessageId, then to the newest.
+          description: >-
+            The message replied to or forwarded. For a reply it defaults to the newest seen message
+            that the first recipient sent or received.
         lastSeenMessageId:
           type: string
           format: uuid
           description: In a shared mailbox, a reply by somebody else after this message fails the draft.
         forwardedAttachmentIds:
           type: array
-          description: Attachments of the source message to include.
+          description: Attachments of the source message to forward. Absent means all.
           maxItems: 1000
           items: { type: string, format: uuid }
         to: { type: array, items: { $ref: '#/components/schemas/Address' } }

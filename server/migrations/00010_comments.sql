@@ -7,6 +7,7 @@ CREATE TABLE comments (
     created_at     timestamptz NOT NULL
 );
 CREATE INDEX comments_thread_id ON comments (thread_id, created_at);
+CREATE INDEX comments_author_user_id ON comments (author_user_id);
 
 CREATE TABLE activities (
     id               uuid PRIMARY KEY,
@@ -17,3 +18,5 @@ CREATE TABLE activities (
     created_at       timestamptz NOT NULL
 );
 CREATE INDEX activities_thread_id ON activities (thread_id, created_at);
+CREATE INDEX activities_actor_user_id ON activities (actor_user_id);
+CREATE INDEX activities_assignee_user_id ON activities (assignee_user_id);

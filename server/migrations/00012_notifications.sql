@@ -18,3 +18,4 @@ CREATE INDEX notifications_thread_id ON notifications (thread_id);
 CREATE INDEX notifications_mailbox_id ON notifications (mailbox_id);
 CREATE INDEX notifications_draft_id ON notifications (draft_id) WHERE draft_id IS NOT NULL;
 CREATE INDEX notifications_undelivered ON notifications (cause_id) WHERE delivered_at IS NULL;
+CREATE INDEX notifications_actor_user_id ON notifications (actor_user_id) WHERE actor_user_id IS NOT NULL;

@@ -15,6 +15,7 @@ import (
 	"dunlin/server/internal/input"
 	"dunlin/server/internal/model"
 	"dunlin/server/internal/platform/apperror"
+	"dunlin/server/internal/platform/database"
 )
 
 const (
@@ -50,9 +51,11 @@ func (service *Service) RequestCode(ctx context.Context, typedEmail, locale stri
 	if err := service.storeCode(ctx, email, record); err != nil {
 		return err
 	}
+	// A client that disconnects must not be able to fail the delivery and so erase the record.
+	ctx = context.WithoutCancel(ctx)
 	if err := service.emails.SendSignInCode(ctx, locale, email, code); err != nil {
-		// An undelivered code neither replaces the previous one nor counts against the limit.
-		return errors.Join(err, service.DB.WithContext(context.WithoutCancel(ctx)).Delete(&record).Error)
+		// An undelivered code does not replace the previous one, but attempts on it still count.
+		return errors.Join(err, service.DB.WithContext(ctx).Where("failed_attempt_count = 0").Delete(&record).Error)
 	}
 	return nil
 }
@@ -125,7 +128,7 @@ func checkAttemptAllowed(codes []signInCode, now time.Time) error {
 // lockRecentCodes returns the last day's codes for email, newest first. The lock keeps concurrent
 // requests from exceeding a limit.
 func (service *Service) lockRecentCodes(tx *gorm.DB, email string) ([]signInCode, error) {
-	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", "sign-in:"+email).Error; err != nil {
+	if err := database.LockName(tx, "sign-in:"+email); err != nil {
 		return nil, fmt.Errorf("lock sign-in codes: %w", err)
 	}
 	var codes []signInCode

@@ -71,11 +71,11 @@ func getHTTPStatus(code api.ErrorCode) int {
 		return http.StatusConflict
 	case api.ErrorCodeRequestTooLarge, api.ErrorCodeAttachmentsTooLarge:
 		return http.StatusRequestEntityTooLarge
-	case api.ErrorCodeRateLimited, api.ErrorCodeTooManyAttempts, api.ErrorCodeTooManyCodes:
+	case api.ErrorCodeRateLimited, api.ErrorCodeTooManyAttempts, api.ErrorCodeTooManyCodes, api.ErrorCodeTooManyInvitations:
 		return http.StatusTooManyRequests
 	case api.ErrorCodeInternal:
 		return http.StatusInternalServerError
-	case api.ErrorCodeEmailDeliveryFailed, api.ErrorCodeUnsubscribeFailed:
+	case api.ErrorCodeEmailDeliveryFailed:
 		return http.StatusBadGateway
 	case api.ErrorCodeUnavailable, api.ErrorCodeAIUnavailable:
 		return http.StatusServiceUnavailable

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/database"
 	"dunlin/server/internal/platform/queue"
 )
 
@@ -64,12 +65,16 @@ func (service *Service) removeMembership(tx *gorm.DB, membershipID uuid.UUID) er
 }
 
 func clearMemberReferences(tx *gorm.DB, teamID, userID uuid.UUID) error {
-	mailboxIDs := selectMailboxIDs(tx, teamID)
-	err := tx.Model(&model.Thread{}).Where("assignee_user_id = ? AND mailbox_id IN (?)", userID, mailboxIDs).Update("assignee_user_id", nil).Error
+	// Sync locks a mailbox and then its threads; the same order here prevents a deadlock.
+	var mailboxIDs []uuid.UUID
+	if err := selectMailboxIDs(tx, teamID).Scopes(database.ForUpdate).Order("id").Find(&mailboxIDs).Error; err != nil {
+		return fmt.Errorf("lock mailboxes of team %s: %w", teamID, err)
+	}
+	err := tx.Model(&model.Thread{}).Where("assignee_user_id = ? AND mailbox_id IN ?", userID, mailboxIDs).Update("assignee_user_id", nil).Error
 	if err != nil {
 		return fmt.Errorf("unassign threads of user %s in team %s: %w", userID, teamID, err)
 	}
-	err = tx.Model(&model.User{ID: userID}).Where("default_mailbox_id IN (?)", mailboxIDs).Update("default_mailbox_id", nil).Error
+	err = tx.Model(&model.User{ID: userID}).Where("default_mailbox_id IN ?", mailboxIDs).Update("default_mailbox_id", nil).Error
 	if err != nil {
 		return fmt.Errorf("clear default mailbox of user %s: %w", userID, err)
 	}

@@ -29,7 +29,12 @@ func (service *Service) InviteMember(ctx context.Context, userID, teamID uuid.UU
 		Status:    model.MembershipStatusInvited,
 		InvitedBy: &userID,
 	}
-	err = service.updateAsAdmin(ctx, userID, teamID, func(tx *gorm.DB) error { return tx.Create(&invitation).Error })
+	err = service.updateAsAdmin(ctx, userID, teamID, func(tx *gorm.DB) error {
+		if err := countInvitation(tx, userID, service.Clock.Now()); err != nil {
+			return err
+		}
+		return tx.Create(&invitation).Error
+	})
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
 		return model.Membership{}, apperror.New(api.ErrorCodeAlreadyMember, "email is already invited to or active in team %s", teamID).
 			WithField("email", api.ErrorCodeAlreadyMember)

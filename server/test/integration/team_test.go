@@ -199,3 +199,17 @@ func TestWorkloadNamesOldestUnansweredThread(t *testing.T) {
 	require.NotNil(t, actual.OldestUnansweredThread)
 	assert.Equal(t, "Older", actual.OldestUnansweredThread.Subject)
 }
+
+func TestInvitationsAreLimitedPerDay(t *testing.T) {
+	t.Parallel()
+	admin := harness.Start(t).SignIn("mara@studio.example")
+	teamID := admin.CreateTeam().ID
+	for range 100 {
+		admin.InviteMember(teamID, newUniqueAddress())
+	}
+
+	invitation := api.InvitationInput{Email: newUniqueAddress(), Role: api.TeamRoleMember}
+	failure := admin.RequireError(http.MethodPost, "/teams/"+teamID.String()+"/invitations", invitation)
+
+	assert.Equal(t, api.ErrorCodeTooManyInvitations, failure.Code)
+}

@@ -99,3 +99,8 @@ func Close(db *gorm.DB) error {
 func ForUpdate(db *gorm.DB) *gorm.DB {
 	return db.Clauses(clause.Locking{Strength: "NO KEY UPDATE"})
 }
+
+// LockName holds a lock on name until the transaction ends, for work that has no row to lock.
+func LockName(tx *gorm.DB, name string) error {
+	return tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", name).Error
+}
