@@ -16,7 +16,8 @@ import {
   waitForThread,
   type TestUser,
 } from './support';
-import { attachPdf, getButton, getField } from './support/composer';
+import { attachPdf, getField } from './support/composer';
+import { getButton } from './support/threadScreen';
 
 const SUBJECT = 'Revised scope';
 

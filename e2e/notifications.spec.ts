@@ -9,7 +9,7 @@ import {
   test,
   waitForThread,
 } from './support';
-import { getButton } from './support/composer';
+import { getButton } from './support/threadScreen';
 
 const SUBJECT = 'Urgent: contract due today';
 

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { connectMailbox, createUser, expect, openApp, test } from './support';
-import { getButton, getField, SHARED_PHOTO, sharePhoto } from './support/composer';
+import { getField, SHARED_PHOTO, sharePhoto } from './support/composer';
+import { getButton } from './support/threadScreen';
 
 async function openInbox(page: Page) {
   const user = await createUser();

@@ -13,7 +13,8 @@ import {
   openApp,
   waitForThread,
 } from '../support';
-import { attachPdf, getButton, getField, sharePhoto } from '../support/composer';
+import { attachPdf, getField, sharePhoto } from '../support/composer';
+import { getButton } from '../support/threadScreen';
 import { openDemoApp, scenario, stubApiPath } from './scenario';
 
 const SUBJECT = 'Brand refresh: revised scope';

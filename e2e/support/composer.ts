@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { ExternalFile } from '@/services/device';
 
+import { getButton } from './threadScreen';
+
 // A 2 × 2 PNG.
 const PHOTO_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAAAIAAAACCAIAAAD91JpzAAAAFklEQVQI12NsP/eagYGBJfbjQgYGBgAkOwQ1RtKOBwAAAABJRU5ErkJggg==';
@@ -14,10 +16,6 @@ export const SHARED_PHOTO: ExternalFile = {
 
 export function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export function sharePhoto(page: Page): Promise<void> {
