@@ -6,12 +6,12 @@ import { i18n } from '@/i18n/i18n';
 import { getLocale } from '@/i18n/localeTable';
 import { resolveLocaleTag } from '@/i18n/resolveLocale';
 
-import { addInputStyles, defineMissingFunctions, mirrorTextAlignment } from './nativeBehavior';
+import { addTextStyles, defineMissingFunctions, mirrorTextAlignment } from './nativeBehavior';
 
 const INSETS = { top: 54, bottom: 34, left: 0, right: 0 };
 const MAX_WIDTH = 430;
 
-addInputStyles();
+addTextStyles();
 defineMissingFunctions();
 
 function subscribeToLanguage(listener: () => void) {

@@ -13,10 +13,13 @@ export function defineMissingFunctions(): void {
   });
 }
 
-/** A phone's multiline input grows with its text, and no input has a focus outline. */
-export function addInputStyles(): void {
+/** On a phone a multiline input grows, no input has a focus outline, and a long word wraps. */
+export function addTextStyles(): void {
   const style = document.createElement('style');
-  style.textContent = 'textarea { field-sizing: content } input, textarea { outline: none }';
+  style.textContent = `
+    textarea { field-sizing: content }
+    input, textarea { outline: none }
+    :where([dir='auto']) { max-width: 100% }`;
   document.head.append(style);
 }
 

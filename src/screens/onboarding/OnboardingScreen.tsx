@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   Button,
@@ -34,6 +35,7 @@ const MIN_SWIPE_DISTANCE = 24;
 export function OnboardingScreen({ onFinish }: { onFinish: () => void }) {
   const { t } = useTranslation();
   const { isRtl } = useTheme();
+  const insets = useSafeAreaInsets();
   const [pageIndex, setPageIndex] = useState(0);
   const { name, Illustration } = PAGES[pageIndex] ?? PAGES[0];
   const isLastPage = pageIndex === PAGES.length - 1;
@@ -54,6 +56,16 @@ export function OnboardingScreen({ onFinish }: { onFinish: () => void }) {
       trailing={
         <Button variant="plain" tone="secondary" label={t('common.skip')} onPress={onFinish} />
       }
+      footer={
+        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
+          <PageIndicator pageIndex={pageIndex} pageCount={PAGES.length} />
+          <Button
+            label={isLastPage ? t('onboarding.start') : t('common.next')}
+            endIcon="arrow-right"
+            onPress={isLastPage ? onFinish : () => changePage(1)}
+          />
+        </View>
+      }
       contentStyle={styles.content}
     >
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
@@ -64,7 +76,7 @@ export function OnboardingScreen({ onFinish }: { onFinish: () => void }) {
                 <Illustration />
               </View>
               <Divider style={styles.divider} />
-              <Text role="heading" variant="display">
+              <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
                 {t(`onboarding.title.${name}`)}
               </Text>
               <Text tone="secondary">{t(`onboarding.message.${name}`)}</Text>
@@ -72,20 +84,15 @@ export function OnboardingScreen({ onFinish }: { onFinish: () => void }) {
           </Animated.View>
         </View>
       </GestureDetector>
-      <PageIndicator pageIndex={pageIndex} pageCount={PAGES.length} />
-      <Button
-        label={isLastPage ? t('onboarding.start') : t('common.next')}
-        endIcon="arrow-right"
-        onPress={isLastPage ? onFinish : () => changePage(1)}
-      />
     </ScrollTemplate>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xxl, paddingHorizontal: spacing.xxl },
+  content: { paddingHorizontal: spacing.xxl },
+  footer: { gap: spacing.lg, paddingHorizontal: spacing.xxl, paddingTop: spacing.sm },
   pager: { flexGrow: 1, justifyContent: 'center' },
-  card: { gap: spacing.sm, padding: spacing.xxl },
+  card: { gap: spacing.sm, padding: spacing.xl },
   illustration: { gap: spacing.sm },
-  divider: { marginVertical: spacing.lg },
+  divider: { marginVertical: spacing.md },
 });

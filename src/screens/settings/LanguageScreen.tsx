@@ -53,7 +53,7 @@ export function LanguageScreen({ navigation }: RootScreenProps<'Language'>) {
           <ListRow
             key={tag}
             title={nativeName}
-            value={englishName === nativeName ? undefined : englishName}
+            subtitle={englishName}
             accessibilityLanguage={tag}
             selected={tag === activeTag}
             onPress={() => updateUser({ locale: tag })}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CategoryChip } from '@/components/CategoryChip';
-import { Avatar, Chip, IconButton, ListRow, PriorityDot, spacing, Text } from '@/design-system';
+import { Chip, IconButton, ListRow, PriorityDot, spacing, Text } from '@/design-system';
 import { useTeam } from '@/hooks/useTeams';
 import type { SortingRule } from '@/services/api/endpoints/api.schemas';
 
@@ -18,7 +18,6 @@ export function SortingRuleRow({ rule, onRemove }: SortingRuleRowProps) {
 
   return (
     <ListRow
-      leading={<Avatar address={senderAddress} size={36} />}
       title={senderAddress}
       subtitle={
         <View style={styles.chips}>
