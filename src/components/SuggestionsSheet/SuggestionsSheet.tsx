@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '@/contexts/QueryProvider';
 import { Banner, BottomSheet, IconButton } from '@/design-system';
+import { useConnectionStatus } from '@/hooks/useConnectionStatus';
 import { useMailbox } from '@/hooks/useMailboxes';
 import type { Suggestion } from '@/services/api/endpoints/api.schemas';
 
@@ -26,11 +26,11 @@ function getSuggestionKind(target: SuggestionTarget) {
 /** Keeps the instruction while it is closed, so give it a `key` when the thread can change. */
 export function SuggestionsSheet({ visible, target, onClose, onPick }: SuggestionsSheetProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const isConnected = useConnectionStatus() === 'online';
   const isAiEnabled = useMailbox(target.mailboxId)?.aiEnabled !== false;
   const [typedText, setTypedText] = useState('');
   const [instruction, setInstruction] = useState('');
-  const isAvailable = isOnline && isAiEnabled;
+  const isAvailable = isConnected && isAiEnabled;
   const query = useSuggestions(target, instruction, visible && isAvailable);
 
   function submitInstruction(value: string) {

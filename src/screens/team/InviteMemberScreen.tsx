@@ -6,9 +6,10 @@ import { z } from 'zod';
 import { EMAIL_INPUT_PROPS, FormField } from '@/components/FormField';
 import { FormTemplate } from '@/components/FormTemplate';
 import { ListRow, SectionHeader, useToast } from '@/design-system';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useTeam } from '@/hooks/useTeams';
 import type { RootScreenProps } from '@/navigation/routes';
-import { ApiError } from '@/services/api/core/apiError';
+import { getErrorCode, type ApiErrorCode } from '@/services/api/core/apiError';
 import type { InvitationInput } from '@/services/api/endpoints/api.schemas';
 import { inviteMember } from '@/services/api/endpoints/teams';
 import { emailSchema } from '@/utils/fieldSchemas';
@@ -16,11 +17,13 @@ import { emailSchema } from '@/utils/fieldSchemas';
 import { useTeamMutation } from './hooks/useTeamMutation';
 
 const ROLES = ['member', 'admin'] as const;
+const EMAIL_ERROR_CODES: ApiErrorCode[] = ['invalidEmail', 'alreadyMember', 'emailDeliveryFailed'];
 const invitationSchema = z.object({ email: emailSchema, role: z.enum(ROLES) });
 
 export function InviteMemberScreen({ route }: RootScreenProps<'InviteMember'>) {
   const { t } = useTranslation();
   const { showToast } = useToast();
+  const showErrorToast = useErrorToast();
   const { teamId } = route.params;
   const team = useTeam(teamId);
   const { control, formState, handleSubmit, setError } = useForm({
@@ -29,14 +32,15 @@ export function InviteMemberScreen({ route }: RootScreenProps<'InviteMember'>) {
   });
   const { field: roleField } = useController({ control, name: 'role' });
 
-  function showFieldError(error: Error) {
-    const code = error instanceof ApiError ? (error.fields.email ?? error.code) : 'internal';
-    setError('email', { message: code });
+  function showError(error: Error) {
+    const code = getErrorCode(error, 'email');
+    if (EMAIL_ERROR_CODES.includes(code)) setError('email', { message: code });
+    else showErrorToast(error);
   }
 
   const invite = useTeamMutation(
     (input: InvitationInput) => inviteMember(teamId, input),
-    showFieldError,
+    showError,
   );
   const submitForm = handleSubmit((input) =>
     invite.mutate(input, { onSuccess: () => showToast({ message: t('team.invite.sent') }) }),

@@ -3,7 +3,7 @@ import { useFieldArray, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Contact } from '@/services/api/endpoints/api.schemas';
-import { createTextSchema, emailSchema } from '@/utils/fieldSchemas';
+import { createTextSchema, optionalEmailSchema } from '@/utils/fieldSchemas';
 
 import { useUpdateContact, type ContactKey } from './useContact';
 
@@ -11,14 +11,11 @@ const MAX_NAME_LENGTH = 100;
 const MAX_NOTE_LENGTH = 2_000;
 const MAX_OTHER_ADDRESS_COUNT = 19;
 
-const blankSchema = z.string().trim().length(0);
 const contactSchema = z.object({
   name: createTextSchema(MAX_NAME_LENGTH),
   organization: createTextSchema(MAX_NAME_LENGTH),
   note: createTextSchema(MAX_NOTE_LENGTH),
-  otherAddresses: z.array(
-    z.object({ address: z.union([emailSchema, blankSchema], 'invalidEmail') }),
-  ),
+  otherAddresses: z.array(z.object({ address: optionalEmailSchema })),
 });
 
 /** The address in `contactKey` identifies the contact, so only its other addresses are editable. */

@@ -1,6 +1,8 @@
 import { useMailboxes } from '@/hooks/useMailboxes';
 import type { Mailbox } from '@/services/api/endpoints/api.schemas';
+import { filterByOwner } from '@/utils/mailboxRules';
 
 export function useSharedMailboxes(teamId: string): Mailbox[] | undefined {
-  return useMailboxes().data?.filter((mailbox) => mailbox.teamId === teamId);
+  const mailboxes = useMailboxes().data;
+  return mailboxes && filterByOwner(mailboxes, teamId);
 }

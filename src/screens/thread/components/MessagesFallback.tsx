@@ -2,8 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, ErrorState, radii, Skeleton, spacing } from '@/design-system';
-import { describeError } from '@/i18n/describeError';
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { EmptyState, radii, Skeleton, spacing } from '@/design-system';
 
 const BODY_LINE_WIDTHS = ['30%', '100%', '92%', '64%'] as const;
 
@@ -20,11 +20,15 @@ export function MessagesFallback({ query }: { query: UseQueryResult }) {
       />
     );
   }
-  if (query.isError) {
-    return (
-      <ErrorState message={describeError(t, query.error)} onRetry={() => void query.refetch()} />
-    );
-  }
+  return (
+    <QueryBoundary query={query} placeholder={<MessageSkeleton />}>
+      {() => null}
+    </QueryBoundary>
+  );
+}
+
+function MessageSkeleton() {
+  const { t } = useTranslation();
 
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>

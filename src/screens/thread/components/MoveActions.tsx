@@ -44,22 +44,24 @@ export function MoveActions({ thread, buttonCount, canUnsubscribe }: MoveActions
   const [openSheet, setOpenSheet] = useState<'menu' | 'snooze'>();
   const closeSheet = () => setOpenSheet(undefined);
 
-  function moveThread(status: ThreadStatus, snoozeUntil?: Date) {
-    moveThreads([thread], status, snoozeUntil);
+  function closeAfter(applyUpdate: () => void) {
+    // The screen and its sheets stay tappable during their closing transition.
+    if (!navigation.isFocused()) return;
+    applyUpdate();
     navigation.goBack();
   }
 
-  function runAction(action: ThreadAction) {
-    // A second tap during the closing transition would hit the opposite action.
-    if (!navigation.isFocused()) return;
+  function moveThread(status: ThreadStatus, snoozeUntil?: Date) {
+    closeAfter(() => moveThreads([thread], status, snoozeUntil));
+  }
 
+  function runAction(action: ThreadAction) {
     if (action === 'snoozed') {
       setOpenSheet('snooze');
     } else if (action === 'unsubscribe') {
       unsubscribe.mutate();
     } else if (action === 'markUnread') {
-      updateThread(thread, { isRead: false });
-      navigation.goBack();
+      closeAfter(() => updateThread(thread, { isRead: false }));
     } else {
       moveThread(action);
     }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '@/contexts/DeviceContext';
 import { useToast } from '@/design-system';
+import { isMailtoUrl } from '@/services/composition/parseMailto';
 import { isOpenableLink } from '@/services/device';
 
 /** Returns the function that opens a mailto link in the Composer and a web link in the browser. */
@@ -15,7 +16,7 @@ export function useOpenLink(): (url: string) => void {
 
   return useCallback(
     (url) => {
-      if (/^mailto:/i.test(url)) {
+      if (isMailtoUrl(url)) {
         navigation.navigate('Composer', { mode: 'mailto', url });
       } else if (isOpenableLink(url)) {
         browser

@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
   field: { flexDirection: 'row', gap: spacing.sm },
   fieldName: { minWidth: 52, paddingTop: 14 },
   flexible: { flex: 1 },
-  address: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  address: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.xs },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });
