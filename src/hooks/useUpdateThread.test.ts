@@ -116,12 +116,13 @@ test('updates made offline are sent in order after a reconnect', async () => {
   );
 });
 
+// No other test uses `spam`, so an earlier test's throttled cache write cannot end the wait.
 test('updates made offline are sent in order after a restart', async () => {
   const { api, sendUpdate, setConnection } = await renderThreadState();
   await setConnection('offline');
   await sendUpdate({ isRead: true });
-  await sendUpdate({ status: 'archived' });
-  await waitFor(async () => expect(await AsyncStorage.getItem('queryCache')).toContain('archived'));
+  await sendUpdate({ status: 'spam' });
+  await waitFor(async () => expect(await AsyncStorage.getItem('queryCache')).toContain('spam'));
   await screen.unmountAsync();
 
   await renderAppHook(useThreadState, { api });
@@ -130,7 +131,7 @@ test('updates made offline are sent in order after a restart', async () => {
   await waitFor(() =>
     expect(api.getRequestBodies(UPDATE_ROUTE)).toMatchObject([
       { isRead: true },
-      { status: 'archived' },
+      { status: 'spam' },
     ]),
   );
 });

@@ -27,7 +27,6 @@ export function TabBar<Value extends string>({ tabs, value, onChange }: TabBarPr
     <View role="tablist" onLayout={measureHeight} style={[styles.bar, { paddingBottom }]}>
       {tabs.map((tab) => {
         const isSelected = tab.value === value;
-        const tone = isSelected ? 'default' : 'secondary';
         return (
           <PressableScale
             key={tab.value}
@@ -37,11 +36,11 @@ export function TabBar<Value extends string>({ tabs, value, onChange }: TabBarPr
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
             <View style={styles.icon}>
-              <Icon name={tab.icon} tone={tone} />
+              <Icon name={tab.icon} tone={isSelected ? 'default' : 'secondary'} />
             </View>
             <Text
               variant="chip"
-              tone={tone}
+              tone={isSelected ? 'default' : 'secondary'}
               align="center"
               numberOfLines={1}
               adjustsFontSizeToFit
