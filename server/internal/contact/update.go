@@ -14,6 +14,7 @@ import (
 	"dunlin/server/api"
 	"dunlin/server/internal/input"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/database"
 )
 
 // UpdateContact edits the contact that mailboxID's owner has for address.
@@ -36,7 +37,7 @@ func (service *Service) UpdateContact(ctx context.Context, userID, mailboxID uui
 
 func storeUpdate(tx *gorm.DB, owner model.Owner, address string, update api.ContactUpdate) (Contact, error) {
 	// A first edit has no row to lock, and two at once would store the address twice.
-	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", "contacts:"+owner.ScopeID().String()).Error; err != nil {
+	if err := database.LockName(tx, "contacts:"+owner.ScopeID().String()); err != nil {
 		return Contact{}, err
 	}
 	contact, isStored, err := findContact(tx, owner, address)

@@ -128,7 +128,7 @@ func TestParseOffersOneClickUnsubscribeByRFC8058(t *testing.T) {
 		expected bool
 	}{
 		"DKIM passed":   {[]string{link, post, "Authentication-Results: mx.example.com; dkim=pass"}, true},
-		"no verdict":    {[]string{link, post}, true},
+		"no result":     {[]string{link, post}, true},
 		"DKIM failed":   {[]string{link, post, "Authentication-Results: mx.example.com; dkim=fail"}, false},
 		"no POST field": {[]string{link}, false},
 		"no TLS":        {[]string{"List-Unsubscribe: <http://example.com/leave>", post}, false},

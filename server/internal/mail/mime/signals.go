@@ -47,10 +47,10 @@ func parseUnsubscribe(header textproto.MIMEHeader) (link string, isOneClick bool
 	return "", false
 }
 
-// allowsOneClick leaves the DKIM check of RFC 8058 to the provider, whose verdict is the first
-// Authentication-Results field. Mail from a provider that records no verdict passes.
+// allowsOneClick leaves the DKIM check of RFC 8058 to the provider, whose result is the first
+// Authentication-Results field. Mail from a provider that records no result passes.
 func allowsOneClick(header textproto.MIMEHeader) bool {
-	verdict := strings.ToLower(header.Get("Authentication-Results"))
+	results := strings.ToLower(header.Get("Authentication-Results"))
 	return strings.EqualFold(header.Get("List-Unsubscribe-Post"), "List-Unsubscribe=One-Click") &&
-		(verdict == "" || strings.Contains(verdict, "dkim=pass"))
+		(results == "" || strings.Contains(results, "dkim=pass"))
 }
