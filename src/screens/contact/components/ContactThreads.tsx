@@ -8,6 +8,7 @@ import { useMailbox } from '@/hooks/useMailboxes';
 import { useTeam } from '@/hooks/useTeams';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { ContactOverview, Thread } from '@/services/api/endpoints/api.schemas';
+import { getWaitingSince } from '@/utils/getWaitingSince';
 import { getFirstName } from '@/utils/memberNames';
 
 export function ContactThreads({ overview }: { overview: ContactOverview }) {
@@ -49,7 +50,7 @@ function FollowUpRow({ thread }: { thread: Thread }) {
       icon="clock"
       tint="orange"
       subtitle={t(`followUps.state.${state}`)}
-      trailing={<WaitingChip since={thread.followUpSince ?? thread.lastMessageAt} />}
+      trailing={<WaitingChip since={getWaitingSince(thread)} />}
     />
   );
 }

@@ -10,6 +10,7 @@ import { Banner, ListRow, SectionHeader } from '@/design-system';
 import type { Team } from '@/services/api/endpoints/api.schemas';
 import { getTeamWorkload } from '@/services/api/endpoints/teams';
 import { queryKeys } from '@/services/query/queryKeys';
+import { getWaitingSince } from '@/utils/getWaitingSince';
 
 import { useSharedMailboxes } from '../hooks/useSharedMailboxes';
 import { WorkloadRows } from './WorkloadRows';
@@ -47,9 +48,7 @@ export function TeamOverview({ team }: { team: Team }) {
             icon="clock"
             tint="orange"
             subtitle={getCorrespondentName(t, oldestThread)}
-            trailing={
-              <WaitingChip since={oldestThread.followUpSince ?? oldestThread.lastMessageAt} />
-            }
+            trailing={<WaitingChip since={getWaitingSince(oldestThread)} />}
           />
         </>
       )}

@@ -25,6 +25,12 @@ test('omits Reply all when it would reach nobody else', async () => {
   expect(screen.queryByRole('button', { name: 'Reply all' })).toBeNull();
 });
 
+test('does not forward a message without its full body', async () => {
+  await openMessage({ notice: 'tooLarge' });
+
+  expect(screen.getByRole('button', { name: 'Forward' })).toBeDisabled();
+});
+
 test('replies to the last message that a person wrote', async () => {
   const automaticReply = buildMessage({ id: 'message-automatic', isAutomatic: true });
   await openThread({ messages: [buildMessage(), automaticReply] });

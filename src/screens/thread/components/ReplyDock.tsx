@@ -7,6 +7,7 @@ import { SuggestionsSheet } from '@/components/SuggestionsSheet';
 import { Button, Dock, IconButton, sizes, spacing } from '@/design-system';
 import { useConnectionStatus } from '@/hooks/useConnectionStatus';
 import type { Mailbox, Message, Suggestion, Thread } from '@/services/api/endpoints/api.schemas';
+import { findLatestWrittenMessage } from '@/services/composition/responseContent';
 
 import { useReplyActions } from '../hooks/useReplyActions';
 
@@ -26,7 +27,7 @@ export function ReplyDock({ thread, messages, mailbox }: ReplyDockProps) {
   const isConnected = useConnectionStatus() === 'online';
   const [showsSuggestions, setShowsSuggestions] = useState(false);
 
-  const sourceMessage = messages.findLast((message) => !message.isAutomatic) ?? messages.at(-1);
+  const sourceMessage = findLatestWrittenMessage(messages);
   const { reply, replyAll, forward } = useReplyActions(thread.id, sourceMessage, mailbox);
   const availableWidth = width - (replyAll ? sizes.touchTarget + spacing.sm : 0);
   const ReplyButton = availableWidth / fontScale < MIN_LABELLED_WIDTH ? IconButton : Button;

@@ -25,6 +25,7 @@ export function useReplyActions(
     reply: buildAction('reply', 'corner-up-left'),
     replyAll:
       message && canReplyAll(message, mailbox) ? buildAction('replyAll', 'users') : undefined,
-    forward: buildAction('forward', 'corner-up-right'),
+    // The server refuses to forward a message whose body it has not stored in full.
+    forward: { ...buildAction('forward', 'corner-up-right'), disabled: !!message?.notice },
   };
 }
