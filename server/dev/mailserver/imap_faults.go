@@ -6,7 +6,7 @@ import (
 	"slices"
 )
 
-// ErrDropConnection, returned by an IMAPHook, closes the connection without a response.
+// ErrDropConnection closes the connection without a response when an IMAPHook returns it.
 var ErrDropConnection = errors.New("drop connection")
 
 // IMAPHook runs before each LOGIN (which stands for AUTHENTICATE too), LIST, STATUS, SELECT, CREATE,

@@ -11,8 +11,8 @@ import (
 	"dunlin/server/internal/model"
 )
 
-func (f *fixture) changeStatus(emailID string, status model.ThreadStatus) {
-	require.NoError(f.t, RecordStatusChange(f.DB, f.loadThread(emailID), status))
+func (f *fixture) changeStatus(status model.ThreadStatus) {
+	require.NoError(f.t, RecordStatusChange(f.DB, f.loadThread(firstEmail.id), status))
 }
 
 // listPendingMoves returns entries such as "first to archive".
@@ -49,9 +49,9 @@ func TestUndoOfAnArchiveLeavesFiledMailWhereItIs(t *testing.T) {
 	f := newFixture(t)
 	f.receiveEmails(imap.RoleCustom, firstEmail)
 	f.receiveEmails(imap.RoleInbox, secondEmail)
-	f.changeStatus("first", model.ThreadStatusArchived)
+	f.changeStatus(model.ThreadStatusArchived)
 
-	f.changeStatus("first", model.ThreadStatusOpen)
+	f.changeStatus(model.ThreadStatusOpen)
 
 	assert.Equal(t, []string{"second to inbox"}, f.listPendingMoves())
 }
@@ -59,7 +59,7 @@ func TestUndoOfAnArchiveLeavesFiledMailWhereItIs(t *testing.T) {
 func TestPendingMoveOverridesSyncedLocations(t *testing.T) {
 	f := newFixture(t)
 	f.receiveEmails(imap.RoleInbox, firstEmail)
-	f.changeStatus("first", model.ThreadStatusArchived)
+	f.changeStatus(model.ThreadStatusArchived)
 
 	f.importEmails(imap.RoleInbox, firstEmail)
 
@@ -79,7 +79,7 @@ func TestPendingFlagOverridesSyncedFlags(t *testing.T) {
 func TestNewMailReopensAThreadWithAPendingArchive(t *testing.T) {
 	f := newFixture(t)
 	f.receiveEmails(imap.RoleInbox, firstEmail)
-	f.changeStatus("first", model.ThreadStatusArchived)
+	f.changeStatus(model.ThreadStatusArchived)
 
 	f.receiveEmails(imap.RoleInbox, secondEmail)
 
@@ -91,7 +91,7 @@ func TestDeletingAThreadLeavesRepliesInSent(t *testing.T) {
 	f.receiveEmails(imap.RoleInbox, firstEmail)
 	f.receiveEmails(imap.RoleSent, secondEmail)
 
-	f.changeStatus("first", model.ThreadStatusTrashed)
+	f.changeStatus(model.ThreadStatusTrashed)
 
 	assert.Equal(t, []string{"first to trash"}, f.listPendingMoves())
 }
@@ -101,7 +101,7 @@ func TestReturnToTheInboxLeavesSeparatelyDeletedMessagesInTrash(t *testing.T) {
 	f.receiveEmails(imap.RoleArchive, firstEmail)
 	f.receiveEmails(imap.RoleTrash, secondEmail)
 
-	f.changeStatus("first", model.ThreadStatusOpen)
+	f.changeStatus(model.ThreadStatusOpen)
 
 	assert.Equal(t, []string{"first to inbox"}, f.listPendingMoves())
 }
@@ -110,7 +110,7 @@ func TestSnoozeMovesNothing(t *testing.T) {
 	f := newFixture(t)
 	f.receiveEmails(imap.RoleInbox, firstEmail)
 
-	f.changeStatus("first", model.ThreadStatusSnoozed)
+	f.changeStatus(model.ThreadStatusSnoozed)
 
 	assert.Empty(t, f.listPendingMoves())
 }
@@ -118,8 +118,8 @@ func TestSnoozeMovesNothing(t *testing.T) {
 func TestUndoSurvivesTheCompletionOfTheUndoneMove(t *testing.T) {
 	f := newFixture(t)
 	f.receiveEmails(imap.RoleInbox, firstEmail)
-	f.changeStatus("first", model.ThreadStatusArchived)
-	f.changeStatus("first", model.ThreadStatusOpen)
+	f.changeStatus(model.ThreadStatusArchived)
+	f.changeStatus(model.ThreadStatusOpen)
 
 	require.NoError(t, f.CompleteMoves(t.Context(), f.mailbox.ID, imap.RoleArchive, []uuid.UUID{f.loadMessages()[0].ID}))
 
