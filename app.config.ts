@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
 
-import englishPermissions from './src/i18n/locales/en/permissions.json';
+import english from './src/i18n/locales/en.json';
 
 const APP_ID = process.env.APP_ID ?? 'app.dunlin.mail';
 const LOCALES_DIRECTORY = path.join(__dirname, 'src/i18n/locales');
@@ -14,7 +14,7 @@ function readPermissionTranslations(): ExpoConfig['locales'] {
   const fileNames = readdirSync(LOCALES_DIRECTORY).filter((name) => name.endsWith('.json'));
   const entries = fileNames.map((fileName) => {
     const content = readFileSync(path.join(LOCALES_DIRECTORY, fileName), 'utf8');
-    const { permissions } = JSON.parse(content) as { permissions: typeof englishPermissions };
+    const { permissions } = JSON.parse(content) as typeof english;
     const ios = {
       NSCameraUsageDescription: permissions.camera,
       NSPhotoLibraryUsageDescription: permissions.photos,
@@ -73,8 +73,8 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: englishPermissions.camera,
-        photosPermission: englishPermissions.photos,
+        cameraPermission: english.permissions.camera,
+        photosPermission: english.permissions.photos,
         microphonePermission: false,
       },
     ],

@@ -32,6 +32,19 @@ function fetchUser(): Promise<User> {
   return callApi('GET', '/me', undefined, user.token);
 }
 
+test('acceptance check 11: language', async ({ page }) => {
+  await openSettingsRow(page, 'Language');
+
+  await page.getByRole('radio', { name: 'Deutsch' }).tap();
+
+  await expect(page.getByRole('heading', { name: 'Sprache' })).toBeVisible();
+  await page.getByRole('button', { name: 'Zurück' }).tap();
+  await expect(page.getByRole('heading', { name: 'Einstellungen' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Posteingang' }).tap();
+  await expect(page.getByRole('heading', { name: 'Posteingang', exact: true })).toBeVisible();
+  await expect.poll(async () => (await fetchUser()).locale).toBe('de');
+});
+
 test('acceptance check 12: deletion', async ({ page }) => {
   await connectMailbox(user, { emails: [{ subject: 'Invoice 2041' }] });
   await openSettingsRow(page, 'Delete account');

@@ -147,3 +147,13 @@ func TestDeviceGetsNoPushForItsPreviousUser(t *testing.T) {
 
 	assert.Empty(t, relayRequests)
 }
+
+func TestNotificationFollowsUsersLocale(t *testing.T) {
+	t.Parallel()
+	team := harness.Start(t).CreateTeam()
+	team.Member.RequireSuccess(http.MethodPatch, "/me", api.UserUpdate{Locale: new("de")})
+
+	team.AssignThread(team.Member)
+
+	assert.Equal(t, "Dir zugewiesen", team.Member.WaitForNotification(api.NotificationKindAssigned).Title)
+}

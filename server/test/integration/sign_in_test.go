@@ -182,3 +182,12 @@ func TestEventStreamRejectsMissingToken(t *testing.T) {
 	t.Parallel()
 	assert.Equal(t, 4401, harness.Start(t).NewClient().DialEvents().WaitForCloseCode())
 }
+
+func TestSignInEmailFollowsRequestedLocale(t *testing.T) {
+	t.Parallel()
+	h := harness.Start(t)
+
+	h.NewClient().RequireSuccess(http.MethodPost, "/auth/request", api.SignInCodeRequest{Email: signInAddress, Locale: new("ar")})
+
+	assert.Contains(t, h.ReadSystemEmail(signInAddress).HTML, `<html lang="ar" dir="rtl">`)
+}
