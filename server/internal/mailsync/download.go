@@ -15,8 +15,10 @@ const (
 	// pageSize is the number of UIDs in one IMAP command.
 	pageSize     = 250
 	maxBatchSize = 2 << 20
-	// maxBytesInFlight admits one batch per stage, or one larger message alone.
-	maxBytesInFlight = 3 * maxBatchSize
+	// maxBatchesInFlight lets a stage run ahead, because batches of equal size differ in what they cost it.
+	maxBatchesInFlight = 6
+	// maxBytesInFlight admits a larger message only when it is alone.
+	maxBytesInFlight = maxBatchesInFlight * maxBatchSize
 	// batchesPerIndexFlush is large, because a term costs one index update per flush however often it occurs.
 	batchesPerIndexFlush = 50
 )
@@ -51,8 +53,8 @@ func (session *session) newDownload(source *imapMailbox) *download {
 		source:        source,
 		afterBatch:    func() error { return nil },
 		bytesInFlight: semaphore.NewWeighted(maxBytesInFlight),
-		fetched:       make(chan fetchedBatch),
-		prepared:      make(chan preparedBatch),
+		fetched:       make(chan fetchedBatch, maxBatchesInFlight),
+		prepared:      make(chan preparedBatch, maxBatchesInFlight),
 	}
 }
 

@@ -62,11 +62,14 @@ func takeBatch(messages []imap.Message) (uids []imap.UID, size int64) {
 }
 
 func (download *download) fetchHeaders(ctx context.Context, uids []imap.UID, notice string) error {
+	if err := download.bytesInFlight.Acquire(ctx, maxBatchSize); err != nil {
+		return err
+	}
 	headers, err := download.fetchSection(ctx, uids, imap.SectionHeader, ingest.MaxHeaderSize)
 	if err != nil {
 		return err
 	}
-	return download.submitBatch(ctx, headers, notice, 0)
+	return download.submitBatch(ctx, headers, notice, maxBatchSize)
 }
 
 // fetchBodies asks for an omitted message once more, alone, because one corrupt message can end a FETCH.

@@ -1,7 +1,6 @@
 package imap
 
 import (
-	"errors"
 	"fmt"
 	"io"
 	"slices"
@@ -41,8 +40,9 @@ func (client *Client) Fetch(uids []UID, section Section, maxContentSize int64) (
 		for data := command.Next(); data != nil; data = command.Next() {
 			message, err := readMessage(data, maxContentSize)
 			if err != nil {
+				// Closing the command would read the literal again, in a race with go-imap's reader.
 				client.Close()
-				return errors.Join(err, command.Close())
+				return err
 			}
 			// go-imap mistakes an unsolicited flag update for the response.
 			if !message.ReceivedAt.IsZero() && (section == SectionNone || message.Content != nil) {
