@@ -7,6 +7,6 @@ import { createExpoDeviceServices } from '@/services/device/expo';
 import { App } from './App';
 
 const apiUrl = requireHttpsApiUrl(process.env.EXPO_PUBLIC_API_URL);
-const device = createExpoDeviceServices(apiUrl);
+const device = createExpoDeviceServices();
 
 registerRootComponent(() => createElement(App, { apiUrl, device }));

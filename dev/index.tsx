@@ -30,7 +30,7 @@ function createPhoneApp() {
   const { createExpoDeviceServices } =
     require('@/services/device/expo') as typeof import('@/services/device/expo');
   const apiUrl = getApiUrl(Constants.expoConfig?.hostUri ?? 'localhost:8081');
-  return <App apiUrl={apiUrl} device={createExpoDeviceServices(apiUrl)} />;
+  return <App apiUrl={apiUrl} device={createExpoDeviceServices()} />;
 }
 
 const app = Platform.OS === 'web' ? createPreviewApp() : createPhoneApp();

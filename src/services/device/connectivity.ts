@@ -1,5 +1,5 @@
-/** `unreachable` means that the phone has a network but the API server does not answer. */
-export type ConnectionState = 'online' | 'offline' | 'unreachable';
+/** Whether the phone has a network. `serverReachability` tracks whether the API answers. */
+export type ConnectionState = 'online' | 'offline';
 
 export interface Connectivity {
   /** Reports the current state once it is known, then each change. Returns the unsubscribe function. */

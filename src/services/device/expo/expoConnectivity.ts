@@ -1,31 +1,18 @@
-import {
-  addEventListener,
-  configure,
-  refresh,
-  type NetInfoState,
-} from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
 
-import type { ConnectionState, Connectivity } from '../connectivity';
+import type { Connectivity } from '../connectivity';
 
-export function createExpoConnectivity(apiUrl: string): Connectivity {
-  // The default check asks Google, which says nothing about a server on a private network.
-  configure({
-    reachabilityUrl: `${apiUrl}/healthz`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: (response) => Promise.resolve(response.status === 200),
-    useNativeReachability: false,
-  });
+export function createExpoConnectivity(): Connectivity {
+  // NetInfo would otherwise poll Google for `isInternetReachable`, which the app does not read.
+  configure({ reachabilityShouldRun: () => false });
 
   return {
-    subscribe: (listener) => addEventListener((state) => listener(toConnectionState(state))),
+    // `isConnected` is null until it is known. That counts as online, so no request waits for it.
+    subscribe: (listener) =>
+      addEventListener(({ isConnected }) => listener(isConnected === false ? 'offline' : 'online')),
+
     async refresh() {
       await refresh();
     },
   };
-}
-
-/** NetInfo reports null until it has checked. That counts as online, so no request waits for it. */
-function toConnectionState({ isConnected, isInternetReachable }: NetInfoState): ConnectionState {
-  if (isConnected === false) return 'offline';
-  return isInternetReachable === false ? 'unreachable' : 'online';
 }

@@ -11,11 +11,11 @@ import { expoPushGateway } from './expoPushGateway';
 import { expoSecureStorage } from './expoSecureStorage';
 import { expoShareIntake } from './expoShareIntake';
 
-/** Builds the phone's capabilities. `apiUrl` has no trailing slash. */
-export function createExpoDeviceServices(apiUrl: string): DeviceServices {
+/** Builds the phone's capabilities. */
+export function createExpoDeviceServices(): DeviceServices {
   return {
     secureStorage: expoSecureStorage,
-    connectivity: createExpoConnectivity(apiUrl),
+    connectivity: createExpoConnectivity(),
     fileStore: expoFileStore,
     filePicker: expoFilePicker,
     browser: expoBrowser,
