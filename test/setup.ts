@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, notifyManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { VirtualizedList } from 'react-native';
 import { act, configure } from '@testing-library/react-native';
 
 import { activateLocale } from '@/i18n/i18n';
@@ -8,6 +9,7 @@ import { setServerReachable } from '@/services/api/core/serverReachability';
 
 import { startApiServer } from './apiServer';
 import { FakeEventSocket } from './apiServer/eventSocket';
+import { clearQueryTimeouts, recordingTimeoutProvider } from './queryTimers';
 
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -35,8 +37,14 @@ configure({ asyncUtilTimeout: 15_000 });
 
 // React Query notifies components from a timer, which would also update state outside act().
 notifyManager.setNotifyFunction((notify) => void act(notify));
+timeoutManager.setTimeoutProvider(recordingTimeoutProvider);
+
+// A list recomputes its render window from a timer, outside act(). Without layout it never changes.
+const MAX_TIMEOUT_MS = 2 ** 31 - 1;
+Object.assign(VirtualizedList, { defaultProps: { updateCellsBatchingPeriod: MAX_TIMEOUT_MS } });
 
 beforeEach(async () => {
+  clearQueryTimeouts();
   Object.assign(globalThis, { WebSocket: FakeEventSocket });
   FakeEventSocket.instances = [];
   startApiServer();

@@ -116,7 +116,6 @@ test('updates made offline are sent in order after a reconnect', async () => {
   );
 });
 
-// No other test uses `spam`, so an earlier test's throttled cache write cannot end the wait.
 test('updates made offline are sent in order after a restart', async () => {
   const { api, sendUpdate, setConnection } = await renderThreadState();
   await setConnection('offline');
