@@ -11,7 +11,7 @@ import { createFakeDevice } from './fakeDevice';
 export type SendStep = 'save' | 'upload' | 'send' | 'retry';
 
 /** `request`: the server never sees the step. `response`: it performs it, but its answer is lost. */
-export type CutPoint = 'request' | 'response';
+export type FaultPoint = 'request' | 'response';
 
 /** An Outbox, under Jest's fake timers, against the server's draft state machine. */
 export class OutboxFixture {
@@ -21,7 +21,7 @@ export class OutboxFixture {
   readonly acceptedIds: string[] = [];
   readonly outcomes: SendOutcome[] = [];
   outbox = new Outbox(USER_ID, this.fileStore);
-  private cut: { step: SendStep; point: CutPoint; onCut?: () => void } | undefined;
+  private fault: { step: SendStep; point: FaultPoint; onFault?: () => void } | undefined;
 
   constructor() {
     const { api } = this;
@@ -71,8 +71,9 @@ export class OutboxFixture {
     return (await importAttachments(this.fileStore, files)).attachments;
   }
 
-  cutOnce(step: SendStep, point: CutPoint, onCut?: () => void): void {
-    this.cut = { step, point, onCut };
+  /** Fails the next `step` with a network error at `point`. */
+  injectFault(step: SendStep, point: FaultPoint, onFault?: () => void): void {
+    this.fault = { step, point, onFault };
   }
 
   /** Ends the server's delivery attempt, with a failure when `error` is given. */
@@ -101,11 +102,11 @@ export class OutboxFixture {
   }
 
   private runStep<Result>(step: SendStep, handleRequest: () => Result): Result {
-    const { cut } = this;
-    if (cut?.step !== step) return handleRequest();
-    this.cut = undefined;
-    if (cut.point === 'response') handleRequest();
-    cut.onCut?.();
+    const { fault } = this;
+    if (fault?.step !== step) return handleRequest();
+    this.fault = undefined;
+    if (fault.point === 'response') handleRequest();
+    fault.onFault?.();
     throw new ApiError('network');
   }
 }

@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
-const apiUrl = `http://127.0.0.1:${8080 + Number(process.env.DEV_PORT_OFFSET ?? 0)}`;
+import { getDevPorts, readPortOffset } from '../ports';
+
+const apiUrl = `http://127.0.0.1:${getDevPorts(readPortOffset()).api}`;
 
 function buildSampleEmail(recipient: string): string {
   return [

@@ -33,12 +33,7 @@ function getMessagesPath(address: string, imapMailbox: ImapMailbox = 'INBOX'): s
   return `/dev/mail-accounts/${address}/messages?imapMailbox=${imapMailbox}`;
 }
 
-export function deliverRawEmail(address: string, raw: string, imapMailbox?: ImapMailbox) {
-  return callApi('POST', getMessagesPath(address, imapMailbox), raw);
-}
-
-/** Stores an email in the account and returns its Message-ID, with the angle brackets. */
-export async function deliverEmail(address: string, email: TestEmail): Promise<string> {
+export async function deliverEmail(address: string, email: TestEmail): Promise<void> {
   const isSent = email.imapMailbox === 'Sent';
   const correspondent = 'Priya Nair <priya@client.example>';
   const headers = {
@@ -53,12 +48,8 @@ export async function deliverEmail(address: string, email: TestEmail): Promise<s
   };
   const headerLines = Object.entries(headers).map(([name, value]) => `${name}: ${value}`);
   const bodyLines = (email.body ?? 'Hello.').split(/\r?\n/);
-  await deliverRawEmail(
-    address,
-    [...headerLines, '', ...bodyLines, ''].join('\r\n'),
-    email.imapMailbox,
-  );
-  return headers['Message-ID'];
+  const rawEmail = [...headerLines, '', ...bodyLines, ''].join('\r\n');
+  await callApi('POST', getMessagesPath(address, email.imapMailbox), rawEmail);
 }
 
 export async function listEmails(address: string, imapMailbox?: ImapMailbox) {

@@ -6,7 +6,7 @@ import { getCurrentRoute, renderComponent } from '@test/render';
 
 import { AddMailboxRows } from './AddMailboxRows';
 
-it('passes the team to the IMAP form', async () => {
+test('passes the team to the IMAP form', async () => {
   await renderComponent(<AddMailboxRows teamId={TEAM_ID} />);
 
   await pressButton(/Other \(IMAP\)/);
@@ -14,7 +14,7 @@ it('passes the team to the IMAP form', async () => {
   expect(getCurrentRoute()).toEqual({ name: 'ImapForm', params: { teamId: TEAM_ID } });
 });
 
-it('authorizes a Microsoft 365 shared mailbox for the team', async () => {
+test('authorizes a Microsoft 365 shared mailbox for the team', async () => {
   const { api } = await renderComponent(<AddMailboxRows teamId={TEAM_ID} />);
 
   await pressButton(/Outlook/);

@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 
 import { renderInApp } from '@test/render';
 
-it('recovers from a render error on Retry', async () => {
+test('recovers from a render error on Retry', async () => {
   // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation();
   let isBroken = true;

@@ -22,10 +22,17 @@ test('shows the system’s prompt only after its own explanation', async () => {
   await pressButton('Turn on');
 
   expect(requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('is hidden once permission is granted', async () => {
+  await renderPrompt();
+
+  await pressButton('Turn on');
+
   await waitFor(() => expect(screen.queryByText('Turn on')).not.toBeOnTheScreen());
 });
 
-test('stays away once it is dismissed', async () => {
+test('stays hidden once it is dismissed', async () => {
   await renderPrompt();
 
   await pressButton('Dismiss');

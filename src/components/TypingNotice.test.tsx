@@ -37,7 +37,7 @@ test('names the teammate who is writing', async () => {
 test('ignores typing in another thread', async () => {
   await emitTyping('thread-other');
 
-  expect(screen.queryByText(NOTICE)).toBeNull();
+  expect(screen.queryByText(NOTICE)).not.toBeOnTheScreen();
 });
 
 test('disappears when the events stop', async () => {
@@ -45,7 +45,7 @@ test('disappears when the events stop', async () => {
 
   await advanceTime(TYPING_TIMEOUT_MS);
 
-  expect(screen.queryByText(NOTICE)).toBeNull();
+  expect(screen.queryByText(NOTICE)).not.toBeOnTheScreen();
 });
 
 test('stays while the events continue', async () => {

@@ -5,7 +5,7 @@ import { renderAppHook } from '@test/render';
 
 import { useConnectionStatus } from './useConnectionStatus';
 
-it('notices on resume that the network returned in the background', async () => {
+test('notices on resume that the network returned in the background', async () => {
   const { result, device } = await renderAppHook(useConnectionStatus);
   const { connectivity } = device;
   await act(async () => connectivity.setState('offline'));

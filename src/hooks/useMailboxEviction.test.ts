@@ -33,7 +33,7 @@ async function loseTeamAccess() {
   return context;
 }
 
-it("removes the team's threads from cached lists", async () => {
+test("removes the team's threads from cached lists", async () => {
   const { queryClient } = await loseTeamAccess();
 
   await waitFor(() =>
@@ -41,7 +41,7 @@ it("removes the team's threads from cached lists", async () => {
   );
 });
 
-it("removes the team's cached comments", async () => {
+test("removes the team's cached comments", async () => {
   const { queryClient } = await loseTeamAccess();
 
   await waitFor(() =>
@@ -49,7 +49,7 @@ it("removes the team's cached comments", async () => {
   );
 });
 
-it("deletes the team's thread files and keeps the user's own", async () => {
+test("deletes the team's thread files and keeps the user's own", async () => {
   const { device } = await loseTeamAccess();
 
   await waitFor(() =>

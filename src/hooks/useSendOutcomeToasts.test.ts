@@ -23,7 +23,7 @@ test('confirms a delivery', async () => {
   expect(await screen.findByText('Sent')).toBeOnTheScreen();
 });
 
-test('keeps a failure on screen when another email is delivered', async () => {
+test('shows no delivery toast while another email has failed', async () => {
   const { api } = await finishSend('failed');
   const otherDraft = buildDraft({ id: 'other', sendState: 'sending' });
   api.data.drafts.push(otherDraft);

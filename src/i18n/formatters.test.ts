@@ -7,7 +7,7 @@ function createFormattersFor(languageTag: string) {
   return createFormatters({ t: i18n.t, languageTag, uses24HourClock: true });
 }
 
-it.each([
+test.each([
   [new Date(2025, 2, 12, 10, 32), '10:32'],
   [new Date(2025, 2, 11, 23, 59), 'Yesterday'],
   [new Date(2025, 2, 6), 'Thu'],
@@ -18,7 +18,7 @@ it.each([
   expect(createFormattersFor('en-US').formatListTime(date, NOW)).toBe(expected);
 });
 
-it.each([
+test.each([
   ['en', '3 hours ago'],
   ['de-AT', 'vor 3 Stunden'],
   ['ja', '3時間前'],
@@ -28,17 +28,17 @@ it.each([
   expect(createFormattersFor(languageTag).formatRelativeTime(date, NOW)).toBe(expected);
 });
 
-it('treats a time a few seconds ahead of the device clock as now', () => {
+test('treats a time a few seconds ahead of the device clock as now', () => {
   const date = new Date(2025, 2, 12, 12, 0, 20);
 
   expect(createFormattersFor('en').formatRelativeTime(date, NOW)).toBe('Just now');
 });
 
-it("groups digits by the locale's rule", () => {
+test("groups digits by the locale's rule", () => {
   expect(createFormattersFor('de').formatNumber(1240)).toBe('1.240');
 });
 
-it.each([
+test.each([
   [0, '0 KB'],
   [12, '1 KB'],
   [284_000, '284 KB'],

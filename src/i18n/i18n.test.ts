@@ -8,29 +8,29 @@ import { LOCALES } from './localeTable';
 import { matchLocaleTag, resolveLocaleTag } from './resolveLocale';
 
 describe('the locale table', () => {
-  it('has 44 locales', () => {
+  test('has 44 locales', () => {
     expect(LOCALES).toHaveLength(44);
   });
 
-  it('mirrors Arabic, Hebrew and Persian', () => {
+  test('mirrors Arabic, Hebrew and Persian', () => {
     const mirroredLocales = LOCALES.filter(({ direction }) => direction === 'rtl');
 
     expect(mirroredLocales.map(({ tag }) => tag)).toEqual(['ar', 'he', 'fa']);
   });
 
-  it.each(LOCALES)('has the date locale of $englishName', ({ tag }) => {
+  test.each(LOCALES)('has the date locale of $englishName', ({ tag }) => {
     expect(matchLocaleTag(DATE_LOCALE_LOADERS[tag]().code)).toBe(tag);
   });
 });
 
 describe('activateLocale', () => {
-  it.each(LOCALES)('loads the plural rules of $englishName', ({ tag }) => {
+  test.each(LOCALES)('loads the plural rules of $englishName', ({ tag }) => {
     activateLocale(tag);
 
     expect(new Intl.PluralRules(tag).resolvedOptions().locale).toBe(tag.split('-')[0]);
   });
 
-  it('loads no other translation', () => {
+  test('loads no other translation', () => {
     jest.isolateModules(() => {
       const startupModule = require('./i18n') as typeof import('./i18n');
 
@@ -42,7 +42,7 @@ describe('activateLocale', () => {
 });
 
 describe('resolveLocaleTag', () => {
-  it.each([
+  test.each([
     ['pt-BR', 'pt'],
     ['de-AT', 'de'],
     ['de_CH', 'de'],
@@ -56,19 +56,19 @@ describe('resolveLocaleTag', () => {
     expect(resolveLocaleTag([languageTag])).toBe(expected);
   });
 
-  it("takes the device's first supported language", () => {
+  test("takes the device's first supported language", () => {
     expect(resolveLocaleTag(['eu-ES', 'es-ES', 'en-US'])).toBe('es');
   });
 });
 
 describe('describeError', () => {
-  it('has a text for every error code of the API', () => {
+  test('has a text for every error code of the API', () => {
     const missingCodes = Object.values(ErrorCode).filter((code) => !i18n.exists(`errors.${code}`));
 
     expect(missingCodes).toEqual([]);
   });
 
-  it.each([new Error('pq: connection refused'), new ApiError('addedLater' as ApiErrorCode)])(
+  test.each([new Error('pq: connection refused'), new ApiError('addedLater' as ApiErrorCode)])(
     'gives the generic text for %p',
     (error) => {
       expect(describeError(i18n.t, error)).toBe(i18n.t('errors.internal'));

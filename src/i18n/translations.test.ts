@@ -35,7 +35,7 @@ function readProductionSource() {
 const englishTexts = loadTexts('en');
 
 describe.each(LOCALES)('the $englishName translation', ({ tag }) => {
-  it('has exactly the English keys, each in all its plural forms', () => {
+  test('has exactly the English keys, each in all its plural forms', () => {
     activateLocale(tag);
     const { pluralCategories } = new Intl.PluralRules(tag).resolvedOptions();
     const expectedKeys = [...englishTexts.keys()].flatMap((key) =>
@@ -45,7 +45,7 @@ describe.each(LOCALES)('the $englishName translation', ({ tag }) => {
     expect([...loadTexts(tag).keys()].sort()).toEqual([...new Set(expectedKeys)].sort());
   });
 
-  it('keeps the placeholders', () => {
+  test('keeps the placeholders', () => {
     const mismatches = [...loadTexts(tag)].filter(([key, text]) => {
       const englishText = englishTexts.get(key.replace(PLURAL_SUFFIX, '_other'));
       return listPlaceholders(key, text).join() !== listPlaceholders(key, englishText).join();
@@ -55,7 +55,7 @@ describe.each(LOCALES)('the $englishName translation', ({ tag }) => {
   });
 });
 
-it.each(LOCALES.filter(({ tag }) => tag !== 'en'))(
+test.each(LOCALES.filter(({ tag }) => tag !== 'en'))(
   'leaves no English sentence in $englishName',
   ({ tag }) => {
     const copiedSentences = [...loadTexts(tag)].filter(
@@ -66,7 +66,7 @@ it.each(LOCALES.filter(({ tag }) => tag !== 'en'))(
   },
 );
 
-it('has no key that the app does not use', () => {
+test('has no key that the app does not use', () => {
   const source = readProductionSource();
   // app.config.ts reads the permission texts; a template literal uses every key under its prefix.
   const templatePrefixes = [...source.matchAll(/`([\w.]+\.)\$\{/g)].map(([, prefix]) => prefix);
@@ -81,7 +81,7 @@ it('has no key that the app does not use', () => {
   expect(unusedKeys).toEqual([]);
 });
 
-it('has the same locales as the server', () => {
+test('has the same locales as the server', () => {
   const serverFileNames = readdirSync(path.join(ROOT_DIRECTORY, 'server/internal/i18n/locales'));
 
   expect(serverFileNames.sort()).toEqual(LOCALES.map(({ tag }) => `${tag}.json`).sort());

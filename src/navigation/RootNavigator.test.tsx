@@ -22,7 +22,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('onboarding', () => {
-  it('leads through its pages to sign-in', async () => {
+  test('leads through its pages to sign-in', async () => {
     await renderInApp(<RootNavigator />, { isSignedIn: false });
 
     await pressButton('Next');
@@ -32,7 +32,7 @@ describe('onboarding', () => {
     expect(screen.getByLabelText('Email address')).toBeOnTheScreen();
   });
 
-  it('stays skipped after a restart', async () => {
+  test('stays skipped after a restart', async () => {
     await renderInApp(<RootNavigator />, { isSignedIn: false });
     await pressButton('Skip');
     await screen.unmountAsync();
@@ -44,19 +44,19 @@ describe('onboarding', () => {
 });
 
 describe('a session', () => {
-  it('starts on the Inbox when a mailbox is connected', async () => {
+  test('starts on the Inbox when a mailbox is connected', async () => {
     await renderInbox();
 
     expect(getCurrentRoute().name).toBe('Inbox');
   });
 
-  it('starts on Accounts when no mailbox is connected', async () => {
+  test('starts on Accounts when no mailbox is connected', async () => {
     await renderInApp(<RootNavigator />, { data: { mailboxes: [] } });
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Accounts'));
   });
 
-  it('opens the thread whose link launched the app', async () => {
+  test('opens the thread whose link launched the app', async () => {
     const threadId = '0b8f6d1e-6c1f-4f0a-9a53-2f1f6f3c9d10';
     const device = createFakeDevice();
     device.links.setInitialUrl(`dunlin://threads/${threadId}`);
@@ -71,7 +71,7 @@ describe('a session', () => {
     );
   });
 
-  it('mirrors the layout when the account changes to Arabic', async () => {
+  test('mirrors the layout when the account changes to Arabic', async () => {
     const { api } = await renderInbox();
 
     api.data.user = buildUser({ locale: 'ar' });
@@ -80,7 +80,7 @@ describe('a session', () => {
     await waitFor(() => expect(screen.getByTestId('window')).toHaveStyle({ direction: 'rtl' }));
   });
 
-  it('replaces its WebSocket on return from the background', async () => {
+  test('replaces its WebSocket on return from the background', async () => {
     await renderInbox();
 
     await act(async () => {
@@ -91,7 +91,7 @@ describe('a session', () => {
     expect(FakeEventSocket.instances.map((socket) => socket.isClosed)).toEqual([true, false]);
   });
 
-  it('shows the cached inbox with Retry when the server is unreachable at startup', async () => {
+  test('shows the cached inbox with Retry when the server is unreachable at startup', async () => {
     const { api, device } = await renderInbox();
     await waitFor(async () =>
       expect(await AsyncStorage.getItem('queryCache')).toContain('Revised scope'),
@@ -116,25 +116,25 @@ describe('a 401', () => {
     return context;
   }
 
-  it('returns to sign-in with the reason', async () => {
+  test('returns to sign-in with the reason', async () => {
     await rejectSession();
 
     expect(screen.getByText(/You’ve been signed out/)).toBeOnTheScreen();
   });
 
-  it('deletes the token', async () => {
+  test('deletes the token', async () => {
     const { device } = await rejectSession();
 
     expect(device.secureStorage.items.size).toBe(0);
   });
 
-  it('clears the delivered notifications', async () => {
+  test('clears the delivered notifications', async () => {
     const { device } = await rejectSession();
 
     expect(device.pushGateway.unregister).toHaveBeenCalledTimes(1);
   });
 
-  it('clears the cached mail', async () => {
+  test('clears the cached mail', async () => {
     const { queryClient, device } = await rejectSession();
 
     expect(queryClient.getQueryCache().getAll()).toEqual([]);

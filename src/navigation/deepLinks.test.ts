@@ -1,6 +1,6 @@
 import { parseDeepLink } from './deepLinks';
 
-it('decodes the address and code of a magic link', () => {
+test('decodes the address and code of a magic link', () => {
   expect(parseDeepLink('dunlin://sign-in?email=mara%2Bwork%40example.com&code=012345')).toEqual({
     kind: 'signIn',
     email: 'mara+work@example.com',
@@ -8,7 +8,7 @@ it('decodes the address and code of a magic link', () => {
   });
 });
 
-it.each([
+test.each([
   'dunlin://sign-in?email=mara@example.com',
   'dunlin://threads/../me',
   'dunlin://oauth?state=1&code=2',

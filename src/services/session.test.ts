@@ -6,7 +6,7 @@ import { loadSession, saveSession } from './session';
 
 const SESSION = { token: 'secret', userId: 'user' };
 
-it('restores a saved session', async () => {
+test('restores a saved session', async () => {
   const { secureStorage } = createFakeDevice();
 
   await saveSession(secureStorage, SESSION);
@@ -14,7 +14,7 @@ it('restores a saved session', async () => {
   expect(await loadSession(secureStorage)).toEqual(SESSION);
 });
 
-it('discards a session that the keychain kept from a previous installation', async () => {
+test('discards a session that the keychain kept from a previous installation', async () => {
   const { secureStorage } = createFakeDevice();
   await saveSession(secureStorage, SESSION);
 

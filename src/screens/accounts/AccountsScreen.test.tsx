@@ -23,13 +23,13 @@ function getTimeBefore(minuteCount: number): string {
 }
 
 describe('the mailbox list', () => {
-  it('invites a user without mailboxes to connect one', async () => {
+  test('invites a user without mailboxes to connect one', async () => {
     await renderAccounts();
 
     expect(screen.getByText('Connect your first mailbox')).toBeOnTheScreen();
   });
 
-  it('leads an invited newcomer to the Team tab', async () => {
+  test('leads an invited newcomer to the Team tab', async () => {
     await renderScreen('Accounts', AccountsScreen, {
       data: {
         mailboxes: [],
@@ -42,7 +42,7 @@ describe('the mailbox list', () => {
     expect(getCurrentRoute()).toEqual({ name: 'Tabs', params: { screen: 'Team' } });
   });
 
-  it('shows the progress of a first sync', async () => {
+  test('shows the progress of a first sync', async () => {
     const syncProgress = { syncedCount: 1240, totalCount: 3100 };
     await renderAccounts({ syncState: 'syncing', syncProgress });
 
@@ -50,7 +50,7 @@ describe('the mailbox list', () => {
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
   });
 
-  it('follows the sync state live', async () => {
+  test('follows the sync state live', async () => {
     const { api } = await renderAccounts({ syncState: 'syncing' });
 
     api.data.mailboxes = [buildMailbox({ syncState: 'ok' })];
@@ -59,7 +59,7 @@ describe('the mailbox list', () => {
     expect(await screen.findByText('IMAP · Up to date')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     [59, 'IMAP · Up to date'],
     [61, 'IMAP · Last synced 1 hour ago'],
   ])('%i minutes after the last sync says "%s"', async (minuteCount, expected) => {
@@ -68,33 +68,33 @@ describe('the mailbox list', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
-  it('offers no Reconnect for a throttled mailbox', async () => {
+  test('offers no Reconnect for a throttled mailbox', async () => {
     await renderAccounts({ syncState: 'error', syncErrorCode: 'providerThrottled' });
 
     expect(screen.getByText(/Your mail provider is busy/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Reconnect' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Reconnect' })).not.toBeOnTheScreen();
   });
 
-  it('says when the provider has disabled sending', async () => {
+  test('says when the provider has disabled sending', async () => {
     await renderAccounts({ canSend: false });
 
     expect(screen.getByText(/Sending is turned off/)).toBeOnTheScreen();
   });
 
-  it('replaces the provider rows at the limit of 10 mailboxes', async () => {
+  test('replaces the provider rows at the limit of 10 mailboxes', async () => {
     await renderAccounts(...Array.from({ length: 10 }, (_, index) => ({ id: `mailbox-${index}` })));
 
     expect(screen.getByText(/up to 10 mailboxes/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /Other \(IMAP\)/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /Other \(IMAP\)/ })).not.toBeOnTheScreen();
   });
 
-  it('does not count shared mailboxes towards the limit', async () => {
+  test('does not count shared mailboxes towards the limit', async () => {
     await renderAccounts({}, { id: 'mailbox-shared', teamId: TEAM_ID });
 
     expect(screen.getByText('1 of 10')).toBeOnTheScreen();
   });
 
-  it('loads again after a failure', async () => {
+  test('loads again after a failure', async () => {
     const api = startApiServer();
     api.failRoute('GET /mailboxes');
     await renderScreen('Accounts', AccountsScreen, { api });
@@ -108,7 +108,7 @@ describe('the mailbox list', () => {
 });
 
 describe('Reconnect', () => {
-  it('opens the IMAP form of an IMAP mailbox', async () => {
+  test('opens the IMAP form of an IMAP mailbox', async () => {
     await renderAccounts({ syncState: 'authError' });
 
     await pressButton('Reconnect');
@@ -116,7 +116,7 @@ describe('Reconnect', () => {
     expect(getCurrentRoute()).toEqual({ name: 'ImapForm', params: { mailboxId: MAILBOX_ID } });
   });
 
-  it('authorizes a Gmail mailbox again', async () => {
+  test('authorizes a Gmail mailbox again', async () => {
     const { api } = await renderAccounts({ syncState: 'authError', provider: 'gmail' });
 
     await pressButton('Reconnect');
@@ -127,16 +127,16 @@ describe('Reconnect', () => {
     ]);
   });
 
-  it('refers a team member to an admin', async () => {
+  test('refers a team member to an admin', async () => {
     await renderAccounts({ syncState: 'authError', teamId: TEAM_ID, canManage: false });
 
     expect(screen.getByText(/Ask a team admin/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Reconnect' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Reconnect' })).not.toBeOnTheScreen();
   });
 });
 
 describe('OAuth', () => {
-  it('connects the mailbox that the consent page redirects back with', async () => {
+  test('connects the mailbox that the consent page redirects back with', async () => {
     const { api, device } = await renderAccounts();
     device.browser.openAuthSession.mockResolvedValue('dunlin://oauth?state=s1&code=4%2Fabc');
 
@@ -149,7 +149,7 @@ describe('OAuth', () => {
     ]);
   });
 
-  it('connects nothing when the browser sheet is closed', async () => {
+  test('connects nothing when the browser sheet is closed', async () => {
     const { api } = await renderAccounts();
 
     await pressButton(/Gmail/);
@@ -158,7 +158,7 @@ describe('OAuth', () => {
     expect(api.getRequests('POST /oauth/completions')).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['oauthScopeMissing', /needs permission to read and send/],
     ['oauthAdminApprovalRequired', /administrator needs to approve/],
   ] as const)('explains %s', async (code, expected) => {
@@ -171,7 +171,7 @@ describe('OAuth', () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
-  it('marks a provider that the server has not configured', async () => {
+  test('marks a provider that the server has not configured', async () => {
     await renderScreen('Accounts', AccountsScreen, { data: { oauthProviders: ['gmail'] } });
 
     expect(await screen.findByText('Not set up on this server')).toBeOnTheScreen();

@@ -34,7 +34,7 @@ async function submitForm() {
 }
 
 describe('connecting', () => {
-  it('sends cleaned settings and the password as typed', async () => {
+  test('sends cleaned settings and the password as typed', async () => {
     const { api } = await renderFilledForm();
 
     await submitForm();
@@ -44,7 +44,7 @@ describe('connecting', () => {
     ]);
   });
 
-  it('shares the mailbox with the team of the route', async () => {
+  test('shares the mailbox with the team of the route', async () => {
     const { api } = await renderFilledForm({ teamId: TEAM_ID });
 
     await submitForm();
@@ -52,7 +52,7 @@ describe('connecting', () => {
     expect(api.getRequestBodies('POST /mailboxes')).toMatchObject([{ teamId: TEAM_ID }]);
   });
 
-  it('accepts a port in Persian digits', async () => {
+  test('accepts a port in Persian digits', async () => {
     const { api } = await renderFilledForm();
     await fillField('IMAP port', '۱۹۹۳');
 
@@ -61,7 +61,7 @@ describe('connecting', () => {
     expect(api.getRequestBodies('POST /mailboxes')).toMatchObject([{ imapPort: 1993 }]);
   });
 
-  it.each([
+  test.each([
     ['IMAP port', '70000', 'invalidPort'],
     ['SMTP port', '0', 'invalidPort'],
     ['IMAP port', '1e3', 'invalidPort'],
@@ -79,7 +79,7 @@ describe('connecting', () => {
     expect(api.getRequests('POST /mailboxes')).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['imapUnreachable', 'IMAP server'],
     ['imapTlsFailed', 'IMAP port'],
     ['imapAuthFailed', 'Password'],
@@ -94,7 +94,7 @@ describe('connecting', () => {
     expect(await screen.findByHintText(i18n.t(`errors.${code}`))).toHaveAccessibleName(label);
   });
 
-  it('keeps the input when the server is unreachable', async () => {
+  test('keeps the input when the server is unreachable', async () => {
     const { api } = await renderFilledForm();
     api.isReachable = false;
 
@@ -106,7 +106,7 @@ describe('connecting', () => {
 });
 
 describe('presets', () => {
-  it('connect iCloud with only an address and a password', async () => {
+  test('connect iCloud with only an address and a password', async () => {
     const { api } = await renderScreen('ImapForm', ImapFormScreen);
     await fillField('Email address', 'ines@icloud.com');
     await fillField('Password', 'secret');
@@ -124,7 +124,7 @@ describe('presets', () => {
     ]);
   });
 
-  it('ask for an app password', async () => {
+  test('ask for an app password', async () => {
     await renderScreen('ImapForm', ImapFormScreen);
 
     await fillField('Email address', 'ines@fastmail.com');
@@ -132,7 +132,7 @@ describe('presets', () => {
     expect(screen.getByText(/app password from your Fastmail/)).toBeOnTheScreen();
   });
 
-  it('leave a typed server unchanged', async () => {
+  test('leave a typed server unchanged', async () => {
     await renderFilledForm();
 
     await fillField('Email address', 'ines@yahoo.com');
@@ -140,7 +140,7 @@ describe('presets', () => {
     expect(screen.getByLabelText('SMTP server')).toHaveDisplayValue(SETTINGS.smtpHost);
   });
 
-  it('are withdrawn when the domain grows into another one', async () => {
+  test('are withdrawn when the domain grows into another one', async () => {
     await renderScreen('ImapForm', ImapFormScreen);
     await fillField('Email address', 'ines@me.com');
 
@@ -150,7 +150,7 @@ describe('presets', () => {
   });
 });
 
-it('moves a standard port along with its security', async () => {
+test('moves a standard port along with its security', async () => {
   await renderScreen('ImapForm', ImapFormScreen);
   const securityGroup = within(await screen.findByLabelText('IMAP security'));
 
@@ -159,7 +159,7 @@ it('moves a standard port along with its security', async () => {
   expect(screen.getByLabelText('IMAP port')).toHaveDisplayValue('143');
 });
 
-it('reconnects with the stored settings and a new password', async () => {
+test('reconnects with the stored settings and a new password', async () => {
   const { password, ...storedSettings } = SETTINGS;
   const { api } = await renderScreen('ImapForm', ImapFormScreen, {
     params: { mailboxId: MAILBOX_ID },
@@ -173,7 +173,7 @@ it('reconnects with the stored settings and a new password', async () => {
   expect(api.getRequestBodies('PUT /mailboxes/:id/connection')).toEqual([SETTINGS]);
 });
 
-it.each([
+test.each([
   ['Keep editing', 'ImapForm'],
   ['Discard', 'Tabs'],
 ])('asks before leaving typed input, and "%s" ends on %s', async (choice, expected) => {

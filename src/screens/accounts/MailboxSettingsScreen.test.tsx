@@ -14,7 +14,7 @@ function renderSettings(overrides?: Partial<Mailbox>) {
   });
 }
 
-it('saves the label, sender name, signature and aliases', async () => {
+test('saves the label, sender name, signature and aliases', async () => {
   const { api } = await renderSettings();
   await fillField('Label', ' Work ');
   await fillField('Sender name', 'Mara K.');
@@ -34,7 +34,7 @@ it('saves the label, sender name, signature and aliases', async () => {
   ]);
 });
 
-it('marks an invalid alias', async () => {
+test('marks an invalid alias', async () => {
   await renderSettings();
   await fillField('Aliases', 'hi@example.com, jobs');
 
@@ -43,7 +43,7 @@ it('marks an invalid alias', async () => {
   expect(await screen.findByText('Enter a valid email address.')).toBeOnTheScreen();
 });
 
-it('turns AI off', async () => {
+test('turns AI off', async () => {
   const { api } = await renderSettings();
 
   await userEvent.press(await screen.findByRole('switch', { name: /Use AI/ }));
@@ -53,7 +53,7 @@ it('turns AI off', async () => {
   );
 });
 
-it('shows AI as on again when turning it off fails', async () => {
+test('shows AI as on again when turning it off fails', async () => {
   const { api } = await renderSettings();
   api.failRoute('PATCH /mailboxes/:id', 'network');
 
@@ -63,7 +63,7 @@ it('shows AI as on again when turning it off fails', async () => {
   expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
 });
 
-it('makes the mailbox the default sender', async () => {
+test('makes the mailbox the default sender', async () => {
   const { api } = await renderSettings();
 
   await pressButton(/Make this the default mailbox/);
@@ -71,7 +71,7 @@ it('makes the mailbox the default sender', async () => {
   await waitFor(() => expect(api.data.user.defaultMailboxId).toBe(MAILBOX_ID));
 });
 
-it('removes the mailbox after a confirmation', async () => {
+test('removes the mailbox after a confirmation', async () => {
   const { api } = await renderSettings();
   await pressButton('Remove mailbox');
 
@@ -81,7 +81,7 @@ it('removes the mailbox after a confirmation', async () => {
   expect(api.getRequests('DELETE /mailboxes/:id')).toMatchObject([{ id: MAILBOX_ID }]);
 });
 
-it('keeps the mailbox when the removal is cancelled', async () => {
+test('keeps the mailbox when the removal is cancelled', async () => {
   const { api } = await renderSettings();
   await pressButton('Remove mailbox');
 
@@ -90,11 +90,11 @@ it('keeps the mailbox when the removal is cancelled', async () => {
   expect(api.getRequests('DELETE /mailboxes/:id')).toEqual([]);
 });
 
-it('offers a team member neither editing nor removal', async () => {
+test('offers a team member neither editing nor removal', async () => {
   await renderSettings({ teamId: TEAM_ID, canManage: false });
 
   await screen.findByText(/admins manage this mailbox/);
 
-  expect(screen.queryByLabelText('Signature')).toBeNull();
-  expect(screen.queryByRole('button', { name: 'Remove mailbox' })).toBeNull();
+  expect(screen.queryByLabelText('Signature')).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Remove mailbox' })).not.toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { renderScreen } from '@test/render';
 
 import { LanguageScreen } from './LanguageScreen';
 
-it('lists the active language first', async () => {
+test('lists the active language first', async () => {
   await renderScreen('Language', LanguageScreen);
 
   const [firstRow] = await screen.findAllByRole('radio');
@@ -13,7 +13,7 @@ it('lists the active language first', async () => {
   expect(firstRow).toBeChecked();
 });
 
-it.each([
+test.each([
   ['cestina', /Čeština/],
   [' GERMAN ', /Deutsch/],
   ['日本', /日本語/],
@@ -25,7 +25,7 @@ it.each([
   expect(screen.getByRole('radio')).toHaveTextContent(expected);
 });
 
-it('says when no language matches', async () => {
+test('says when no language matches', async () => {
   await renderScreen('Language', LanguageScreen);
 
   await fillField('Search languages', 'klingon');
@@ -33,7 +33,7 @@ it('says when no language matches', async () => {
   expect(screen.getByText('No matching language')).toBeOnTheScreen();
 });
 
-it('saves the chosen language to the account', async () => {
+test('saves the chosen language to the account', async () => {
   const { api } = await renderScreen('Language', LanguageScreen);
 
   await userEvent.press(await screen.findByText('Deutsch'));

@@ -18,7 +18,7 @@ function renderSettings(permission: NotificationPermission = 'granted') {
   });
 }
 
-it.each([
+test.each([
   ['High-priority emails', ['mentioned', 'priorityMail']],
   ['Mentions in comments', []],
 ])('toggling "%s" leaves %j muted', async (name, expected) => {
@@ -29,7 +29,7 @@ it.each([
   await waitFor(() => expect(api.data.user.mutedNotificationKinds).toEqual(expected));
 });
 
-it('asks for an undetermined permission', async () => {
+test('asks for an undetermined permission', async () => {
   const { device } = await renderSettings('undetermined');
 
   await pressButton('Turn on');
@@ -37,7 +37,7 @@ it('asks for an undetermined permission', async () => {
   expect(device.notificationCenter.requestPermission).toHaveBeenCalledTimes(1);
 });
 
-it('links to the system settings for a denied permission', async () => {
+test('links to the system settings for a denied permission', async () => {
   const { device } = await renderSettings('denied');
 
   await pressButton('Open Settings');

@@ -5,7 +5,7 @@ import { getCurrentRoute, renderScreen } from '@test/render';
 
 import { ProfileScreen } from './ProfileScreen';
 
-it('saves the name and closes', async () => {
+test('saves the name and closes', async () => {
   const { api } = await renderScreen('Profile', ProfileScreen);
   await fillField('Your name', ' Mara Lind ');
 
@@ -15,7 +15,7 @@ it('saves the name and closes', async () => {
   await waitFor(() => expect(api.data.user.displayName).toBe('Mara Lind'));
 });
 
-it('refuses a blank name', async () => {
+test('refuses a blank name', async () => {
   await renderScreen('Profile', ProfileScreen);
   await fillField('Your name', '  ');
 

@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { darkColors } from '@/design-system';
 import { storeLocalDraft } from '@test/drafts';
-import { pressButton } from '@test/controls';
+import { pressButton, selectOption } from '@test/controls';
 import { getCurrentRoute, renderScreen } from '@test/render';
 
 import { SettingsScreen } from './SettingsScreen';
@@ -15,7 +15,7 @@ async function renderSettings() {
 
 const getSummariesSwitch = () => screen.getByRole('switch', { name: 'Summaries' });
 
-it.each([
+test.each([
   [/Mara Keller/, 'Profile'],
   [/Accounts/, 'Accounts'],
   [/Notifications/, 'NotificationSettings'],
@@ -31,17 +31,17 @@ it.each([
   expect(getCurrentRoute().name).toBe(expected);
 });
 
-it('switches to the dark appearance', async () => {
+test('switches to the dark appearance', async () => {
   await renderSettings();
   await pressButton(/Appearance/);
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+  await selectOption('Dark');
 
   expect(screen.getByTestId('window')).toHaveStyle({ backgroundColor: darkColors.page });
 });
 
 describe('Summaries', () => {
-  it('changes before the server answers', async () => {
+  test('changes before the server answers', async () => {
     const { api } = await renderSettings();
     api.deferRoute('PATCH /me');
 
@@ -50,7 +50,7 @@ describe('Summaries', () => {
     await waitFor(() => expect(getSummariesSwitch()).not.toBeChecked());
   });
 
-  it('reverts when the server refuses', async () => {
+  test('reverts when the server refuses', async () => {
     const { api } = await renderSettings();
     api.failRoute('PATCH /me');
 
@@ -60,7 +60,7 @@ describe('Summaries', () => {
     await waitFor(() => expect(getSummariesSwitch()).toBeChecked());
   });
 
-  it('is saved after a reconnect when changed offline', async () => {
+  test('is saved after a reconnect when changed offline', async () => {
     const { api, device } = await renderSettings();
     await act(async () => device.connectivity.setState('offline'));
     await userEvent.press(getSummariesSwitch());
@@ -73,28 +73,37 @@ describe('Summaries', () => {
 });
 
 describe('Sign out', () => {
-  it('unregisters the device and revokes the session', async () => {
-    const { api, device } = await renderSettings();
+  async function confirmSignOut() {
     await pressButton('Sign out');
+    await pressButton('Sign out');
+  }
 
-    await pressButton('Sign out');
+  test('unregisters the device', async () => {
+    const { device } = await renderSettings();
+    await confirmSignOut();
 
     await waitFor(() => expect(device.secureStorage.items.size).toBe(0));
     expect(device.pushGateway.unregister).toHaveBeenCalledTimes(1);
+  });
+
+  test('revokes the session', async () => {
+    const { api, device } = await renderSettings();
+
+    await confirmSignOut();
+
+    await waitFor(() => expect(device.secureStorage.items.size).toBe(0));
     expect(api.getRequests('POST /auth/sign-out')).toHaveLength(1);
   });
 
-  it('works when the server is unreachable', async () => {
+  test('works when the server is unreachable', async () => {
     const { api, device } = await renderSettings();
     api.isReachable = false;
-    await pressButton('Sign out');
-
-    await pressButton('Sign out');
+    await confirmSignOut();
 
     await waitFor(() => expect(device.secureStorage.items.size).toBe(0));
   });
 
-  it('warns about unsent mail', async () => {
+  test('warns about unsent mail', async () => {
     await storeLocalDraft();
     await renderSettings();
 
@@ -105,23 +114,23 @@ describe('Sign out', () => {
 });
 
 describe('Delete account', () => {
-  async function confirmOnce() {
+  async function acceptFirstConfirmation() {
     const context = await renderSettings();
     await pressButton('Delete account');
     await pressButton('Continue');
     return context;
   }
 
-  it('deletes nothing after only one confirmation', async () => {
-    const { api } = await confirmOnce();
+  test('deletes nothing after only one confirmation', async () => {
+    const { api } = await acceptFirstConfirmation();
 
     await pressButton('Cancel');
 
     expect(api.getRequests('DELETE /me')).toEqual([]);
   });
 
-  it('deletes the account and signs out after the second confirmation', async () => {
-    const { api, device } = await confirmOnce();
+  test('deletes the account and signs out after the second confirmation', async () => {
+    const { api, device } = await acceptFirstConfirmation();
 
     await pressButton('Delete forever');
 
@@ -129,8 +138,8 @@ describe('Delete account', () => {
     expect(api.getRequests('DELETE /me')).toHaveLength(1);
   });
 
-  it('stays signed in when the deletion fails', async () => {
-    const { api, device } = await confirmOnce();
+  test('stays signed in when the deletion fails', async () => {
+    const { api, device } = await acceptFirstConfirmation();
     api.isReachable = false;
 
     await pressButton('Delete forever');

@@ -16,7 +16,7 @@ async function openRemovalDialog() {
   return context;
 }
 
-it('removes a rule after a confirmation', async () => {
+test('removes a rule after a confirmation', async () => {
   const { api } = await openRemovalDialog();
 
   await pressButton('Remove');
@@ -25,7 +25,7 @@ it('removes a rule after a confirmation', async () => {
   expect(api.data.sortingRules).toEqual([]);
 });
 
-it('keeps a rule whose removal fails', async () => {
+test('keeps a rule whose removal fails', async () => {
   const { api } = await openRemovalDialog();
   api.failRoute('DELETE /sorting-rules/:id');
 

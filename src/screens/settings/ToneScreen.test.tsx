@@ -16,7 +16,7 @@ async function pasteSample() {
   return context;
 }
 
-it('shows the profile learned from a pasted email', async () => {
+test('shows the profile learned from a pasted email', async () => {
   const { api } = await pasteSample();
 
   await pressButton('Learn my tone');
@@ -25,7 +25,7 @@ it('shows the profile learned from a pasted email', async () => {
   expect(api.getRequestBodies('PUT /me/tone')).toEqual([{ samples: [SAMPLE_TEXT] }]);
 });
 
-it('adds an email picked from Sent as a sample', async () => {
+test('adds an email picked from Sent as a sample', async () => {
   const toneSamples = [
     { messageId: 'message-sent', subject: 'Kickoff', to: [], text: SAMPLE_TEXT, sentAt: TIMESTAMP },
   ];
@@ -37,16 +37,16 @@ it('adds an email picked from Sent as a sample', async () => {
   expect(await screen.findByLabelText('Sample 1')).toHaveDisplayValue(SAMPLE_TEXT);
 });
 
-it('takes at most three samples', async () => {
+test('takes at most three samples', async () => {
   await pasteSample();
 
   await pressButton('Paste an email');
   await pressButton('Paste an email');
 
-  expect(screen.queryByRole('button', { name: 'Paste an email' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Paste an email' })).not.toBeOnTheScreen();
 });
 
-it('keeps the sample when the model is down', async () => {
+test('keeps the sample when the model is down', async () => {
   const { api } = await pasteSample();
   api.failRoute('PUT /me/tone', 'aiUnavailable');
 
@@ -56,7 +56,7 @@ it('keeps the sample when the model is down', async () => {
   expect(screen.getByLabelText('Sample 1')).toHaveDisplayValue(SAMPLE_TEXT);
 });
 
-it('saves an edited profile', async () => {
+test('saves an edited profile', async () => {
   const { api } = await renderScreen('Tone', ToneScreen, {
     data: { user: buildUser({ toneProfile: 'Formal.' }) },
   });
@@ -68,7 +68,7 @@ it('saves an edited profile', async () => {
   expect(api.data.user.toneProfile).toBe('Casual.');
 });
 
-it('refuses a profile of more than 2,000 characters', async () => {
+test('refuses a profile of more than 2,000 characters', async () => {
   await renderScreen('Tone', ToneScreen);
   await fillField('How you write', 'x'.repeat(2001));
 
@@ -77,7 +77,7 @@ it('refuses a profile of more than 2,000 characters', async () => {
   expect(await screen.findByText('This is too long.')).toBeOnTheScreen();
 });
 
-it('shows AI as unavailable offline', async () => {
+test('shows AI as unavailable offline', async () => {
   const { device } = await pasteSample();
 
   await act(async () => device.connectivity.setState('offline'));

@@ -45,7 +45,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('the address', () => {
-  it('is sent without capitals and spaces', async () => {
+  test('is sent without capitals and spaces', async () => {
     const { api } = await renderSignIn();
 
     await fillField('Email address', ' Mara@Example.com ');
@@ -55,7 +55,7 @@ describe('the address', () => {
     expect(api.getRequestBodies('POST /auth/request')).toEqual([{ email: EMAIL, locale: 'en' }]);
   });
 
-  it('is refused inline when invalid', async () => {
+  test('is refused inline when invalid', async () => {
     const { api } = await renderSignIn();
 
     await fillField('Email address', 'mara@example');
@@ -65,7 +65,7 @@ describe('the address', () => {
     expect(api.requests).toEqual([]);
   });
 
-  it('is kept when the server is unreachable', async () => {
+  test('is kept when the server is unreachable', async () => {
     const { api } = await renderSignIn();
     api.isReachable = false;
 
@@ -76,7 +76,7 @@ describe('the address', () => {
     expect(screen.getByLabelText('Email address')).toHaveDisplayValue(EMAIL);
   });
 
-  it('can be corrected after a code was sent', async () => {
+  test('can be corrected after a code was sent', async () => {
     await renderSignIn();
     await fillField('Email address', EMAIL);
     await pressButton('Send me a code');
@@ -86,7 +86,7 @@ describe('the address', () => {
     expect(screen.getByLabelText('Email address')).toHaveDisplayValue(EMAIL);
   });
 
-  it('is asked for again once the requested code has expired', async () => {
+  test('is asked for again once the requested code has expired', async () => {
     await renderAfterCodeRequest(11);
 
     expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
@@ -94,7 +94,7 @@ describe('the address', () => {
 });
 
 describe('the code', () => {
-  it('signs in as soon as it is complete', async () => {
+  test('signs in as soon as it is complete', async () => {
     const { api, device } = await renderAfterCodeRequest();
 
     await fillField('6-digit code', '481 516');
@@ -105,7 +105,7 @@ describe('the code', () => {
     ]);
   });
 
-  it('is cleared when incorrect', async () => {
+  test('is cleared when incorrect', async () => {
     const { api } = await renderAfterCodeRequest();
     api.failRoute('POST /auth/verify', 'codeIncorrect');
 
@@ -115,7 +115,7 @@ describe('the code', () => {
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
   });
 
-  it('can be submitted again after a connection failure', async () => {
+  test('can be submitted again after a connection failure', async () => {
     const { api, device } = await renderAfterCodeRequest();
     api.isReachable = false;
     await fillField('6-digit code', '481516');
@@ -127,13 +127,13 @@ describe('the code', () => {
     await expectSignedIn(device);
   });
 
-  it('cannot be resent at once', async () => {
+  test('cannot be resent at once', async () => {
     await renderAfterCodeRequest();
 
     expect(await screen.findByRole('button', { name: /Send a new code in/ })).toBeDisabled();
   });
 
-  it('can be resent after the countdown', async () => {
+  test('can be resent after the countdown', async () => {
     const { api } = await renderAfterCodeRequest();
     await act(() => jest.advanceTimersByTimeAsync(30_000));
 
@@ -145,7 +145,7 @@ describe('the code', () => {
 });
 
 describe('a magic link', () => {
-  it('signs in at once for the requested address', async () => {
+  test('signs in at once for the requested address', async () => {
     const { device } = await renderAfterCodeRequest();
 
     await act(async () => device.links.openUrl(MAGIC_LINK));
@@ -153,7 +153,7 @@ describe('a magic link', () => {
     await expectSignedIn(device);
   });
 
-  it('is not used for an unrequested address that the user declines', async () => {
+  test('is not used for an unrequested address that the user declines', async () => {
     const { api, device } = await renderSignIn();
     await act(async () => device.links.openUrl(MAGIC_LINK));
     await screen.findByText(`Sign in as ${EMAIL}?`);
@@ -163,7 +163,7 @@ describe('a magic link', () => {
     expect(api.requests).toEqual([]);
   });
 
-  it('signs in for an unrequested address that the user confirms', async () => {
+  test('signs in for an unrequested address that the user confirms', async () => {
     const { device } = await renderSignIn();
     await act(async () => device.links.openUrl(MAGIC_LINK));
 
@@ -172,7 +172,7 @@ describe('a magic link', () => {
     await expectSignedIn(device);
   });
 
-  it('says when it has expired', async () => {
+  test('says when it has expired', async () => {
     const { api, device } = await renderAfterCodeRequest();
     api.failRoute('POST /auth/verify', 'codeExpired');
 

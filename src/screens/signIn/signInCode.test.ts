@@ -1,6 +1,6 @@
 import { extractSignInCode } from './signInCode';
 
-it.each([
+test.each([
   ['481', '481'],
   ['481 516', '481516'],
   ['481-516\n', '481516'],

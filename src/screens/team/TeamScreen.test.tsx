@@ -52,7 +52,7 @@ test('removes a declined invitation', async () => {
 
   await pressButton('Decline');
 
-  await waitFor(() => expect(screen.queryByText('Join Studio')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Join Studio')).not.toBeOnTheScreen());
   expect(api.data.teams).toEqual([]);
 });
 

@@ -36,7 +36,7 @@ function buildTeamWithTeammate(overrides: Partial<Membership>): Team {
 test('lists no personal mailbox', async () => {
   await renderSettings();
 
-  expect(screen.queryByText(/home@example\.com/)).toBeNull();
+  expect(screen.queryByText(/home@example\.com/)).not.toBeOnTheScreen();
 });
 
 test('connects an IMAP mailbox for the team', async () => {
@@ -81,7 +81,7 @@ test('removes a member after a confirmation', async () => {
   await pressButton('Remove from team');
   await pressButton('Remove');
 
-  await waitFor(() => expect(screen.queryByText('Theo Olsen')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Theo Olsen')).not.toBeOnTheScreen());
 });
 
 test('revokes an invitation', async () => {
@@ -90,7 +90,7 @@ test('revokes an invitation', async () => {
   await pressButton(/Theo Olsen/);
   await pressButton('Revoke invitation');
 
-  await waitFor(() => expect(screen.queryByText('Theo Olsen')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Theo Olsen')).not.toBeOnTheScreen());
 });
 
 test('leaves the team and closes', async () => {

@@ -100,7 +100,7 @@ test('hides the messages when access to the thread ends', async () => {
   await emitServerEvent({ type: 'threadsChanged' });
 
   expect(await screen.findByText('This conversation is no longer available.')).toBeOnTheScreen();
-  expect(screen.queryByText(BODY_TEXT)).toBeNull();
+  expect(screen.queryByText(BODY_TEXT)).not.toBeOnTheScreen();
 });
 
 test('follows a merged thread to its new ID', async () => {

@@ -9,7 +9,7 @@ const PRIYA = { address: 'priya@example.org' };
 const SAM = { address: 'sam@example.org' };
 const ADA = { address: 'ada@example.org' };
 
-function respondTo(mode: ResponseMode, ...messages: Partial<Message>[]) {
+function buildResponse(mode: ResponseMode, ...messages: Partial<Message>[]) {
   return createResponseContent({
     mode,
     thread: buildThread({
@@ -21,28 +21,28 @@ function respondTo(mode: ResponseMode, ...messages: Partial<Message>[]) {
 
 describe('a reply', () => {
   test('goes to the sender alone', () => {
-    expect(respondTo('reply', { to: [MARA, SAM], cc: [ADA] })).toMatchObject({
+    expect(buildResponse('reply', { to: [MARA, SAM], cc: [ADA] })).toMatchObject({
       to: [PRIYA],
       cc: [],
     });
   });
 
   test('goes to each Reply-To address instead of the sender', () => {
-    expect(respondTo('reply', { replyTo: [SAM, ADA] }).to).toEqual([SAM, ADA]);
+    expect(buildResponse('reply', { replyTo: [SAM, ADA] }).to).toEqual([SAM, ADA]);
   });
 
   test('to one’s own email goes to its recipients', () => {
-    expect(respondTo('reply', { direction: 'out', from: MARA, to: [SAM] }).to).toEqual([SAM]);
+    expect(buildResponse('reply', { direction: 'out', from: MARA, to: [SAM] }).to).toEqual([SAM]);
   });
 
-  test('leaves from the alias that was written to', () => {
-    const content = respondTo('reply', { to: [SAM], cc: [{ address: 'Hello@Example.com' }] });
+  test('is sent from the alias that was written to', () => {
+    const content = buildResponse('reply', { to: [SAM], cc: [{ address: 'Hello@Example.com' }] });
 
     expect(content.fromAddress).toBe(ALIAS.address);
   });
 
   test('answers the last person, not a later automatic reply', () => {
-    const content = respondTo('reply', { id: 'question' }, { id: 'away', isAutomatic: true });
+    const content = buildResponse('reply', { id: 'question' }, { id: 'away', isAutomatic: true });
 
     expect(content).toMatchObject({ sourceMessageId: 'question', lastSeenMessageId: 'away' });
   });
@@ -53,22 +53,22 @@ describe('a reply', () => {
     ['AW: Umfang', 'AW: Umfang'],
     ['', 'Re:'],
   ])('to %j has the subject %j', (subject, expected) => {
-    expect(respondTo('reply', { subject }).subject).toBe(expected);
+    expect(buildResponse('reply', { subject }).subject).toBe(expected);
   });
 
   test('starts with the mailbox’s signature', () => {
-    expect(respondTo('reply', {}).body).toBe('\n\nMara');
+    expect(buildResponse('reply', {}).body).toBe('\n\nMara');
   });
 });
 
 test('a reply to all includes everybody once, except the user', () => {
-  const content = respondTo('replyAll', { to: [MARA, SAM], cc: [ALIAS, PRIYA, ADA] });
+  const content = buildResponse('replyAll', { to: [MARA, SAM], cc: [ALIAS, PRIYA, ADA] });
 
   expect(content).toMatchObject({ to: [PRIYA, SAM], cc: [ADA] });
 });
 
 test('a forward has the original’s attachments and no recipients', () => {
-  expect(respondTo('forward', { attachments: [buildAttachment()] })).toMatchObject({
+  expect(buildResponse('forward', { attachments: [buildAttachment()] })).toMatchObject({
     subject: 'Fwd: Revised scope',
     to: [],
     attachments: [{ name: 'Scope.pdf', isForwarded: true }],

@@ -1,7 +1,7 @@
 import { DRAFT_ID, storeLocalDraft } from '@test/drafts';
-import { OutboxFixture, type CutPoint, type SendStep } from '@test/outboxFixture';
+import { OutboxFixture, type FaultPoint, type SendStep } from '@test/outboxFixture';
 
-const CUTS = (['save', 'upload', 'send'] as const).flatMap((step): [SendStep, CutPoint][] => [
+const FAULTS = (['save', 'upload', 'send'] as const).flatMap((step): [SendStep, FaultPoint][] => [
   [step, 'request'],
   [step, 'response'],
 ]);
@@ -31,9 +31,9 @@ async function sendAndFail(...failure: Parameters<OutboxFixture['finishDelivery'
   await fixture.runQueue();
 }
 
-describe.each(CUTS)('a lost %s %s', (step, point) => {
+describe.each(FAULTS)('a lost %s %s', (step, point) => {
   test('still gives one complete delivery', async () => {
-    fixture.cutOnce(step, point);
+    fixture.injectFault(step, point);
 
     await sendWithAttachment();
 
@@ -42,7 +42,7 @@ describe.each(CUTS)('a lost %s %s', (step, point) => {
   });
 
   test('followed by a restart still gives one complete delivery', async () => {
-    fixture.cutOnce(step, point, () => fixture.outbox.dispose());
+    fixture.injectFault(step, point, () => fixture.outbox.dispose());
     await sendWithAttachment();
 
     await fixture.startApp();
@@ -62,7 +62,7 @@ describe('an interrupted send', () => {
   });
 
   test('is reported as sent when the server delivered it in the meantime', async () => {
-    fixture.cutOnce('send', 'response', () => fixture.finishDelivery());
+    fixture.injectFault('send', 'response', () => fixture.finishDelivery());
 
     await sendWithAttachment();
 
@@ -70,7 +70,7 @@ describe('an interrupted send', () => {
   });
 
   test('cannot be edited offline, since the server may have it', async () => {
-    fixture.cutOnce('send', 'response', () => (fixture.api.isReachable = false));
+    fixture.injectFault('send', 'response', () => (fixture.api.isReachable = false));
     await sendWithAttachment();
 
     await expect(fixture.outbox.reopenDraft(DRAFT_ID)).rejects.toMatchObject({ code: 'network' });
@@ -138,7 +138,7 @@ describe('the queue', () => {
   });
 
   test('keeps its order while the first draft is retried', async () => {
-    fixture.cutOnce('upload', 'request');
+    fixture.injectFault('upload', 'request');
 
     await fixture.runQueue();
 
@@ -176,7 +176,7 @@ describe('a failure on the server', () => {
 
   test('is retried when the user asks, also if that request is lost', async () => {
     await sendAndFail('smtpUnreachable');
-    fixture.cutOnce('retry', 'request');
+    fixture.injectFault('retry', 'request');
 
     await fixture.outbox.retryDraft(DRAFT_ID);
     await fixture.runQueue();
@@ -186,7 +186,7 @@ describe('a failure on the server', () => {
 
   test('that follows the user’s retry is not retried by the same tap', async () => {
     await sendAndFail('smtpUnreachable');
-    fixture.cutOnce('retry', 'response', () => fixture.finishDelivery('mayHaveBeenSent'));
+    fixture.injectFault('retry', 'response', () => fixture.finishDelivery('mayHaveBeenSent'));
 
     await fixture.outbox.retryDraft(DRAFT_ID);
     await fixture.runQueue();

@@ -46,7 +46,7 @@ describe('drafts', () => {
     expect(fixture.getLocalDraft()).toMatchObject({ state: 'queued', content: { body: 'Final' } });
   });
 
-  test('take their files with them when discarded', async () => {
+  test('are deleted with their files when discarded', async () => {
     const attachments = await fixture.importFiles('Quote.pdf');
     await fixture.outbox.saveDraft(DRAFT_ID, buildDraftContent({ attachments }));
 
@@ -103,7 +103,7 @@ describe('sending', () => {
     expect(fixture.acceptedIds).toEqual(['c', 'a', 'b']);
   });
 
-  test('leaves another user’s queue alone', async () => {
+  test('does not submit another user’s queue', async () => {
     await fixture.startApp({ isOnline: false });
     await fixture.tapSend();
 

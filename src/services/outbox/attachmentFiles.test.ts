@@ -16,14 +16,12 @@ function createFileOfSize(name: string, byteCount: number) {
   return file;
 }
 
-const leaveFreeBytes = (byteCount: number) => [
-  buildAttachment({ size: MAX_ATTACHMENT_BYTES - byteCount }),
-];
+const EXISTING_ATTACHMENTS = [buildAttachment({ size: MAX_ATTACHMENT_BYTES - 10 })];
 
 test('accepts files up to exactly 25 MB in total', async () => {
   const files = [createFileOfSize('a.pdf', 6), createFileOfSize('b.pdf', 4)];
 
-  const { attachments } = await importAttachments(fileStore, files, leaveFreeBytes(10));
+  const { attachments } = await importAttachments(fileStore, files, EXISTING_ATTACHMENTS);
 
   expect(attachments.map(({ size }) => size)).toEqual([6, 4]);
 });
@@ -31,7 +29,7 @@ test('accepts files up to exactly 25 MB in total', async () => {
 test('refuses only the file that does not fit', async () => {
   const files = [createFileOfSize('large.pdf', 11), createFileOfSize('small.pdf', 1)];
 
-  const result = await importAttachments(fileStore, files, leaveFreeBytes(10));
+  const result = await importAttachments(fileStore, files, EXISTING_ATTACHMENTS);
 
   expect(result).toMatchObject({
     attachments: [{ name: 'small.pdf' }],
@@ -40,7 +38,7 @@ test('refuses only the file that does not fit', async () => {
 });
 
 test('keeps no copy of a refused file', async () => {
-  await importAttachments(fileStore, [createFileOfSize('large.pdf', 11)], leaveFreeBytes(10));
+  await importAttachments(fileStore, [createFileOfSize('large.pdf', 11)], EXISTING_ATTACHMENTS);
 
   expect(fileStore.files.size).toBe(0);
 });

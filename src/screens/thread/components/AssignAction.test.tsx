@@ -29,11 +29,11 @@ test('does not offer a member who has not accepted the invitation', async () => 
 
   await pressButton('Assign');
 
-  expect(screen.queryByRole('radio', { name: /Theo Olsen/ })).toBeNull();
+  expect(screen.queryByRole('radio', { name: /Theo Olsen/ })).not.toBeOnTheScreen();
 });
 
 test('a personal thread has no team actions', async () => {
   await openThread({}, { teams: [buildTeam()] });
 
-  expect(screen.queryByRole('button', { name: /^(Assign|Comments)$/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^(Assign|Comments)$/ })).not.toBeOnTheScreen();
 });

@@ -18,12 +18,19 @@ test.each([
   await waitFor(() => expect(api.data.threads[0]?.status).toBe(expected));
 });
 
-test('returns to the list with Undo after archiving', async () => {
+test('returns to the list after archiving', async () => {
   await openThread();
 
   await pressButton('Archive');
 
   expect(getCurrentRoute().name).toBe('Tabs');
+});
+
+test('offers Undo after archiving', async () => {
+  await openThread();
+
+  await pressButton('Archive');
+
   expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
 });
 
@@ -61,5 +68,5 @@ test('offers no unsubscription for personal mail', async () => {
 
   await pressButton('More actions');
 
-  expect(screen.queryByRole('button', { name: 'Unsubscribe' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Unsubscribe' })).not.toBeOnTheScreen();
 });

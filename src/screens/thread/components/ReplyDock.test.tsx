@@ -22,7 +22,7 @@ test.each([
 test('omits Reply all when it would reach nobody else', async () => {
   await openMessage({ cc: [{ address: 'MARA@example.com' }] });
 
-  expect(screen.queryByRole('button', { name: 'Reply all' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Reply all' })).not.toBeOnTheScreen();
 });
 
 test('does not forward a message without its full body', async () => {
@@ -61,5 +61,5 @@ test('shows AI as unavailable offline', async () => {
 test('omits Reply with AI when AI is off for the mailbox', async () => {
   await openThread({}, { mailboxes: [buildMailbox({ aiEnabled: false })] });
 
-  expect(screen.queryByRole('button', { name: 'Reply with AI' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Reply with AI' })).not.toBeOnTheScreen();
 });

@@ -55,7 +55,7 @@ test('shows only the open questions when summaries are off', async () => {
   await openThread({ openQuestions: [QUESTION] }, { user: buildUser({ summariesEnabled: false }) });
 
   expect(await screen.findByRole('heading', { name: 'Open questions' })).toBeOnTheScreen();
-  expect(screen.queryByText(SUMMARY)).toBeNull();
+  expect(screen.queryByText(SUMMARY)).not.toBeOnTheScreen();
 });
 
 test('requests no triage when AI is off for the mailbox', async () => {
@@ -63,6 +63,6 @@ test('requests no triage when AI is off for the mailbox', async () => {
 
   const { api } = await openThread({ triageState: 'deferred' }, { mailboxes });
 
-  expect(screen.queryByText('Summarizing…')).toBeNull();
+  expect(screen.queryByText('Summarizing…')).not.toBeOnTheScreen();
   expect(api.getRequests(TRIAGE_ROUTE)).toEqual([]);
 });

@@ -7,7 +7,7 @@ import { buildApiUrl, setApiCredentials } from './client';
 import { isServerReachable, setServerReachable } from './serverReachability';
 
 describe('sendRequest', () => {
-  it('sends the session token as a bearer header', async () => {
+  test('sends the session token as a bearer header', async () => {
     const api = startApiServer();
     setApiCredentials({ token: 'secret', onUnauthorized: jest.fn() });
 
@@ -16,7 +16,7 @@ describe('sendRequest', () => {
     expect(api.requests[0]?.authorization).toBe('Bearer secret');
   });
 
-  it('rejects with the code and fields of an error response', async () => {
+  test('rejects with the code and fields of an error response', async () => {
     startApiServer().failRoute('GET /me', 'invalidRequest', { fields: { email: 'required' } });
 
     await expect(getCurrentUser()).rejects.toMatchObject({
@@ -26,7 +26,7 @@ describe('sendRequest', () => {
     });
   });
 
-  it('reports a 401 to the session that sent the request', async () => {
+  test('reports a 401 to the session that sent the request', async () => {
     const onUnauthorized = jest.fn();
     startApiServer().failRoute('GET /me', 'unauthorized', { status: 401 });
     setApiCredentials({ token: 'secret', onUnauthorized });
@@ -36,7 +36,7 @@ describe('sendRequest', () => {
     expect(onUnauthorized).toHaveBeenCalledTimes(1);
   });
 
-  it('does not report a late 401 to the next session', async () => {
+  test('does not report a late 401 to the next session', async () => {
     const onUnauthorized = jest.fn();
     startApiServer().failRoute('GET /me', 'unauthorized', { status: 401 });
     setApiCredentials({ token: 'previous', onUnauthorized });
@@ -48,7 +48,7 @@ describe('sendRequest', () => {
     expect(onUnauthorized).not.toHaveBeenCalled();
   });
 
-  it('marks the server unreachable when no response arrives', async () => {
+  test('marks the server unreachable when no response arrives', async () => {
     startApiServer().isReachable = false;
 
     await expect(getCurrentUser()).rejects.toMatchObject({ code: 'network' });
@@ -56,7 +56,7 @@ describe('sendRequest', () => {
     expect(isServerReachable()).toBe(false);
   });
 
-  it('marks the server reachable when it answers with an error', async () => {
+  test('marks the server reachable when it answers with an error', async () => {
     startApiServer().failRoute('GET /me', 'aiUnavailable', { status: 503 });
     setServerReachable(false);
 
@@ -66,20 +66,20 @@ describe('sendRequest', () => {
   });
 });
 
-it("treats a proxy's error page as no answer from the server", () => {
+test("treats a proxy's error page as no answer from the server", () => {
   expect(parseErrorResponse(502, '<h1>Bad Gateway</h1>').code).toBe('network');
 });
 
-it('escapes the query of a built URL', () => {
+test('escapes the query of a built URL', () => {
   expect(buildApiUrl('/files', { name: 'a&b#.pdf' })).toBe(`${API_URL}/files?name=a%26b%23.pdf`);
 });
 
 describe('requireHttpsApiUrl', () => {
-  it('removes spaces and the trailing slash', () => {
+  test('removes spaces and the trailing slash', () => {
     expect(requireHttpsApiUrl(' https://api.example/ ')).toBe('https://api.example');
   });
 
-  it.each([undefined, '', 'http://api.example', 'api.example', 'https://'])(
+  test.each([undefined, '', 'http://api.example', 'api.example', 'https://'])(
     'refuses %p',
     (value) => {
       expect(() => requireHttpsApiUrl(value)).toThrow('EXPO_PUBLIC_API_URL');

@@ -43,12 +43,17 @@ test('registers the token with its platform', async () => {
   ]);
 });
 
-test('unregisters and clears the notifications of the user who leaves', async () => {
+test('unregister deletes the push registration', async () => {
   const api = startApiServer();
 
   await expoPushGateway.unregister();
 
   expect(api.getRequests('DELETE /me/push-registration')).toHaveLength(1);
+});
+
+test('unregister dismisses the delivered notifications', async () => {
+  await expoPushGateway.unregister();
+
   expect(notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
@@ -60,12 +65,19 @@ test('ignores a notification that it cannot interpret', () => {
   expect(subscribeAndTap({ type: 'unknown' })).not.toHaveBeenCalled();
 });
 
-test('reports and clears the tap that launched the app', () => {
+test('reports the tap that launched the app', () => {
   const handler = jest.fn();
   notifications.getLastNotificationResponse.mockReturnValueOnce(buildTap(DATA));
 
   expoPushGateway.onNotification(handler);
 
   expect(handler).toHaveBeenCalledWith(OPENED_EVENT);
+});
+
+test('clears a reported tap, so that the next subscriber does not receive it', () => {
+  notifications.getLastNotificationResponse.mockReturnValueOnce(buildTap(DATA));
+
+  expoPushGateway.onNotification(jest.fn());
+
   expect(notifications.clearLastNotificationResponse).toHaveBeenCalled();
 });

@@ -12,11 +12,17 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-test('keeps a secret until it is removed', async () => {
+test('returns a stored secret', async () => {
   await expoSecureStorage.setItem('session', 'token');
+
   expect(await expoSecureStorage.getItem('session')).toBe('token');
+});
+
+test('returns null for a removed secret', async () => {
+  await expoSecureStorage.setItem('session', 'token');
 
   await expoSecureStorage.removeItem('session');
+
   expect(await expoSecureStorage.getItem('session')).toBeNull();
 });
 

@@ -44,8 +44,14 @@ describe('on iOS', () => {
     expect(nativeModule.getShareIntent.mock.calls).toEqual([[EXTENSION_LINK]]);
   });
 
-  test('reads an item shared while the app runs, and ignores other links', async () => {
+  test('ignores a link that is not from the share extension', async () => {
     await launchApp('ios', 'dunlin://sign-in');
+
+    expect(nativeModule.getShareIntent).not.toHaveBeenCalled();
+  });
+
+  test('reads an item shared while the app runs', async () => {
+    await launchApp('ios');
 
     jest.mocked(addEventListener).mock.lastCall?.[1]({ url: EXTENSION_LINK });
 

@@ -103,7 +103,7 @@ test('keeps unposted text when the panel closes', async () => {
   await openComments();
   await fillField(FIELD_LABEL, 'Half a thought');
   await act(async () => navigationRef.setParams({ openComments: false }));
-  expect(screen.queryByLabelText(FIELD_LABEL)).toBeNull();
+  expect(screen.queryByLabelText(FIELD_LABEL)).not.toBeOnTheScreen();
 
   await pressButton('Comments');
 

@@ -35,7 +35,7 @@ test('opens a downloaded file without downloading it again', async () => {
   const fileStore = await openAttachedMessage();
   await pressButton(/Scope\.pdf/);
   await waitFor(() => expect(fileStore.openFile).toHaveBeenCalledTimes(1));
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
 
   await pressButton(/Scope\.pdf/);
 

@@ -28,7 +28,7 @@ test('opens an address in plain text in the Composer', async () => {
 test('does not link a file URL', async () => {
   await openMessage({ bodyText: 'file:///documents/brief.pdf' });
 
-  expect(screen.queryByRole('link', { name: /brief/ })).toBeNull();
+  expect(screen.queryByRole('link', { name: /brief/ })).not.toBeOnTheScreen();
 });
 
 test('aligns each paragraph by its own direction', async () => {
@@ -40,7 +40,7 @@ test('aligns each paragraph by its own direction', async () => {
 
 test('shows the quoted history of plain text only on request', async () => {
   await openMessage({ bodyText: 'Yes.\n\n> Friday?', newText: 'Yes.', hasQuotedHistory: true });
-  expect(screen.queryByText('> Friday?')).toBeNull();
+  expect(screen.queryByText('> Friday?')).not.toBeOnTheScreen();
 
   await pressButton('Show quoted text');
 
