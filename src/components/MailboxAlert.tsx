@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Banner } from '@/design-system';
 import { useMailboxes } from '@/hooks/useMailboxes';
@@ -13,15 +12,10 @@ interface MailboxAlertProps {
   mailbox: Mailbox;
   /** Adds the mailbox's name and its stale time, for use away from its card. */
   showLabel?: boolean;
-  style?: StyleProp<ViewStyle>;
-}
-
-export function hasSyncError({ syncState }: Mailbox): boolean {
-  return syncState === 'authError' || syncState === 'error';
 }
 
 /** Says why a mailbox does not sync, with Reconnect where that helps. Nothing for a healthy one. */
-export function MailboxAlert({ mailbox, showLabel = false, style }: MailboxAlertProps) {
+export function MailboxAlert({ mailbox, showLabel = false }: MailboxAlertProps) {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
   const reconnectMailbox = useReconnectMailbox();
@@ -39,23 +33,15 @@ export function MailboxAlert({ mailbox, showLabel = false, style }: MailboxAlert
         title={mailbox.canManage ? t('accounts.signInExpired') : t('accounts.askAdmin')}
         message={message}
         action={mailbox.canManage ? action : undefined}
-        style={style}
       />
     );
   }
   if (mailbox.syncState === 'error') {
     const cause = describeErrorCode(t, mailbox.syncErrorCode ?? 'internal');
-    return (
-      <Banner
-        icon="refresh-cw"
-        title={t('accounts.retrying')}
-        message={message ?? cause}
-        style={style}
-      />
-    );
+    return <Banner icon="refresh-cw" title={t('accounts.retrying')} message={message ?? cause} />;
   }
   if (showLabel && staleText) {
-    return <Banner icon="clock" title={staleText} message={mailbox.address} style={style} />;
+    return <Banner icon="clock" title={staleText} message={mailbox.address} />;
   }
   return null;
 }

@@ -16,9 +16,9 @@ import {
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { Mailbox } from '@/services/api/endpoints/api.schemas';
-import { getStaleSyncTime, PROVIDER_NAMES } from '@/utils/mailboxRules';
+import { getStaleSyncTime, isSyncError, PROVIDER_NAMES } from '@/utils/mailboxRules';
 
-import { hasSyncError, MailboxAlert } from './MailboxAlert';
+import { MailboxAlert } from './MailboxAlert';
 
 interface MailboxCardProps {
   mailbox: Mailbox;
@@ -32,7 +32,7 @@ export function MailboxCard({ mailbox, isPressable = true }: MailboxCardProps) {
   const { id: mailboxId, address, syncState, syncProgress } = mailbox;
 
   function renderFooter() {
-    if (hasSyncError(mailbox)) return <MailboxAlert mailbox={mailbox} />;
+    if (isSyncError(syncState)) return <MailboxAlert mailbox={mailbox} />;
     if (syncState === 'syncing' && syncProgress) {
       const progress = syncProgress.syncedCount / syncProgress.totalCount;
       return <ProgressBar progress={progress} label={t('accounts.syncState.syncing')} />;
@@ -77,7 +77,7 @@ function useSyncStatus(mailbox: Mailbox): { text: string; tint?: Tint } {
     return { text: t('accounts.syncProgress', { ...syncProgress }), tint: 'blue' };
   }
   if (staleTime) return { text: t('accounts.lastSynced', { time: formatRelativeTime(staleTime) }) };
-  if (syncState === 'authError' || syncState === 'error') return { text: t('accounts.notSyncing') };
+  if (isSyncError(syncState)) return { text: t('accounts.notSyncing') };
   return {
     text: t(`accounts.syncState.${syncState}`),
     tint: syncState === 'ok' ? 'green' : 'blue',

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { Banner, Button } from '@/design-system';
@@ -7,7 +7,7 @@ import { useMailboxes } from '@/hooks/useMailboxes';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 
 /** Explains notifications once there is mail to be notified of, before the system's own prompt. */
-export function NotificationPrompt({ style }: { style?: StyleProp<ViewStyle> }) {
+export function NotificationPrompt() {
   const { t } = useTranslation();
   const { preferences, updatePreferences } = usePreferences();
   const { permission, requestPermission } = useNotificationPermission();
@@ -21,7 +21,6 @@ export function NotificationPrompt({ style }: { style?: StyleProp<ViewStyle> }) 
       title={t('alerts.promptTitle')}
       message={t('alerts.promptMessage')}
       onDismiss={() => updatePreferences({ hasDismissedNotificationPrompt: true })}
-      style={style}
     >
       <Button
         compact

@@ -7,7 +7,7 @@ import { describeError } from '@/i18n/describeError';
 
 import { RowSkeletons } from './RowSkeletons';
 
-interface QueryBoundaryProps<Data> {
+export interface QueryBoundaryProps<Data> {
   query: Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & {
     data: Data | undefined;
     refetch: () => unknown;

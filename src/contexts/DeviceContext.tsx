@@ -1,4 +1,4 @@
-import { createContext, use, type PropsWithChildren } from 'react';
+import { createContext, useContext, type PropsWithChildren } from 'react';
 
 import type { DeviceServices } from '@/services/device';
 
@@ -12,7 +12,7 @@ export function DeviceProvider({
 }
 
 export function useDevice(): DeviceServices {
-  const device = use(DeviceContext);
+  const device = useContext(DeviceContext);
   if (!device) throw new Error('useDevice must be called inside DeviceProvider');
   return device;
 }

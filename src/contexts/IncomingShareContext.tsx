@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
+import { createContext, useContext, useEffect, useState, type PropsWithChildren } from 'react';
 
 import {
   collectIncomingShares,
@@ -21,7 +21,7 @@ export function IncomingShareProvider({ children }: PropsWithChildren) {
 }
 
 export function useIncomingShares(): IncomingShares {
-  const shares = use(IncomingShareContext);
+  const shares = useContext(IncomingShareContext);
   if (!shares) throw new Error('useIncomingShares must be called inside IncomingShareProvider');
   return shares;
 }

@@ -1,4 +1,11 @@
-import { createContext, use, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import { AppState } from 'react-native';
 
 import { Outbox } from '@/services/outbox';
@@ -45,7 +52,7 @@ export function OutboxProvider({ children }: PropsWithChildren) {
 }
 
 export function useOutbox(): Outbox {
-  const outbox = use(OutboxContext);
+  const outbox = useContext(OutboxContext);
   if (!outbox) throw new Error('useOutbox must be called inside OutboxProvider');
   return outbox;
 }

@@ -1,8 +1,8 @@
 import { getLocales } from 'expo-localization';
 import {
   createContext,
-  use,
   useCallback,
+  useContext,
   useEffect,
   useMemo,
   useState,
@@ -47,7 +47,7 @@ export function PreferencesProvider({ children }: PropsWithChildren) {
 }
 
 export function usePreferences(): PreferencesContextValue {
-  const value = use(PreferencesContext);
+  const value = useContext(PreferencesContext);
   if (!value) throw new Error('usePreferences must be called inside PreferencesProvider');
   return value;
 }

@@ -1,7 +1,7 @@
 import { focusManager, useQueryClient } from '@tanstack/react-query';
 import {
   createContext,
-  use,
+  useContext,
   useEffect,
   useEffectEvent,
   useState,
@@ -61,7 +61,7 @@ export function useServerEvent(
   type: ServerEventType,
   listener: (event: ServerEvent) => void,
 ): void {
-  const events = use(ServerEventsContext);
+  const events = useContext(ServerEventsContext);
   if (!events) throw new Error('useServerEvent must be called inside ServerEventsProvider');
   const notifyListener = useEffectEvent(listener);
 

@@ -1,8 +1,8 @@
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import {
   createContext,
-  use,
   useCallback,
+  useContext,
   useEffect,
   useMemo,
   useState,
@@ -18,7 +18,7 @@ import { retainThreadFiles } from '@/services/threads/threadFiles';
 import { useDevice } from './DeviceContext';
 
 /** `expired` means that the server rejected the token. */
-export type SignOutReason = 'requested' | 'expired' | 'deleted';
+type SignOutReason = 'requested' | 'expired' | 'deleted';
 
 interface SessionContextValue {
   session: StoredSession | null;
@@ -96,7 +96,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
 }
 
 export function useSession(): SessionContextValue {
-  const value = use(SessionContext);
+  const value = useContext(SessionContext);
   if (!value) throw new Error('useSession must be called inside SessionProvider');
   return value;
 }

@@ -6,7 +6,7 @@ import {
   subscribeToServerReachability,
 } from '@/services/api/core/serverReachability';
 
-export type ConnectionStatus = 'online' | 'offline' | 'serverUnreachable';
+type ConnectionStatus = 'online' | 'offline' | 'serverUnreachable';
 
 export function useConnectionStatus(): ConnectionStatus {
   const isOnline = useIsOnline();
@@ -14,4 +14,9 @@ export function useConnectionStatus(): ConnectionStatus {
 
   if (!isOnline) return 'offline';
   return isReachable ? 'online' : 'serverUnreachable';
+}
+
+/** Reports whether requests reach the server. `useIsOnline` reports only the device's network. */
+export function useIsConnected(): boolean {
+  return useConnectionStatus() === 'online';
 }

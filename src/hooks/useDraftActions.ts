@@ -14,7 +14,7 @@ export function openDraftInComposer(draftId: string): void {
 /** Each action reports its own failure, and still works from a toast after its screen has closed. */
 export function useDraftActions() {
   const outbox = useOutbox();
-  const reportError = useErrorToast();
+  const showErrorToast = useErrorToast();
 
   async function reopenInComposer(draftId: string, changes?: Partial<DraftContent>) {
     await outbox.reopenDraft(draftId);
@@ -25,8 +25,8 @@ export function useDraftActions() {
 
   return {
     editDraft: (draftId: string, changes?: Partial<DraftContent>) =>
-      void reopenInComposer(draftId, changes).catch(reportError),
-    retryDraft: (draftId: string) => void outbox.retryDraft(draftId).catch(reportError),
-    discardDraft: (draftId: string) => void outbox.discardDraft(draftId).catch(reportError),
+      void reopenInComposer(draftId, changes).catch(showErrorToast),
+    retryDraft: (draftId: string) => void outbox.retryDraft(draftId).catch(showErrorToast),
+    discardDraft: (draftId: string) => void outbox.discardDraft(draftId).catch(showErrorToast),
   };
 }

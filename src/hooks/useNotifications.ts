@@ -7,7 +7,7 @@ import type { RootNavigation } from '@/navigation/routes';
 import type { NotificationTarget } from '@/services/device';
 import { createNotificationDelivery } from '@/services/notificationDelivery';
 
-import { useConnectionStatus } from './useConnectionStatus';
+import { useIsConnected } from './useConnectionStatus';
 import { useNotificationPermission } from './useNotificationPermission';
 
 /** Shows the user's notifications and opens the screen of a tapped one. */
@@ -37,7 +37,7 @@ export function useNotifications(): void {
 function usePushRegistration(): void {
   const { pushGateway, notificationCenter } = useDevice();
   const isGranted = useNotificationPermission().permission === 'granted';
-  const isOnline = useConnectionStatus() === 'online';
+  const isConnected = useIsConnected();
   const [deviceToken, setDeviceToken] = useState<string>();
 
   useEffect(() => {
@@ -46,8 +46,8 @@ function usePushRegistration(): void {
 
   useEffect(() => {
     // A failure only affects a closed app, and the next start or reconnect registers again.
-    if (deviceToken && isOnline) pushGateway.register(deviceToken).catch(() => undefined);
-  }, [pushGateway, deviceToken, isOnline]);
+    if (deviceToken && isConnected) pushGateway.register(deviceToken).catch(() => undefined);
+  }, [pushGateway, deviceToken, isConnected]);
 }
 
 function openTarget(navigation: RootNavigation, { kind, threadId }: NotificationTarget): void {

@@ -2,7 +2,7 @@ import type { LocalDraft } from '@/services/outbox';
 
 import { useDrafts } from './useDrafts';
 
-export interface UnsentMail {
+interface UnsentMail {
   /** Emails that the user sent and that are still on this phone. */
   queuedCount: number;
   failedCount: number;

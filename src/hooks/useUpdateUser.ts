@@ -7,8 +7,10 @@ import { useErrorToast } from './useErrorToast';
 
 /** Returns a function that changes a setting at once, also offline, and reverts it on failure. */
 export function useUpdateUser(): (update: UserUpdate) => void {
+  const showErrorToast = useErrorToast();
+
   return useMutation<User, Error, UserUpdate>({
     mutationKey: UPDATE_USER_MUTATION_KEY,
-    onError: useErrorToast(),
+    onError: showErrorToast,
   }).mutate;
 }

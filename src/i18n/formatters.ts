@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
@@ -10,7 +11,6 @@ import { resolveLocaleTag } from './resolveLocale';
 /** A Date or an RFC 3339 string. */
 type DateValue = Date | string;
 
-const DAYS_PER_WEEK = 7;
 const BYTES_PER_KILOBYTE = 1_000;
 const BYTES_PER_MEGABYTE = 1_000_000;
 
@@ -46,7 +46,7 @@ export function createFormatters({ t, languageTag, uses24HourClock }: FormatterO
     const dayCount = differenceInCalendarDays(now, value);
     if (dayCount === 0) return formatTime(value);
     if (dayCount === 1) return t('common.yesterday');
-    if (dayCount > 1 && dayCount < DAYS_PER_WEEK) return formatWeekday(value);
+    if (dayCount > 1 && dayCount < daysInWeek) return formatWeekday(value);
     return isSameYear(now, value) ? formatDayOfYear(value) : formatDate(value);
   }
 

@@ -9,7 +9,7 @@ import { startOfHour } from 'date-fns/startOfHour';
 
 export type TimePresetName = 'laterToday' | 'thisEvening' | 'tomorrow' | 'thisWeekend' | 'nextWeek';
 
-export interface TimePreset {
+interface TimePreset {
   name: TimePresetName;
   time: Date;
 }

@@ -1,7 +1,7 @@
 import type { Tint } from '@/design-system';
 import type { LocalDraft } from '@/services/outbox';
 
-export type DraftStatus = 'draft' | 'queued' | 'sending' | 'scheduled' | 'failed' | 'unconfirmed';
+type DraftStatus = 'draft' | 'queued' | 'sending' | 'scheduled' | 'failed' | 'unconfirmed';
 
 export const DRAFT_STATUS_TINTS: Record<DraftStatus, Tint> = {
   draft: 'gray',

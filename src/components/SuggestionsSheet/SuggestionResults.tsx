@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Card, Icon, Skeleton, spacing, Text } from '@/design-system';
+import { Banner, Card, Icon, Skeleton, SkeletonGroup, spacing, Text } from '@/design-system';
 import { describeError } from '@/i18n/describeError';
 import type { Suggestion } from '@/services/api/endpoints/api.schemas';
 
@@ -44,10 +44,8 @@ export function SuggestionResults({ query, onPick }: SuggestionResultsProps) {
 }
 
 function SuggestionSkeletons() {
-  const { t } = useTranslation();
-
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeletons}>
+    <SkeletonGroup style={styles.skeletons}>
       {SKELETON_LINE_WIDTHS.map((width) => (
         <Card key={width} variant="ai" style={styles.skeletons}>
           <Skeleton width={72} height={10} />
@@ -55,7 +53,7 @@ function SuggestionSkeletons() {
           <Skeleton width={width} />
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

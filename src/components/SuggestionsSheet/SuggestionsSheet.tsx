@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, BottomSheet, IconButton } from '@/design-system';
-import { useConnectionStatus } from '@/hooks/useConnectionStatus';
+import { useIsConnected } from '@/hooks/useConnectionStatus';
 import { useMailbox } from '@/hooks/useMailboxes';
 import type { Suggestion } from '@/services/api/endpoints/api.schemas';
 
@@ -26,7 +26,7 @@ function getSuggestionKind(target: SuggestionTarget) {
 /** Keeps the instruction while it is closed, so give it a `key` when the thread can change. */
 export function SuggestionsSheet({ visible, target, onClose, onPick }: SuggestionsSheetProps) {
   const { t } = useTranslation();
-  const isConnected = useConnectionStatus() === 'online';
+  const isConnected = useIsConnected();
   const isAiEnabled = useMailbox(target.mailboxId)?.aiEnabled !== false;
   const [typedText, setTypedText] = useState('');
   const [instruction, setInstruction] = useState('');

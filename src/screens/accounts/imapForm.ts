@@ -54,9 +54,9 @@ export const imapFormSchema = z.object({
   smtpUsername: createTextSchema(320).transform((username) => username || undefined),
 });
 
-export type ImapFormValues = z.input<typeof imapFormSchema>;
+type ImapFormValues = z.input<typeof imapFormSchema>;
 export type ImapSettings = z.output<typeof imapFormSchema>;
-export type ImapFieldName = keyof ImapFormValues;
+type ImapFieldName = keyof ImapFormValues;
 
 export const IMAP_FIELD_NAMES = imapFormSchema.keyof().options;
 

@@ -1,4 +1,4 @@
-export interface ImapPreset {
+interface ImapPreset {
   providerName: string;
   domains: string[];
   imapHost: string;

@@ -1,22 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryBoundary } from '@/components/QueryBoundary';
-import { ScrollTemplate } from '@/design-system';
+import { FormBoundary } from '@/components/FormBoundary';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { ContactForm } from './components/ContactForm';
 import { useContact } from './hooks/useContact';
 
-export function ContactFormScreen({ route, navigation }: RootScreenProps<'ContactForm'>) {
+export function ContactFormScreen({ route }: RootScreenProps<'ContactForm'>) {
   const { t } = useTranslation();
   const contactQuery = useContact(route.params);
 
-  if (contactQuery.data) {
-    return <ContactForm contactKey={route.params} contact={contactQuery.data.contact} />;
-  }
   return (
-    <ScrollTemplate title={t('contact.edit')} onBack={navigation.goBack}>
-      <QueryBoundary query={contactQuery}>{() => null}</QueryBoundary>
-    </ScrollTemplate>
+    <FormBoundary title={t('contact.edit')} query={contactQuery}>
+      {({ contact }) => <ContactForm contactKey={route.params} contact={contact} />}
+    </FormBoundary>
   );
 }

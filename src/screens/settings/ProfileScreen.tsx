@@ -4,23 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
+import { FormBoundary } from '@/components/FormBoundary';
 import { FormField } from '@/components/FormField';
 import { FormTemplate } from '@/components/FormTemplate';
 import { Avatar, spacing, Text } from '@/design-system';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useUpdateUser } from '@/hooks/useUpdateUser';
 import type { User } from '@/services/api/endpoints/api.schemas';
 import { createRequiredTextSchema } from '@/utils/fieldSchemas';
-
-import { UserBoundary } from './components/UserBoundary';
 
 const formSchema = z.object({ displayName: createRequiredTextSchema(100) });
 
 export function ProfileScreen() {
   const { t } = useTranslation();
+  const userQuery = useCurrentUser();
   return (
-    <UserBoundary title={t('settings.profile.title')}>
+    <FormBoundary title={t('settings.profile.title')} query={userQuery}>
       {(user) => <ProfileForm user={user} />}
-    </UserBoundary>
+    </FormBoundary>
   );
 }
 

@@ -3,28 +3,30 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { FormBoundary } from '@/components/FormBoundary';
 import { FormField } from '@/components/FormField';
 import { FormTemplate } from '@/components/FormTemplate';
 import { Banner, IconButton, ListRow } from '@/design-system';
-import { useConnectionStatus } from '@/hooks/useConnectionStatus';
+import { useIsConnected } from '@/hooks/useConnectionStatus';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { User } from '@/services/api/endpoints/api.schemas';
 
 import { SentEmailSheet } from './components/SentEmailSheet';
-import { UserBoundary } from './components/UserBoundary';
 import { MAX_PROFILE_LENGTH, MAX_SAMPLE_COUNT, useToneForm } from './hooks/useToneForm';
 
 export function ToneScreen() {
   const { t } = useTranslation();
+  const userQuery = useCurrentUser();
   return (
-    <UserBoundary title={t('settings.tone.title')}>
+    <FormBoundary title={t('settings.tone.title')} query={userQuery}>
       {(user) => <ToneForm user={user} />}
-    </UserBoundary>
+    </FormBoundary>
   );
 }
 
 function ToneForm({ user }: { user: User }) {
   const { t } = useTranslation();
-  const isOnline = useConnectionStatus() === 'online';
+  const isConnected = useIsConnected();
   const { control, samples, isDirty, isSubmitting, submitForm } = useToneForm(user);
   const profileLength = useWatch({ control, name: 'toneProfile' }).length;
   const [isPicking, setIsPicking] = useState(false);
@@ -39,7 +41,7 @@ function ToneForm({ user }: { user: User }) {
         isDirty ? { label: submitLabel, loading: isSubmitting, onPress: submitForm } : undefined
       }
     >
-      {isOnline ? (
+      {isConnected ? (
         <Banner
           variant="ai"
           icon="zap"
@@ -77,14 +79,14 @@ function ToneForm({ user }: { user: User }) {
             icon="send"
             tint="green"
             title={t('settings.tone.pick')}
-            disabled={!isOnline}
+            disabled={!isConnected}
             onPress={() => setIsPicking(true)}
           />
           <ListRow
             icon="clipboard"
             tint="purple"
             title={t('settings.tone.paste')}
-            disabled={!isOnline}
+            disabled={!isConnected}
             onPress={() => samples.append({ text: '' })}
           />
         </>

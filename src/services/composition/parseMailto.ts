@@ -1,7 +1,7 @@
 import type { DraftContent } from '../outbox';
 import { parseRecipients } from './parseRecipients';
 
-export type MailtoFields = Pick<DraftContent, 'to' | 'cc' | 'bcc' | 'subject' | 'body'>;
+type MailtoFields = Pick<DraftContent, 'to' | 'cc' | 'bcc' | 'subject' | 'body'>;
 
 /** Reads a mailto: link (RFC 6068). Other fields, such as `attach` and `from`, are ignored. */
 export function parseMailto(url: string): MailtoFields {

@@ -1,3 +1,5 @@
+import { listMailboxAddresses } from '@/utils/mailboxRules';
+
 import type { Mailbox, Message, ThreadDetail } from '../api/endpoints/api.schemas';
 import type { DraftContent } from '../outbox';
 import { createNewContent } from './newContent';
@@ -22,7 +24,7 @@ export function createResponseContent(source: ResponseSource): DraftContent {
     thread.messages.find(({ id }) => id === messageId) ?? findLatestWrittenMessage(thread.messages);
   if (!message) throw new Error(`thread ${thread.id} has no messages`);
 
-  const ownAddresses = [mailbox.address, ...mailbox.aliases];
+  const ownAddresses = listMailboxAddresses(mailbox);
   return createNewContent(mailbox, {
     threadId: thread.id,
     sourceMessageId: message.id,

@@ -3,7 +3,7 @@ import { isValidEmailAddress } from '@/utils/emailAddress';
 import type { Comment } from '../api/endpoints/api.schemas';
 import type { DraftContent } from '../outbox';
 
-export type RecipientProblem = 'noRecipients' | 'invalidEmail' | 'tooManyRecipients';
+type RecipientProblem = 'noRecipients' | 'invalidEmail' | 'tooManyRecipients';
 
 const MAX_RECIPIENT_COUNT = 100;
 /** About five words. A shorter match, such as "let me know", is usually a coincidence. */

@@ -4,17 +4,17 @@
  */
 export type StoredPath = `cache/${string}` | `documents/${string}`;
 
-export interface TransferRequest {
+interface TransferRequest {
   url: string;
   headers: Record<string, string>;
   signal?: AbortSignal;
 }
 
-export interface DownloadRequest extends TransferRequest {
+interface DownloadRequest extends TransferRequest {
   onProgress?: (receivedByteCount: number) => void;
 }
 
-export interface UploadResponse {
+interface UploadResponse {
   status: number;
   body: string;
 }

@@ -11,7 +11,7 @@ export interface RefusedFile {
   reason: 'tooLarge' | 'unreadable';
 }
 
-export interface AttachmentImport {
+interface AttachmentImport {
   attachments: DraftAttachment[];
   refusedFiles: RefusedFile[];
 }

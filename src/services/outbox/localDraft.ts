@@ -28,7 +28,7 @@ export interface DraftContent extends Omit<DraftInput, 'forwardedAttachmentIds'>
  * `queued` waits on the device, `submitting` is being handed to the server, and `submitted` is the
  * server's to deliver, now or at `sendAt`. A delivered draft is removed.
  */
-export type LocalDraftState = 'editing' | 'queued' | 'submitting' | 'submitted' | 'failed';
+type LocalDraftState = 'editing' | 'queued' | 'submitting' | 'submitted' | 'failed';
 
 export interface SendFailure {
   code: ApiErrorCode;

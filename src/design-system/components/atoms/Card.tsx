@@ -7,13 +7,12 @@ import { PressableScale } from './PressableScale';
 /** `ai` marks model output; `note` marks content that only the user or their team sees. */
 export type CardVariant = 'default' | 'ai' | 'note' | 'danger' | 'raised' | 'selected';
 
-export interface CardProps extends ViewProps {
+interface CardProps extends ViewProps {
   variant?: CardVariant;
   onPress?: () => void;
-  disabled?: boolean;
 }
 
-export function Card({ variant = 'default', onPress, disabled, style, ...viewProps }: CardProps) {
+export function Card({ variant = 'default', onPress, style, ...viewProps }: CardProps) {
   const styles = useThemedStyles(createStyles);
   const cardStyle = [styles.card, styles[variant], style];
 
@@ -23,7 +22,6 @@ export function Card({ variant = 'default', onPress, disabled, style, ...viewPro
       {...viewProps}
       pressScale={pressScales.row}
       onPress={onPress}
-      disabled={disabled}
       style={cardStyle}
     />
   );

@@ -11,6 +11,7 @@ export * from './PriorityDot';
 export * from './ProgressBar';
 export * from './Pulse';
 export * from './Skeleton';
+export * from './SkeletonGroup';
 export * from './Spinner';
 export * from './Switch';
 export * from './Text';

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, type Tone } from '../../tokens';
@@ -10,17 +9,9 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: ButtonAction;
-  children?: ReactNode;
 }
 
-export function EmptyState({
-  icon,
-  iconTone = 'accent',
-  title,
-  message,
-  action,
-  children,
-}: EmptyStateProps) {
+export function EmptyState({ icon, iconTone = 'accent', title, message, action }: EmptyStateProps) {
   return (
     <View style={styles.container}>
       <Card variant="raised" style={styles.tile}>
@@ -34,7 +25,6 @@ export function EmptyState({
           {message}
         </Text>
       )}
-      {children}
       {action && <Button variant="secondary" {...action} style={styles.action} />}
     </View>
   );

@@ -1,4 +1,5 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,7 +7,7 @@ import { useLayoutHeight, useThemedStyles, useToastInset, type Theme } from '../
 import { radii, sizes, spacing } from '../../tokens';
 
 /** The rounded row of actions at the bottom of a screen. It includes the bottom safe area. */
-export function Dock({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
+export function Dock({ children }: PropsWithChildren) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -15,7 +16,7 @@ export function Dock({ style, children }: Pick<ViewProps, 'style' | 'children'>)
   useToastInset({ bottom: height });
 
   return (
-    <View onLayout={measureHeight} style={[styles.dock, { paddingBottom }, style]}>
+    <View onLayout={measureHeight} style={[styles.dock, { paddingBottom }]}>
       {children}
     </View>
   );

@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-
 import { ListRow, type ListRowProps } from '../molecules';
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 
@@ -10,8 +8,6 @@ export interface SheetOption<Value> extends Pick<
   value: Value;
   label: string;
   description?: string;
-  /** Secondary text at the end of the row. */
-  detail?: string;
 }
 
 interface OptionSheetProps<Value> extends Omit<BottomSheetProps, 'children'> {
@@ -20,15 +16,12 @@ interface OptionSheetProps<Value> extends Omit<BottomSheetProps, 'children'> {
   selectedValue?: Value;
   /** Called after `onClose`. */
   onSelect: (value: Value) => void;
-  /** Rendered below the options. */
-  children?: ReactNode;
 }
 
 export function OptionSheet<Value extends string | number | null>({
   options,
   selectedValue,
   onSelect,
-  children,
   ...sheetProps
 }: OptionSheetProps<Value>) {
   function selectOption(value: Value) {
@@ -38,20 +31,18 @@ export function OptionSheet<Value extends string | number | null>({
 
   return (
     <BottomSheet {...sheetProps}>
-      {options.map(({ value, label, description, detail, ...rowProps }) => (
+      {options.map(({ value, label, description, ...rowProps }) => (
         <ListRow
           key={String(value)}
           {...rowProps}
           title={label}
           subtitle={description}
-          value={detail}
           {...(selectedValue === undefined
             ? { trailing: null }
             : { selected: value === selectedValue })}
           onPress={() => selectOption(value)}
         />
       ))}
-      {children}
     </BottomSheet>
   );
 }

@@ -9,10 +9,12 @@ import { cacheMailbox, uncacheMailbox } from '@/services/query/mailboxCache';
 
 export function useUpdateMailbox(mailboxId: string) {
   const queryClient = useQueryClient();
+  const showErrorToast = useErrorToast();
+
   return useMutation({
     mutationFn: (update: MailboxUpdate) => updateMailbox(mailboxId, update),
     onSuccess: (mailbox) => cacheMailbox(queryClient, mailbox),
-    onError: useErrorToast(),
+    onError: showErrorToast,
   });
 }
 
@@ -20,12 +22,14 @@ export function useRemoveMailbox(mailboxId: string) {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const queryClient = useQueryClient();
+  const showErrorToast = useErrorToast();
+
   return useMutation({
     mutationFn: () => deleteMailbox(mailboxId),
     onSuccess: () => {
       uncacheMailbox(queryClient, mailboxId);
       showToast({ message: t('accounts.settings.removed') });
     },
-    onError: useErrorToast(),
+    onError: showErrorToast,
   });
 }

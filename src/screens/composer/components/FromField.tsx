@@ -13,6 +13,7 @@ import {
 } from '@/design-system';
 import { useMailboxes } from '@/hooks/useMailboxes';
 import { changeSender } from '@/services/composition/newContent';
+import { listMailboxAddresses } from '@/utils/mailboxRules';
 
 import type { ContentUpdate } from '../hooks/useComposerForm';
 import { FieldRow } from './FieldRow';
@@ -25,8 +26,12 @@ interface FromFieldProps {
   onChange: (update: ContentUpdate) => void;
 }
 
-export const FromField = memo(function FromField(props: FromFieldProps) {
-  const { mailboxId, fromAddress, isMailboxFixed, onChange } = props;
+export const FromField = memo(function FromField({
+  mailboxId,
+  fromAddress,
+  isMailboxFixed,
+  onChange,
+}: FromFieldProps) {
   const { t } = useTranslation();
   const { data: mailboxes = [] } = useMailboxes();
   const [isChoosing, setIsChoosing] = useState(false);
@@ -34,7 +39,7 @@ export const FromField = memo(function FromField(props: FromFieldProps) {
   const currentMailbox = mailboxes.find(({ id }) => id === mailboxId);
   const currentAddress = currentMailbox && (fromAddress ?? currentMailbox.address);
   const senders = (isMailboxFixed && currentMailbox ? [currentMailbox] : mailboxes).flatMap(
-    (mailbox) => [mailbox.address, ...mailbox.aliases].map((address) => ({ mailbox, address })),
+    (mailbox) => listMailboxAddresses(mailbox).map((address) => ({ mailbox, address })),
   );
   const value = currentAddress ?? t('composer.chooseMailbox');
 

@@ -5,7 +5,7 @@ import {
   type InfiniteData,
 } from '@tanstack/react-query';
 
-import { useConnectionStatus } from '@/hooks/useConnectionStatus';
+import { useIsConnected } from '@/hooks/useConnectionStatus';
 import type { Address, ThreadList } from '@/services/api/endpoints/api.schemas';
 import { suggestRecipients } from '@/services/api/endpoints/contacts';
 import { excludeAddresses, mergeRecipients } from '@/services/composition/parseRecipients';
@@ -18,13 +18,13 @@ const MAX_QUERY_LENGTH = 320;
 /** People from past mail who match `text`. Offline they come from the cached thread lists. */
 export function useRecipientSuggestions(text: string, chosenRecipients: Address[]): Address[] {
   const queryClient = useQueryClient();
-  const isOnline = useConnectionStatus() === 'online';
+  const isConnected = useIsConnected();
   const query = text.trim().toLowerCase().slice(0, MAX_QUERY_LENGTH);
   const { data: serverMatches = [] } = useQuery({
     queryKey: queryKeys.recipients(query),
     queryFn: async ({ signal }) => (await suggestRecipients({ query }, { signal })).items,
     placeholderData: keepPreviousData,
-    enabled: isOnline,
+    enabled: isConnected,
   });
 
   const findCachedMatches = () =>
@@ -34,7 +34,7 @@ export function useRecipientSuggestions(text: string, chosenRecipients: Address[
       .flatMap((thread) => thread.participants)
       .filter(({ name = '', address }) => `${name} ${address}`.toLowerCase().includes(query));
 
-  const matches = isOnline ? serverMatches : mergeRecipients(findCachedMatches());
+  const matches = isConnected ? serverMatches : mergeRecipients(findCachedMatches());
   const chosenAddresses = chosenRecipients.map(({ address }) => address);
   return excludeAddresses(matches, chosenAddresses).slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useOutbox } from '@/contexts/OutboxContext';
 import { useToast } from '@/design-system';
-import { useConnectionStatus } from '@/hooks/useConnectionStatus';
+import { useIsConnected } from '@/hooks/useConnectionStatus';
 import { useDraftActions } from '@/hooks/useDraftActions';
 import { useMailboxes } from '@/hooks/useMailboxes';
-import { useFormatters } from '@/i18n/useFormatters';
+import { usePendingSendText } from '@/hooks/usePendingSendText';
 import { findRecipientProblem } from '@/services/composition/sendChecks';
 import { UNDO_SEND_DURATION_MS, type DraftContent } from '@/services/outbox';
 
@@ -64,18 +64,10 @@ function useQueueDraft(draftId: string, content: DraftContent) {
   const outbox = useOutbox();
   const { showToast } = useToast();
   const { editDraft } = useDraftActions();
-  const { formatFullDate } = useFormatters();
-  const isOnline = useConnectionStatus() === 'online';
+  const describePendingSend = usePendingSendText();
+  const needsConnection = !useIsConnected();
   // A ref, because the second tap of a double tap can arrive before the next render.
   const isQueued = useRef(false);
-
-  function describeQueuedEmail(sendAt?: Date): string {
-    if (!sendAt) return isOnline ? t('drafts.status.sending') : t('drafts.waitingForConnection');
-    const time = formatFullDate(sendAt);
-    return isOnline
-      ? t('drafts.sendsAt', { time })
-      : t('drafts.scheduleWaitingForConnection', { time });
-  }
 
   return async (sendAt?: Date) => {
     if (isQueued.current) return;
@@ -90,7 +82,7 @@ function useQueueDraft(draftId: string, content: DraftContent) {
     }
     if (navigation.isFocused()) navigation.goBack();
     showToast({
-      message: describeQueuedEmail(sendAt),
+      message: describePendingSend({ sendAt, needsConnection }) ?? t('drafts.status.sending'),
       action: { label: t('common.undo'), onPress: () => editDraft(draftId) },
       durationMs: UNDO_SEND_DURATION_MS,
     });

@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 
 import { useIsOnline } from '@/contexts/QueryProvider';
+import { TYPING_TIMEOUT_MS } from '@/hooks/useTypingUserIds';
 import { announceTyping } from '@/services/api/endpoints/comments';
 
-// Half of the time for which teammates show the notice.
-const ANNOUNCEMENT_INTERVAL_MS = 4000;
+const ANNOUNCEMENT_INTERVAL_MS = TYPING_TIMEOUT_MS / 2;
 
 /** Returns the function to call on each keystroke. It does nothing without `teamThreadId`. */
 export function useTypingAnnouncer(teamThreadId: string | undefined): () => void {

@@ -1,15 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, radii, sizes, Skeleton, spacing } from '@/design-system';
+import { Card, radii, sizes, Skeleton, SkeletonGroup, spacing } from '@/design-system';
 
 const QUESTION_WIDTHS = ['80%', '64%', '88%', '72%'] as const;
 
 export function FollowUpsSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
+    <SkeletonGroup style={styles.list}>
       <Skeleton width={160} style={styles.header} />
       {QUESTION_WIDTHS.map((questionWidth) => (
         <Card key={questionWidth} style={styles.card}>
@@ -21,7 +18,7 @@ export function FollowUpsSkeleton() {
           </View>
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

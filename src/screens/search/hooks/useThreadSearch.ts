@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 
-import { useConnectionStatus } from '@/hooks/useConnectionStatus';
+import { useIsConnected } from '@/hooks/useConnectionStatus';
 import { useOptimisticThreads, useThreadList, type ThreadListResult } from '@/hooks/useThreadList';
 import type { Thread, ThreadList } from '@/services/api/endpoints/api.schemas';
 import { queryKeys } from '@/services/query/queryKeys';
@@ -28,7 +28,7 @@ function listCachedThreads(queryClient: QueryClient): Thread[] {
 /** Searches the server as `text` changes, or the cached lists while the server is out of reach. */
 export function useThreadSearch(text: string): ThreadListResult {
   const queryClient = useQueryClient();
-  const isOnline = useConnectionStatus() === 'online';
+  const isConnected = useIsConnected();
   const [query, setQuery] = useState('');
   const filter = useMemo(() => ({ query }), [query]);
 
@@ -37,7 +37,7 @@ export function useThreadSearch(text: string): ThreadListResult {
     return () => clearTimeout(timeoutId);
   }, [text]);
 
-  const usesServer = isOnline && query !== '';
+  const usesServer = isConnected && query !== '';
   const serverList = useThreadList(filter, {
     enabled: usesServer,
     // Other lists are cached indefinitely, but each keystroke makes a new search result.

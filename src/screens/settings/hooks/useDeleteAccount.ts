@@ -8,6 +8,7 @@ import { deleteCurrentUser } from '@/services/api/endpoints/user';
 export function useDeleteAccount() {
   const { signOut } = useSession();
   const { deleteUnsentMail } = useDeviceCleanup();
+  const showErrorToast = useErrorToast();
 
   return useMutation({
     // The server goes first, so that a failed deletion leaves the device as it was.
@@ -15,6 +16,6 @@ export function useDeleteAccount() {
       await deleteCurrentUser();
       await Promise.all([signOut('deleted'), deleteUnsentMail()]);
     },
-    onError: useErrorToast(),
+    onError: showErrorToast,
   });
 }

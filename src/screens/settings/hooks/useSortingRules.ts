@@ -16,12 +16,14 @@ export function useSortingRules() {
 
 export function useRemoveSortingRule() {
   const queryClient = useQueryClient();
+  const showErrorToast = useErrorToast();
+
   return useMutation({
     mutationFn: (ruleId: string) => deleteSortingRule(ruleId),
     onSuccess: (_, ruleId) =>
       queryClient.setQueryData<SortingRule[]>(queryKeys.sortingRules, (rules) =>
         rules?.filter(({ id }) => id !== ruleId),
       ),
-    onError: useErrorToast(),
+    onError: showErrorToast,
   });
 }

@@ -29,6 +29,7 @@ function getFormValues({ toneProfile = '' }: User): ToneFormValues {
 export function useToneForm(user: User) {
   const { t } = useTranslation();
   const { showToast } = useToast();
+  const showErrorToast = useErrorToast();
   const queryClient = useQueryClient();
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(formSchema),
@@ -45,7 +46,7 @@ export function useToneForm(user: User) {
       reset(getFormValues(savedUser));
       showToast({ message: t('common.saved') });
     },
-    onError: useErrorToast(),
+    onError: showErrorToast,
   });
 
   return {

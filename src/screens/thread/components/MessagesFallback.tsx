@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryBoundary } from '@/components/QueryBoundary';
-import { EmptyState, radii, Skeleton, spacing } from '@/design-system';
+import { EmptyState, radii, Skeleton, SkeletonGroup, spacing } from '@/design-system';
 
 const BODY_LINE_WIDTHS = ['30%', '100%', '92%', '64%'] as const;
 
-/** Takes the place of the messages while `query` has no data. */
+/** Replaces the messages while `query` has no data. */
 export function MessagesFallback({ query }: { query: UseQueryResult }) {
   const { t } = useTranslation();
 
@@ -28,10 +28,8 @@ export function MessagesFallback({ query }: { query: UseQueryResult }) {
 }
 
 function MessageSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+    <SkeletonGroup style={styles.skeleton}>
       <View style={styles.sender}>
         <Skeleton width={32} height={32} radius={radii.pill} />
         <Skeleton width="40%" height={14} />
@@ -39,7 +37,7 @@ function MessageSkeleton() {
       {BODY_LINE_WIDTHS.map((width) => (
         <Skeleton key={width} width={width} />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SuggestionsSheet } from '@/components/SuggestionsSheet';
 import { Button, Dock, IconButton, sizes, spacing } from '@/design-system';
-import { useConnectionStatus } from '@/hooks/useConnectionStatus';
+import { useIsConnected } from '@/hooks/useConnectionStatus';
 import type { Mailbox, Message, Suggestion, Thread } from '@/services/api/endpoints/api.schemas';
 import { findLatestWrittenMessage } from '@/services/composition/responseContent';
 
@@ -24,7 +24,7 @@ export function ReplyDock({ thread, messages, mailbox }: ReplyDockProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const isConnected = useConnectionStatus() === 'online';
+  const isConnected = useIsConnected();
   const [showsSuggestions, setShowsSuggestions] = useState(false);
 
   const sourceMessage = findLatestWrittenMessage(messages);

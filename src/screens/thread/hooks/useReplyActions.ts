@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/design-system';
 import type { Mailbox, Message } from '@/services/api/endpoints/api.schemas';
+import type { ResponseMode } from '@/services/composition/responseContent';
 
 import { canReplyAll } from '../utils/participants';
 
@@ -15,7 +16,7 @@ export function useReplyActions(
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  const buildAction = (mode: 'reply' | 'replyAll' | 'forward', icon: IconName) => ({
+  const buildAction = (mode: ResponseMode, icon: IconName) => ({
     icon,
     label: t(`thread.${mode}`),
     onPress: () => navigation.navigate('Composer', { mode, threadId, messageId: message?.id }),

@@ -1,7 +1,7 @@
 import type { Membership } from '@/services/api/endpoints/api.schemas';
 import { getFirstName, getMemberName } from '@/utils/memberNames';
 
-export interface CommentSegment {
+interface CommentSegment {
   text: string;
   /** Set when `text` mentions a member. */
   userId?: string;

@@ -1,12 +1,13 @@
 import type { TFunction } from 'i18next';
 
 import type { Address, Mailbox, Message } from '@/services/api/endpoints/api.schemas';
+import { listMailboxAddresses } from '@/utils/mailboxRules';
 
 // More names than fit on one line.
 const MAX_SUMMARIZED_RECIPIENT_COUNT = 8;
 
 export function isMailboxAddress(mailbox: Mailbox | undefined, { address }: Address): boolean {
-  const ownAddresses = mailbox ? [mailbox.address, ...mailbox.aliases] : [];
+  const ownAddresses = mailbox ? listMailboxAddresses(mailbox) : [];
   return ownAddresses.some((ownAddress) => ownAddress.toLowerCase() === address.toLowerCase());
 }
 

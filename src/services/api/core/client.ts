@@ -7,7 +7,7 @@ import { setServerReachable } from './serverReachability';
 const WRITE_TIMEOUT_MS = 90_000;
 const READ_TIMEOUT_MS = 20_000;
 
-export interface ApiCredentials {
+interface ApiCredentials {
   token: string;
   /** Called when the server rejects `token`. */
   onUnauthorized: () => void;
