@@ -152,7 +152,7 @@ test('a retry stops once sign-out has cleared the cache', async () => {
   await sendUpdate({ status: 'archived' });
   const mutation = queryClient.getMutationCache().getAll().at(-1);
 
-  await act(async () => queryClient.clear());
+  queryClient.clear();
   api.restoreRoute(UPDATE_ROUTE);
 
   await waitFor(() => expect(mutation?.state.status).toBe('error'));

@@ -10,6 +10,7 @@ import {
   Card,
   Divider,
   durations,
+  maxFontScales,
   ScrollTemplate,
   spacing,
   Text,
@@ -76,7 +77,7 @@ export function OnboardingScreen({ onFinish }: { onFinish: () => void }) {
                 <Illustration />
               </View>
               <Divider style={styles.divider} />
-              <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+              <Text role="heading" variant="display" maxFontSizeMultiplier={maxFontScales.header}>
                 {t(`onboarding.title.${name}`)}
               </Text>
               <Text tone="secondary">{t(`onboarding.message.${name}`)}</Text>

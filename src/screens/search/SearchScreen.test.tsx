@@ -9,6 +9,10 @@ function typeQuery(text: string) {
   fireEvent.changeText(screen.getByLabelText('Search'), text);
 }
 
+// The debounce runs on a timer.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('keystrokes in quick succession make one request for the trimmed text', async () => {
   const { api } = await renderScreen('Search', SearchScreen);
 

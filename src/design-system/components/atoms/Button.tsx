@@ -8,7 +8,7 @@ import { PressableScale, type PressableScaleProps } from './PressableScale';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
-export interface ButtonProps extends Omit<PressableScaleProps, 'children'> {
+interface ButtonProps extends Omit<PressableScaleProps, 'children'> {
   label: string;
   variant?: ButtonVariant;
   tone?: Tone;

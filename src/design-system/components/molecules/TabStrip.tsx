@@ -4,7 +4,7 @@ import { useThemedStyles, type Theme } from '../../hooks';
 import { sizes, spacing } from '../../tokens';
 import { PressableScale, Text } from '../atoms';
 
-export interface TabStripItem<Value extends string> {
+interface TabStripItem<Value extends string> {
   value: Value;
   label: string;
   /** A formatted count. */

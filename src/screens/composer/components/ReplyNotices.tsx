@@ -15,8 +15,10 @@ interface ReplyNoticesProps {
 }
 
 /** What to keep in view while replying: the open questions, and a teammate who is also writing. */
-export const ReplyNotices = memo(function ReplyNotices(props: ReplyNoticesProps) {
-  const { thread, unansweredQuestions = thread.openQuestions } = props;
+export const ReplyNotices = memo(function ReplyNotices({
+  thread,
+  unansweredQuestions = thread.openQuestions,
+}: ReplyNoticesProps) {
   const styles = useThemedStyles(createStyles);
   const lastMessage = findLatestWrittenMessage(thread.messages);
 
