@@ -52,16 +52,24 @@ scenario('accounts', async ({ page, t, captureScreen }) => {
   await captureScreen('mailbox-removal');
 });
 
-for (const [state, response] of [
-  ['sync-states', { items: MAILBOXES_IN_EACH_STATE }],
-  ['error', 'unavailable'],
-] as const) {
-  scenario(`accounts: ${state}`, async ({ page, t, captureScreen }) => {
-    await stubApiPath(page, '/mailboxes', response);
-    await openAccounts(page, t);
-    await captureScreen(`accounts-${state}`);
-  });
-}
+scenario('accounts: sync states', async ({ page, t, captureScreen }) => {
+  await stubApiPath(page, '/mailboxes', { items: MAILBOXES_IN_EACH_STATE });
+  await openAccounts(page, t);
+  await captureScreen('accounts-sync-states');
+});
+
+// The app's first screen waits for the mailboxes, so Accounts loads them only on a retry.
+scenario('accounts: error and loading', async ({ page, t, captureScreen }) => {
+  await stubApiPath(page, '/mailboxes', 'unavailable');
+  await openAccounts(page, t);
+  await captureScreen('accounts-error');
+
+  const retryButton = page.getByRole('button', { name: t('common.retry') }).last();
+  await expect(retryButton).toBeVisible();
+  await stubApiPath(page, '/mailboxes', 'loading');
+  await retryButton.tap();
+  await captureScreen('accounts-loading');
+});
 
 scenario('accounts: first mailbox', async ({ page, t, captureScreen }) => {
   await openApp(page, await createUser());

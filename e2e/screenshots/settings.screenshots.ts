@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
 import type { SortingRuleList } from '@/services/api/endpoints/api.schemas';
 
@@ -17,10 +18,10 @@ function tapButton(page: Page, name: string) {
   return page.getByRole('button', { name }).first().tap();
 }
 
-scenario.beforeEach(async ({ page, t }) => {
+async function openSettings(page: Page, t: TFunction) {
   await openDemoApp(page);
   await page.getByRole('tab', { name: t('common.tabs.settings') }).tap();
-});
+}
 
 scenario('settings: pages', async ({ page, t, captureScreen }) => {
   async function capturePage(name: string, rowName: string) {
@@ -29,6 +30,7 @@ scenario('settings: pages', async ({ page, t, captureScreen }) => {
     await tapButton(page, t('common.back'));
   }
 
+  await openSettings(page, t);
   await captureScreen('settings');
   await capturePage('profile', 'mara@studio.example');
   await capturePage('notifications', t('settings.notifications.title'));
@@ -44,6 +46,7 @@ scenario('settings: pages', async ({ page, t, captureScreen }) => {
 });
 
 scenario('settings: tone', async ({ page, context, t, captureScreen }) => {
+  await openSettings(page, t);
   await tapButton(page, t('settings.tone.title'));
   await captureScreen('settings-tone');
 
@@ -60,6 +63,7 @@ scenario('settings: tone', async ({ page, context, t, captureScreen }) => {
 });
 
 scenario('settings: dialogs', async ({ page, t, captureScreen }) => {
+  await openSettings(page, t);
   await tapButton(page, t('settings.appearance.title'));
   await captureScreen('settings-appearance');
   await page.getByRole('radio', { checked: true }).tap();
@@ -73,3 +77,14 @@ scenario('settings: dialogs', async ({ page, t, captureScreen }) => {
   await tapButton(page, t('common.continue'));
   await captureScreen('settings-deletion-final');
 });
+
+for (const response of ['loading', 'internal'] as const) {
+  scenario(`settings: ${response}`, async ({ page, t, captureScreen }) => {
+    await stubApiPath(page, '/me', response);
+    await openSettings(page, t);
+    await captureScreen(`settings-${response}`);
+
+    await tapButton(page, t('settings.profile.title'));
+    await captureScreen(`settings-profile-${response}`);
+  });
+}
