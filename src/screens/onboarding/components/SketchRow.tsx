@@ -1,26 +1,40 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
-import { Card, radii, spacing, useTheme, type CardVariant } from '@/design-system';
+import {
+  Card,
+  maxFontScales,
+  radii,
+  spacing,
+  Text,
+  useTheme,
+  type CardVariant,
+} from '@/design-system';
 
 interface SketchRowProps extends PropsWithChildren {
   leading: ReactNode;
-  /** The widths of the bars that stand for lines of text. */
-  lineWidths: DimensionValue[];
+  title: string;
+  /** The width of the bar that stands for the line of text below the title. */
+  lineWidth: DimensionValue;
   variant?: CardVariant;
 }
 
 /** A drawing of a list row. `children` is its trailing content. */
-export function SketchRow({ leading, lineWidths, variant, children }: SketchRowProps) {
+export function SketchRow({ leading, title, lineWidth, variant, children }: SketchRowProps) {
   const { colors } = useTheme();
   return (
     <Card variant={variant} style={styles.row}>
       {leading}
       <View style={styles.lines}>
-        {lineWidths.map((width, index) => {
-          const backgroundColor = index === 0 ? colors.selectedBorder : colors.selectedFill;
-          return <View key={index} style={[styles.line, { width, backgroundColor }]} />;
-        })}
+        <Text
+          variant="labelStrong"
+          tone={variant === 'ai' ? 'accent' : 'default'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={maxFontScales.fixedWidth}
+        >
+          {title}
+        </Text>
+        <View style={[styles.line, { width: lineWidth, backgroundColor: colors.selectedFill }]} />
       </View>
       {children}
     </Card>
@@ -28,7 +42,7 @@ export function SketchRow({ leading, lineWidths, variant, children }: SketchRowP
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  lines: { flex: 1, gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  lines: { flex: 1, gap: spacing.xs, paddingStart: spacing.xs },
   line: { height: 7, borderRadius: radii.pill },
 });

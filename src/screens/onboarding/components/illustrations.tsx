@@ -1,44 +1,56 @@
 import { useTranslation } from 'react-i18next';
 
 import { CategoryChip } from '@/components/CategoryChip';
-import { Chip, Icon, IconTile, PriorityDot } from '@/design-system';
+import { Avatar, Icon, IconTile, PriorityDot } from '@/design-system';
 
 import { SketchRow } from './SketchRow';
 
+const SENDER_NAME = 'Nina';
+const TEAMMATE_NAME = 'Leo';
+const INBOX_ROWS = [
+  { name: SENDER_NAME, category: 'work', priority: 'high', lineWidth: '95%' },
+  { name: 'Omar', category: 'finance', priority: 'normal', lineWidth: '70%' },
+  { name: 'Yuki', category: 'personal', priority: 'low', lineWidth: '85%' },
+] as const;
+
+function SketchAvatar({ name }: { name: string }) {
+  return <Avatar name={name} address={name} size={32} />;
+}
+
 export function InboxIllustration() {
-  return (
-    <>
-      <SketchRow leading={<IconTile icon="briefcase" tint="blue" />} lineWidths={['60%', '100%']}>
-        <CategoryChip category="work" />
-        <PriorityDot priority="high" />
-      </SketchRow>
-      <SketchRow leading={<IconTile icon="credit-card" tint="green" />} lineWidths={['80%', '55%']}>
-        <CategoryChip category="finance" />
-        <PriorityDot priority="normal" />
-      </SketchRow>
-      <SketchRow leading={<IconTile icon="book-open" tint="purple" />} lineWidths={['65%', '95%']}>
-        <CategoryChip category="newsletter" />
-        <PriorityDot priority="low" />
-      </SketchRow>
-    </>
-  );
+  return INBOX_ROWS.map(({ name, category, priority, lineWidth }) => (
+    <SketchRow key={name} leading={<SketchAvatar name={name} />} title={name} lineWidth={lineWidth}>
+      <CategoryChip category={category} />
+      <PriorityDot priority={priority} />
+    </SketchRow>
+  ));
 }
 
 export function RepliesIllustration() {
-  const aiTile = <IconTile icon="zap" tint="blue" />;
+  const { t } = useTranslation();
   return (
     <>
       <SketchRow
-        leading={<IconTile icon="help-circle" tint="orange" />}
-        lineWidths={['45%', '90%']}
+        leading={<SketchAvatar name={SENDER_NAME} />}
+        title={t('composer.asked', { name: SENDER_NAME })}
+        lineWidth="90%"
       >
         <Icon name="clock" size={16} tone="orange" />
       </SketchRow>
-      <SketchRow variant="ai" leading={aiTile} lineWidths={['95%', '60%']}>
+      <SketchRow
+        variant="ai"
+        leading={<IconTile icon="zap" tint="blue" />}
+        title={t('suggestions.title.reply')}
+        lineWidth="75%"
+      >
         <Icon name="arrow-right" size={16} tone="accent" />
       </SketchRow>
-      <SketchRow variant="ai" leading={aiTile} lineWidths={['75%', '85%']}>
-        <Icon name="arrow-right" size={16} tone="accent" />
+      <SketchRow
+        leading={<IconTile icon="send" tint="green" />}
+        title={t('drafts.sentToast')}
+        lineWidth="60%"
+      >
+        <Icon name="check-circle" size={16} tone="success" />
       </SketchRow>
     </>
   );
@@ -48,19 +60,24 @@ export function TeamIllustration() {
   const { t } = useTranslation();
   return (
     <>
-      <SketchRow leading={<IconTile icon="users" tint="purple" />} lineWidths={['55%', '95%']}>
-        <Chip label={t('common.you')} tint="purple" />
-      </SketchRow>
+      <SketchRow
+        leading={<IconTile icon="user-check" tint="purple" />}
+        title={t('inbox.row.assignee', { name: TEAMMATE_NAME })}
+        lineWidth="85%"
+      />
       <SketchRow
         variant="note"
         leading={<IconTile icon="message-square" tint="orange" />}
-        lineWidths={['90%', '50%']}
+        title={t('comments.title')}
+        lineWidth="70%"
       >
         <Icon name="lock" size={16} tone="note" />
       </SketchRow>
-      <SketchRow leading={<IconTile icon="send" tint="green" />} lineWidths={['40%', '80%']}>
-        <Icon name="check-circle" size={16} tone="success" />
-      </SketchRow>
+      <SketchRow
+        leading={<SketchAvatar name={TEAMMATE_NAME} />}
+        title={t('comments.typing', { name: TEAMMATE_NAME })}
+        lineWidth="45%"
+      />
     </>
   );
 }
