@@ -48,6 +48,7 @@ export function TextInput({
         font,
         { color: colors.text },
         isRtl && !isLtr && styles.rtl,
+        isRtl && !inputProps.value && styles.rtlPlaceholder,
         isLtr && styles.ltr,
         // On iOS, a line height displaces the text of a single-line input.
         inputProps.multiline && { lineHeight, textAlignVertical: 'top' },
@@ -60,5 +61,7 @@ export function TextInput({
 const styles = StyleSheet.create({
   input: { minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
   rtl: { textAlign: 'right' },
+  // An empty input has no first letter to take its direction from.
+  rtlPlaceholder: { writingDirection: 'rtl' },
   ltr: { textAlign: 'left', writingDirection: 'ltr' },
 });

@@ -18,10 +18,13 @@ const outline = {
   boxShadow: shadows.control,
 };
 
-export const createButtonVariantStyles = ({ colors }: Theme) =>
+export const createButtonVariantStyles = ({ colors, isDark }: Theme) =>
   StyleSheet.create({
     primary: { ...outline, backgroundColor: colors.primary, borderColor: colors.primaryBorder },
-    secondary: { ...outline, backgroundColor: colors.raised, borderColor: colors.border },
+    // Dark cards and sheets have the `raised` colour, so only a translucent fill stands out on them.
+    secondary: isDark
+      ? { ...outline, backgroundColor: colors.fill, borderColor: colors.fillBorder }
+      : { ...outline, backgroundColor: colors.raised, borderColor: colors.border },
     danger: { ...outline, backgroundColor: colors.dangerFill, borderColor: colors.dangerBorder },
     plain: {},
   });

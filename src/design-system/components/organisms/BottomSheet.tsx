@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayoutHeight, useThemedStyles, type Theme } from '../../hooks';
-import { spacing } from '../../tokens';
+import { maxFontScales, spacing } from '../../tokens';
 import { Icon, Text, type IconName } from '../atoms';
 import { SheetModal } from './SheetModal';
 
@@ -65,13 +65,18 @@ function SheetContent({
         <View>
           <View style={styles.header}>
             <View style={styles.titles}>
-              <Text role="heading" variant="title">
+              <Text role="heading" variant="title" maxFontSizeMultiplier={maxFontScales.header}>
                 {title}
               </Text>
               {!!subtitle && (
                 <View style={styles.subtitle}>
                   {subtitleIcon && <Icon name={subtitleIcon} size={13} tone="secondary" />}
-                  <Text variant="smallBody" tone="secondary" style={styles.titles}>
+                  <Text
+                    variant="smallBody"
+                    tone="secondary"
+                    maxFontSizeMultiplier={maxFontScales.header}
+                    style={styles.titles}
+                  >
                     {subtitle}
                   </Text>
                 </View>

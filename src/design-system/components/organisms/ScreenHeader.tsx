@@ -55,7 +55,12 @@ export function ScreenHeader({
           </Text>
         )}
         {!!subtitle && (
-          <Text variant="caption" tone="secondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            tone="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.header}
+          >
             {subtitle}
           </Text>
         )}

@@ -1,8 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useIsOnline } from '@/contexts/QueryProvider';
-import { Button, Dock, IconButton } from '@/design-system';
+import { Button, Dock, IconButton, sizes, spacing } from '@/design-system';
 import { useMailbox } from '@/hooks/useMailboxes';
 import type { FilePicker } from '@/services/device';
 
@@ -20,15 +21,12 @@ const ATTACH_ACTIONS = [
   { method: 'pickDocuments', icon: 'paperclip', source: 'files' },
 ] as const;
 
-const MIN_WIDTH_FOR_AI_LABEL = 360;
+const ICON_BUTTON_COUNT = ATTACH_ACTIONS.length + 1;
+const RESERVED_WIDTH = 2 * spacing.gutter + ICON_BUTTON_COUNT * (sizes.touchTarget + spacing.sm);
 
 export function ComposerDock(props: ComposerDockProps) {
   const { mailboxId, isAttaching, onAttach, onSendLater, onAiDraft } = props;
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isOnline = useIsOnline();
-  const isAiAvailable = useMailbox(mailboxId)?.aiEnabled !== false && isOnline;
-  const AiButton = width / fontScale >= MIN_WIDTH_FOR_AI_LABEL ? Button : IconButton;
 
   return (
     <Dock>
@@ -49,19 +47,36 @@ export function ComposerDock(props: ComposerDockProps) {
         disabled={isAttaching}
         onPress={onSendLater}
       />
-      {/* It stays pressable when AI is unavailable, because its sheet says why. */}
-      <AiButton
-        variant="secondary"
-        icon={isAiAvailable ? 'zap' : 'zap-off'}
-        tone={isAiAvailable ? 'default' : 'secondary'}
-        label={t('composer.aiDraft')}
-        onPress={onAiDraft}
-        style={styles.aiButton}
-      />
+      <AiDraftButton mailboxId={mailboxId} onPress={onAiDraft} />
     </Dock>
   );
 }
 
+/** Drops a label that does not fit. It stays pressable without AI, because its sheet says why. */
+function AiDraftButton({ mailboxId, onPress }: { mailboxId: string; onPress: () => void }) {
+  const { t } = useTranslation();
+  const availableWidth = useWindowDimensions().width - RESERVED_WIDTH;
+  const [labelledWidth, setLabelledWidth] = useState(0);
+  const isOnline = useIsOnline();
+  const isAiAvailable = useMailbox(mailboxId)?.aiEnabled !== false && isOnline;
+  const buttonProps = {
+    variant: 'secondary',
+    icon: isAiAvailable ? 'zap' : 'zap-off',
+    tone: isAiAvailable ? 'default' : 'secondary',
+    label: t('composer.aiDraft'),
+    onPress,
+    style: styles.aiButton,
+  } as const;
+
+  if (labelledWidth > availableWidth) return <IconButton {...buttonProps} />;
+  return (
+    <Button
+      {...buttonProps}
+      onLayout={(event) => setLabelledWidth(event.nativeEvent.layout.width)}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  aiButton: { flexShrink: 1, marginStart: 'auto' },
+  aiButton: { marginStart: 'auto' },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, Text, useThemedStyles, type Theme } from '@/design-system';
+import { maxFontScales, sizes, spacing, Text, useThemedStyles, type Theme } from '@/design-system';
 
 interface FieldRowProps {
   label: string;
@@ -20,11 +20,15 @@ export function FieldRow({ label, children }: FieldRowProps) {
   return (
     <View style={styles.row}>
       <View aria-hidden style={styles.label}>
-        <Text variant="labelRegular" tone="secondary">
+        <Text variant="labelRegular" maxFontSizeMultiplier={maxFontScales.header} tone="secondary">
           {label}
         </Text>
         {/* Gives each row the width of the longest label, in any language. */}
-        <Text variant="labelRegular" style={styles.sizer}>
+        <Text
+          variant="labelRegular"
+          maxFontSizeMultiplier={maxFontScales.header}
+          style={styles.sizer}
+        >
           {allLabels}
         </Text>
       </View>

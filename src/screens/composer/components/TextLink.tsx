@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { PressableScale, Text } from '@/design-system';
+import { maxFontScales, PressableScale, Text } from '@/design-system';
 
 interface TextLinkProps {
   text: string;
@@ -11,7 +11,7 @@ interface TextLinkProps {
 export function TextLink({ text, accessibilityLabel, onPress }: TextLinkProps) {
   return (
     <PressableScale aria-label={accessibilityLabel} onPress={onPress} style={styles.link}>
-      <Text variant="tab" tone="accent">
+      <Text variant="tab" tone="accent" maxFontSizeMultiplier={maxFontScales.header}>
         {text}
       </Text>
     </PressableScale>

@@ -48,7 +48,7 @@ export function ContactHeader({ mailboxId, address, contact }: ContactHeaderProp
           {emails.join('\n')}
         </Text>
       </View>
-      <IconButton variant="primary" icon="edit-3" label={writeLabel} onPress={writeToContact} />
+      <IconButton variant="primary" icon="mail" label={writeLabel} onPress={writeToContact} />
       <OptionSheet
         visible={isPickingAddress}
         title={writeLabel}

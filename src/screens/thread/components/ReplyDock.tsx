@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SuggestionsSheet } from '@/components/SuggestionsSheet';
-import { Button, Dock, IconButton, sizes, spacing } from '@/design-system';
+import { Button, Dock, IconButton, maxFontScales, sizes, spacing } from '@/design-system';
 import { useIsConnected } from '@/hooks/useConnectionStatus';
 import type { Mailbox, Message, Suggestion, Thread } from '@/services/api/endpoints/api.schemas';
 import { findLatestWrittenMessage } from '@/services/composition/responseContent';
@@ -17,8 +17,9 @@ interface ReplyDockProps {
   mailbox: Mailbox | undefined;
 }
 
-/** The width, at the default text size, that two labelled buttons and one icon button need. */
-const MIN_LABELLED_WIDTH = 356;
+/** The width of a dock with two labelled buttons and one icon button, without the labels. */
+const BASE_WIDTH = 208;
+const LABEL_CHARACTER_WIDTH = 8.2;
 
 export function ReplyDock({ thread, messages, mailbox }: ReplyDockProps) {
   const { t } = useTranslation();
@@ -30,7 +31,9 @@ export function ReplyDock({ thread, messages, mailbox }: ReplyDockProps) {
   const sourceMessage = findLatestWrittenMessage(messages);
   const { reply, replyAll, forward } = useReplyActions(thread.id, sourceMessage, mailbox);
   const availableWidth = width - (replyAll ? sizes.touchTarget + spacing.sm : 0);
-  const ReplyButton = availableWidth / fontScale < MIN_LABELLED_WIDTH ? IconButton : Button;
+  const aiLabel = isConnected ? t('suggestions.title.reply') : t('thread.aiUnavailable');
+  const labelsWidth = (aiLabel.length + reply.label.length) * LABEL_CHARACTER_WIDTH * fontScale;
+  const ReplyButton = BASE_WIDTH + labelsWidth > availableWidth ? IconButton : Button;
 
   function openSuggestion(suggestion: Suggestion) {
     const messageId = sourceMessage?.id;
@@ -43,8 +46,9 @@ export function ReplyDock({ thread, messages, mailbox }: ReplyDockProps) {
         <>
           <Button
             icon={isConnected ? 'zap' : 'zap-off'}
-            label={isConnected ? t('suggestions.title.reply') : t('thread.aiUnavailable')}
+            label={aiLabel}
             numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScales.header}
             disabled={!isConnected}
             onPress={() => setShowsSuggestions(true)}
             style={styles.primaryAction}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryBoundary } from '@/components/QueryBoundary';
-import { radii, Skeleton, spacing, Text } from '@/design-system';
+import { IconTile, radii, Skeleton, spacing, Text } from '@/design-system';
 import type { Membership } from '@/services/api/endpoints/api.schemas';
 
 import { useTimeline } from '../../hooks/useTimeline';
@@ -29,9 +29,12 @@ export function CommentTimeline({ threadId, members }: CommentTimelineProps) {
             ),
           )}
           {comments.length === 0 && (
-            <Text variant="smallBody" tone="secondary" align="center" style={styles.empty}>
-              {t('comments.empty')}
-            </Text>
+            <View style={styles.empty}>
+              <IconTile icon="message-square" tint="orange" size={48} />
+              <Text variant="smallBody" tone="secondary" align="center">
+                {t('comments.empty')}
+              </Text>
+            </View>
           )}
         </View>
       )}
@@ -41,5 +44,5 @@ export function CommentTimeline({ threadId, members }: CommentTimelineProps) {
 
 const styles = StyleSheet.create({
   timeline: { gap: spacing.md, paddingTop: spacing.xs },
-  empty: { paddingVertical: spacing.xxl },
+  empty: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xl },
 });
