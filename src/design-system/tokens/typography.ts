@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import type { FontName } from './fonts';
 
@@ -8,7 +8,7 @@ interface VariantStyle extends TextStyle {
   lineHeight: number;
 }
 
-export const typography = {
+export const typography = StyleSheet.create({
   wordmark: { fontFamily: 'CrimsonPro_700Bold', fontSize: 64, lineHeight: 68, letterSpacing: -3 },
   display: { fontFamily: 'Inter_700Bold', fontSize: 26, lineHeight: 32, letterSpacing: -0.8 },
   headline: { fontFamily: 'Inter_600SemiBold', fontSize: 22, lineHeight: 28, letterSpacing: -0.6 },
@@ -43,7 +43,7 @@ export const typography = {
   bodyStrong: { fontFamily: 'Nunito_600SemiBold', fontSize: 16, lineHeight: 24 },
   smallBody: { fontFamily: 'Nunito_400Regular', fontSize: 14, lineHeight: 21 },
   button: { fontFamily: 'Nunito_700Bold', fontSize: 15, lineHeight: 20 },
-} as const satisfies Record<string, VariantStyle>;
+} as const satisfies Record<string, VariantStyle>);
 
 export type TextVariant = keyof typeof typography;
 
