@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 
+import { durations } from '@/design-system';
 import { useUpdateThread } from '@/hooks/useUpdateThread';
 import type { Thread } from '@/services/api/endpoints/api.schemas';
 
@@ -17,6 +18,9 @@ export function useMarkRead(thread: Thread, hasMessages: boolean): void {
   });
 
   useEffect(() => {
-    if (isDisplayed) markRead();
+    if (!isDisplayed) return;
+    // The update renders this screen and the lists again, so it waits until the screen has opened.
+    const timeoutId = setTimeout(() => markRead(), durations.push);
+    return () => clearTimeout(timeoutId);
   }, [isDisplayed, thread.lastMessageId]);
 }
