@@ -1,19 +1,15 @@
-import { useMutationState } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useMemo, useSyncExternalStore } from 'react';
 
 import type { Thread } from '@/services/api/endpoints/api.schemas';
-import {
-  applyThreadUpdate,
-  UPDATE_THREAD_MUTATION_KEY,
-  type ThreadChange,
-} from '@/services/threads/threadMutation';
+import { createPendingChangeStore } from '@/services/threads/pendingChangeStore';
+import { applyThreadUpdate, type ThreadChange } from '@/services/threads/threadMutation';
 
 /** The changes that the server has not confirmed yet, oldest first. */
 export function usePendingThreadChanges(): ThreadChange[] {
-  return useMutationState({
-    filters: { mutationKey: UPDATE_THREAD_MUTATION_KEY, status: 'pending' },
-    select: (mutation) => mutation.state.variables as ThreadChange,
-  });
+  const mutationCache = useQueryClient().getMutationCache();
+  const store = useMemo(() => createPendingChangeStore(mutationCache), [mutationCache]);
+  return useSyncExternalStore(store.subscribe, store.getChanges);
 }
 
 /** Returns `thread` with its pending changes applied. */

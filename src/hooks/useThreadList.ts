@@ -17,19 +17,21 @@ export function useOptimisticThreads(
   const changes = usePendingThreadChanges();
   const context = useFilterContext();
 
-  return useMemo(() => {
+  const changedPages = useMemo(() => {
     if (!pages) return undefined;
-    const changedPages = changes.reduce((current, { thread, update }) => {
+    return changes.reduce((current, { thread, update }) => {
       const changedThread = applyThreadUpdate(findThread(current, thread.id) ?? thread, update);
       return reconcileThread(current, changedThread, filter, context);
     }, pages);
-    return flattenPages(changedPages);
   }, [pages, changes, filter, context]);
+
+  // Memoized separately, so that a change to a thread of another list keeps the array's identity.
+  return useMemo(() => changedPages && flattenPages(changedPages), [changedPages]);
 }
 
 type ThreadListOptions = Pick<
   ReturnType<typeof getThreadListOptions>,
-  'enabled' | 'gcTime' | 'placeholderData'
+  'enabled' | 'gcTime' | 'placeholderData' | 'subscribed'
 >;
 
 export type ThreadListResult = ReturnType<typeof useThreadList>;

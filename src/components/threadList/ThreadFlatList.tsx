@@ -1,19 +1,21 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type FlatList, type ListRenderItem } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 
-import { Button, ROW_TRANSITION, spacing, Spinner } from '@/design-system';
+import { Button, spacing, Spinner } from '@/design-system';
+import { useOpenThread } from '@/hooks/useOpenThread';
 import type { ThreadListResult } from '@/hooks/useThreadList';
 import type { Thread, ThreadStatus } from '@/services/api/endpoints/api.schemas';
 
 import { MailRefreshControl } from '../MailRefreshControl';
 import { QueryBoundary } from '../QueryBoundary';
+import { SlidingCell } from './SlidingCell';
 import { ThreadListSkeleton } from './ThreadListSkeleton';
 import { ThreadRow } from './ThreadRow';
 import { useRowDataBuilder } from './useRowDataBuilder';
 import type { ThreadSelection } from './useThreadSelection';
+import { VIRTUALIZATION_PROPS } from './virtualization';
 
 interface ThreadFlatListProps {
   list: ThreadListResult;
@@ -24,17 +26,6 @@ interface ThreadFlatListProps {
   onMove: (threads: Thread[], status: ThreadStatus) => void;
 }
 
-const VIRTUALIZATION_PROPS = {
-  // In rows: about one screen.
-  initialNumToRender: 6,
-  maxToRenderPerBatch: 6,
-  // In screens.
-  windowSize: 5,
-  onEndReachedThreshold: 2,
-  // Cells skip rendering while `renderItem` keeps its identity.
-  strictMode: true,
-};
-
 export function ThreadFlatList({
   list,
   selection: { isSelecting, selectedIds, toggleThread },
@@ -43,38 +34,36 @@ export function ThreadFlatList({
   bottomPadding,
   onMove,
 }: ThreadFlatListProps) {
-  const navigation = useNavigation();
+  const openThread = useOpenThread();
   const buildRowData = useRowDataBuilder();
   const listRef = useRef<FlatList<Thread>>(null);
   const [isSwiping, setIsSwiping] = useState(false);
-  const openThread = useCallback(
-    ({ id }: Thread) => navigation.navigate('Thread', { threadId: id }),
-    [navigation],
-  );
+  // The mode changes the role and gestures of every row but nothing visible, so it renders last.
+  const isSelectionMode = useDeferredValue(isSelecting);
   useScrollToTop(listRef);
 
   const renderRow = useCallback<ListRenderItem<Thread>>(
     ({ item: thread }) => (
       <ThreadRow
         {...buildRowData(thread)}
-        isSelected={isSelecting ? selectedIds.has(thread.id) : undefined}
+        isSelected={selectedIds.has(thread.id)}
+        isSelectionMode={isSelectionMode}
         onOpen={openThread}
         onMove={onMove}
         onToggleSelection={toggleThread}
         onSwipingChange={setIsSwiping}
       />
     ),
-    [buildRowData, isSelecting, onMove, openThread, selectedIds, toggleThread],
+    [buildRowData, isSelectionMode, onMove, openThread, selectedIds, toggleThread],
   );
 
   return (
-    <Animated.FlatList
+    <FlatList
       ref={listRef}
       testID="thread-list"
       data={list.threads}
-      keyExtractor={(thread) => thread.id}
       renderItem={renderRow}
-      itemLayoutAnimation={ROW_TRANSITION}
+      CellRendererComponent={SlidingCell}
       ListHeaderComponent={banners}
       ListEmptyComponent={
         list.threads ? (

@@ -10,8 +10,8 @@ import { ThreadRowContent } from './ThreadRowContent';
 import { describeRow, type ThreadRowData } from './threadRowText';
 
 interface ThreadRowProps extends ThreadRowData {
-  /** Undefined unless the list is in selection mode. */
-  isSelected: boolean | undefined;
+  isSelected: boolean;
+  isSelectionMode: boolean;
   onOpen: (thread: Thread) => void;
   onMove: (threads: Thread[], status: ThreadStatus) => void;
   onToggleSelection: (thread: Thread) => void;
@@ -21,6 +21,7 @@ interface ThreadRowProps extends ThreadRowData {
 /** Every prop is a primitive or has a stable identity, so a change to one thread renders one row. */
 export const ThreadRow = memo(function ThreadRow({
   isSelected,
+  isSelectionMode,
   onOpen,
   onMove,
   onToggleSelection,
@@ -30,10 +31,9 @@ export const ThreadRow = memo(function ThreadRow({
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const { thread } = row;
-  const isSelecting = isSelected !== undefined;
 
   function createSwipeAction(status: ThreadStatus | undefined): SwipeAction | undefined {
-    if (!status || isSelecting) return undefined;
+    if (!status || isSelectionMode) return undefined;
     return {
       ...STATUS_ICONS[status],
       label: t(`inbox.moveTo.${status}`),
@@ -54,16 +54,16 @@ export const ThreadRow = memo(function ThreadRow({
   return (
     <SwipeableRow startAction={startAction} endAction={endAction} onSwipingChange={onSwipingChange}>
       <Pressable
-        role={isSelecting ? 'checkbox' : 'button'}
-        aria-checked={isSelected}
+        role={isSelectionMode ? 'checkbox' : 'button'}
+        aria-checked={isSelectionMode ? isSelected : undefined}
         aria-label={describeRow(t, row)}
         accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
         onAccessibilityAction={runAccessibilityAction}
-        onPress={isSelecting ? selectAction.onTrigger : () => onOpen(thread)}
+        onPress={isSelectionMode ? selectAction.onTrigger : () => onOpen(thread)}
         onLongPress={selectAction.onTrigger}
         style={({ pressed }) => (pressed || isSelected) && styles.highlighted}
       >
-        <ThreadRowContent {...row} isSelected={!!isSelected} />
+        <ThreadRowContent {...row} isSelected={isSelected} />
       </Pressable>
     </SwipeableRow>
   );

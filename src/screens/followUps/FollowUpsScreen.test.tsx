@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subHours } from 'date-fns/subHours';
 
+import { navigationRef } from '@/navigation/navigationRef';
 import type { ThreadDetail } from '@/services/api/endpoints/api.schemas';
+import { queryKeys } from '@/services/query/queryKeys';
 
 import { buildSuggestion, buildThread, THREAD_ID } from '@test/builders';
 import { pressButton } from '@test/controls';
@@ -59,6 +61,31 @@ test("a group's count covers every page", async () => {
   );
 
   expect(await screen.findByText('Awaiting their reply · 51')).toBeOnTheScreen();
+});
+
+describe('behind another screen', () => {
+  async function invalidateHiddenLists() {
+    const { api, queryClient } = await renderFollowUps();
+    fireEvent.press(await screen.findByText(QUESTION));
+    const initialRequestCount = api.getRequests('GET /threads').length;
+    api.data.threads = [];
+    await act(() => queryClient.invalidateQueries({ queryKey: queryKeys.threadLists }));
+    return { api, initialRequestCount };
+  }
+
+  test('the lists are not refetched', async () => {
+    const { api, initialRequestCount } = await invalidateHiddenLists();
+
+    expect(api.getRequests('GET /threads')).toHaveLength(initialRequestCount);
+  });
+
+  test('a change shows when the screen returns', async () => {
+    await invalidateHiddenLists();
+
+    act(() => navigationRef.goBack());
+
+    expect(await screen.findByRole('button', { name: 'Go to Inbox' })).toBeOnTheScreen();
+  });
 });
 
 test('a long first group expands on request', async () => {

@@ -1,20 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ThreadListTemplate } from '@/components/threadList/ThreadListTemplate';
-import { FloatingActionBar, useBackHandler } from '@/design-system';
+import { useBackHandler } from '@/design-system';
 import { useThreadList } from '@/hooks/useThreadList';
 
 import { FilterButton } from './components/FilterButton';
+import { InboxActionBar } from './components/InboxActionBar';
 import { InboxBanners } from './components/InboxBanners';
 import { InboxEmptyState } from './components/InboxEmptyState';
 import { InboxTabs } from './components/InboxTabs';
 import { TabPrefetcher } from './components/TabPrefetcher';
 import { useInboxFilter } from './hooks/useInboxFilter';
 
+/** Renders for each change to its threads, so the parts around the list are memoized. */
 export function InboxScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const filter = useInboxFilter();
   const list = useThreadList(filter.listParams);
   const isInboxView = filter.view === 'inbox';
@@ -32,22 +32,7 @@ export function InboxScreen() {
         gradient={isInboxView && !filter.isNarrowed && list.threads?.length === 0}
         banners={<InboxBanners />}
         emptyState={<InboxEmptyState filter={filter} />}
-        floatingBar={
-          <FloatingActionBar
-            actions={[
-              {
-                icon: 'search',
-                label: t('search.title'),
-                onPress: () => navigation.navigate('Search'),
-              },
-              {
-                icon: 'edit-3',
-                label: t('inbox.compose'),
-                onPress: () => navigation.navigate('Composer', { mode: 'new' }),
-              },
-            ]}
-          />
-        }
+        floatingBar={<InboxActionBar />}
       />
       {filter.tabs.map((tab) => (
         <TabPrefetcher key={tab} tab={tab} />

@@ -125,6 +125,15 @@ test('returning to the top drops all but the first two pages', async () => {
 });
 
 describe('moving a thread', () => {
+  test('an archived thread leaves the list in the same render as the action', async () => {
+    await renderList();
+    const row = await findRow();
+
+    fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'Archive' } });
+
+    expect(row).not.toBeOnTheScreen();
+  });
+
   test('Undo returns an archived thread to the list', async () => {
     const { api } = await renderList();
     await runRowAction('Archive');

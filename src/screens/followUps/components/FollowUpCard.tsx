@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -18,27 +19,30 @@ import type { Thread } from '@/services/api/endpoints/api.schemas';
 import type { AwaitingState } from '@/services/threads/threadCounts';
 import { getWaitingSince } from '@/utils/getWaitingSince';
 
+export interface FollowUpSheet {
+  kind: 'draft' | 'snooze';
+  thread: Thread;
+}
+
 interface FollowUpCardProps {
   thread: Thread;
   state: AwaitingState;
   isAiAvailable: boolean;
-  onOpen: () => void;
-  onDraft: () => void;
-  onSnooze: () => void;
-  onComplete: () => void;
+  onOpen: (thread: Thread) => void;
+  onOpenSheet: (sheet: FollowUpSheet) => void;
+  onComplete: (thread: Thread) => void;
 }
 
 const AVATAR_SIZE = 36;
 // On a narrower screen, the buttons also use the space below the avatar.
 const MIN_INDENTED_WIDTH = 375;
 
-export function FollowUpCard({
+export const FollowUpCard = memo(function FollowUpCard({
   thread,
   state,
   isAiAvailable,
   onOpen,
-  onDraft,
-  onSnooze,
+  onOpenSheet,
   onComplete,
 }: FollowUpCardProps) {
   const { t } = useTranslation();
@@ -47,7 +51,11 @@ export function FollowUpCard({
 
   return (
     <Card role="group" aria-label={subject} style={styles.card}>
-      <PressableScale pressScale={pressScales.row} onPress={onOpen} style={styles.summary}>
+      <PressableScale
+        pressScale={pressScales.row}
+        onPress={() => onOpen(thread)}
+        style={styles.summary}
+      >
         <Avatar {...thread.correspondent} size={AVATAR_SIZE} />
         <View style={styles.flexible}>
           <View style={styles.nameLine}>
@@ -68,7 +76,7 @@ export function FollowUpCard({
           icon={isAiAvailable ? 'zap' : 'zap-off'}
           label={t(`followUps.draft.${state}`)}
           disabled={!isAiAvailable}
-          onPress={onDraft}
+          onPress={() => onOpenSheet({ kind: 'draft', thread })}
           style={styles.draftButton}
         />
         <IconButton
@@ -76,19 +84,19 @@ export function FollowUpCard({
           variant="secondary"
           icon="clock"
           label={t('inbox.moveTo.snoozed')}
-          onPress={onSnooze}
+          onPress={() => onOpenSheet({ kind: 'snooze', thread })}
         />
         <IconButton
           compact
           variant="secondary"
           icon="check"
           label={t('followUps.markDone')}
-          onPress={onComplete}
+          onPress={() => onComplete(thread)}
         />
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUndoableUpdate } from '@/hooks/useUndoableUpdate';
@@ -10,14 +11,17 @@ export function useFollowUpActions() {
   const formatters = useFormatters();
   const applyUndoableUpdate = useUndoableUpdate();
 
-  function completeFollowUp(thread: Thread) {
-    applyUndoableUpdate({
-      threads: [thread],
-      update: { followUpState: 'done' },
-      getInverseUpdate: ({ followUpState }) => ({ followUpState }),
-      message: t('followUps.markedDone'),
-    });
-  }
+  const completeFollowUp = useCallback(
+    (thread: Thread) => {
+      applyUndoableUpdate({
+        threads: [thread],
+        update: { followUpState: 'done' },
+        getInverseUpdate: ({ followUpState }) => ({ followUpState }),
+        message: t('followUps.markedDone'),
+      });
+    },
+    [applyUndoableUpdate, t],
+  );
 
   function snoozeFollowUp(thread: Thread, time: Date) {
     applyUndoableUpdate({

@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { useThreadList } from '@/hooks/useThreadList';
 import type { Thread } from '@/services/api/endpoints/api.schemas';
@@ -19,7 +20,13 @@ function compareLongestWaitFirst(first: Thread, second: Thread): number {
 }
 
 function useFollowUpGroup(state: AwaitingState) {
-  const { query, threads } = useThreadList(useMemo(() => ({ followUpState: state }), [state]));
+  const filter = useMemo(() => ({ followUpState: state }), [state]);
+  // A refetch requests every page, so behind another screen it waits until this one returns.
+  const { query, threads } = useThreadList(filter, { subscribed: useIsFocused() });
+  const sortedThreads = useMemo(
+    () => [...(threads ?? [])].sort(compareLongestWaitFirst),
+    [threads],
+  );
   const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = query;
 
   // The server lists the newest first, so the longest wait is on the last page.
@@ -27,7 +34,7 @@ function useFollowUpGroup(state: AwaitingState) {
     if (data && hasNextPage && fetchStatus === 'idle' && !isError) void fetchNextPage();
   }, [data, hasNextPage, fetchStatus, isError, fetchNextPage]);
 
-  return { state, query, threads: [...(threads ?? [])].sort(compareLongestWaitFirst) };
+  return { state, query, threads: sortedThreads };
 }
 
 function buildItems(
@@ -53,12 +60,16 @@ export function useFollowUps() {
   const first = useFollowUpGroup('awaitingMe');
   const second = useFollowUpGroup('awaitingThem');
   const [isExpanded, setIsExpanded] = useState(false);
+  const expandFirstGroup = useCallback(() => setIsExpanded(true), []);
   const { query } = first.query.data ? second : first;
   const isCollapsed = !isExpanded && second.threads.length > 0;
 
-  const items = [
-    ...buildItems(first.state, first.threads, isCollapsed ? COLLAPSED_CARD_COUNT : Infinity),
-    ...buildItems(second.state, second.threads),
-  ];
-  return { query, items: query.data ? items : [], expandFirstGroup: () => setIsExpanded(true) };
+  const items = useMemo(
+    () => [
+      ...buildItems(first.state, first.threads, isCollapsed ? COLLAPSED_CARD_COUNT : Infinity),
+      ...buildItems(second.state, second.threads),
+    ],
+    [first.state, first.threads, second.state, second.threads, isCollapsed],
+  );
+  return { query, items: query.data ? items : [], expandFirstGroup };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, maxFontScales } from '@/design-system';
@@ -6,7 +6,7 @@ import { Button, maxFontScales } from '@/design-system';
 import type { InboxFilter } from '../hooks/useInboxFilter';
 import { FilterSheet } from './FilterSheet';
 
-export function FilterButton({ filter }: { filter: InboxFilter }) {
+export const FilterButton = memo(function FilterButton({ filter }: { filter: InboxFilter }) {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { mailbox, category, isNarrowed } = filter;
@@ -34,4 +34,4 @@ export function FilterButton({ filter }: { filter: InboxFilter }) {
       />
     </>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/ConnectionBanner';
@@ -14,7 +15,7 @@ import { isFirstSyncRunning, SyncProgressBanner } from './SyncProgressBanner';
 
 const MAX_CACHE_AGE_MINUTES = 30;
 
-export function InboxBanners() {
+export const InboxBanners = memo(function InboxBanners() {
   const { data: mailboxes = [], dataUpdatedAt, isFetching } = useMailboxes();
   const isOnline = useConnectionStatus() === 'online';
   const isCacheOld = differenceInMinutes(useCurrentTime(), dataUpdatedAt) > MAX_CACHE_AGE_MINUTES;
@@ -38,7 +39,7 @@ export function InboxBanners() {
       {isOnline && <NotificationPrompt />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   banners: { gap: spacing.sm, paddingHorizontal: spacing.gutter },

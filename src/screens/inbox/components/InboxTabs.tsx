@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabStrip } from '@/design-system';
@@ -6,7 +7,7 @@ import { useFormatters } from '@/i18n/useFormatters';
 
 import type { InboxFilter } from '../hooks/useInboxFilter';
 
-export function InboxTabs({ filter }: { filter: InboxFilter }) {
+export const InboxTabs = memo(function InboxTabs({ filter }: { filter: InboxFilter }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const counts = useThreadCounts({ mailboxId: filter.mailbox?.id, category: filter.category });
@@ -27,4 +28,4 @@ export function InboxTabs({ filter }: { filter: InboxFilter }) {
   return (
     <TabStrip tabs={tabs} value={filter.tab} onChange={(tab) => filter.updateFilter({ tab })} />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 
 import { useDevice } from '@/contexts/DeviceContext';
 import { useConnectionStatus } from '@/hooks/useConnectionStatus';
@@ -12,7 +12,7 @@ const PREFETCHED_THREAD_COUNT = 25;
 const PREFETCH_DELAY_MS = 500;
 
 /** Keeps the list of `tab` current and stores its newest threads, so that both open offline. */
-export function TabPrefetcher({ tab }: { tab: ThreadTab }) {
+export const TabPrefetcher = memo(function TabPrefetcher({ tab }: { tab: ThreadTab }) {
   const queryClient = useQueryClient();
   const { fileStore } = useDevice();
   const isOnline = useConnectionStatus() === 'online';
@@ -42,4 +42,4 @@ export function TabPrefetcher({ tab }: { tab: ThreadTab }) {
   }, [isOnline, firstPage, queryClient, fileStore]);
 
   return null;
-}
+});

@@ -40,15 +40,18 @@ export function useInboxFilter() {
     [view, tab, mailboxId, category],
   );
 
-  return {
-    view,
-    tab,
-    tabs,
-    mailbox,
-    category,
-    listParams,
-    isNarrowed: !!mailbox || !!category,
-    updateFilter: (change: Partial<InboxSelection>) =>
-      setSelection((current) => ({ ...current, ...change })),
-  };
+  return useMemo(
+    () => ({
+      view,
+      tab,
+      tabs,
+      mailbox,
+      category,
+      listParams,
+      isNarrowed: !!mailbox || !!category,
+      updateFilter: (change: Partial<InboxSelection>) =>
+        setSelection((current) => ({ ...current, ...change })),
+    }),
+    [view, tab, tabs, mailbox, category, listParams],
+  );
 }
