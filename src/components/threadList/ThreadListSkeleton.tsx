@@ -1,17 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, Skeleton, spacing } from '@/design-system';
+import { radii, Skeleton, SkeletonGroup, spacing } from '@/design-system';
 
 import { ROW_AVATAR_SIZE } from './ThreadRowContent';
 
 const SUBJECT_WIDTHS = ['72%', '58%', '80%', '50%', '66%', '76%'] as const;
 
 export function ThreadListSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
+    <SkeletonGroup>
       {SUBJECT_WIDTHS.map((subjectWidth) => (
         <View key={subjectWidth} style={styles.row}>
           <Skeleton width={ROW_AVATAR_SIZE} height={ROW_AVATAR_SIZE} radius={radii.pill} />
@@ -23,7 +20,7 @@ export function ThreadListSkeleton() {
           </View>
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

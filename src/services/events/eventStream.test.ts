@@ -27,7 +27,7 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-it('sends the token in the first frame and not in the URL', () => {
+test('sends the token in the first frame and not in the URL', () => {
   openStream();
   const socket = FakeEventSocket.getLatest();
 
@@ -37,7 +37,7 @@ it('sends the token in the first frame and not in the URL', () => {
   expect(socket.sentFrames).toEqual(['{"token":"secret"}']);
 });
 
-it('doubles the reconnect delay up to a limit', () => {
+test('doubles the reconnect delay up to a limit', () => {
   openStream();
 
   const delays = Array.from({ length: 7 }, measureReconnectDelay);
@@ -45,7 +45,7 @@ it('doubles the reconnect delay up to a limit', () => {
   expect(delays).toEqual([500, 1_000, 2_000, 4_000, 8_000, 15_000, 15_000]);
 });
 
-it('resets the reconnect delay once the server is ready', () => {
+test('resets the reconnect delay once the server is ready', () => {
   openStream();
   const firstDelay = measureReconnectDelay();
 
@@ -54,7 +54,7 @@ it('resets the reconnect delay once the server is ready', () => {
   expect(measureReconnectDelay()).toBe(firstDelay);
 });
 
-it('reports a revoked session instead of reconnecting', () => {
+test('reports a revoked session instead of reconnecting', () => {
   const { onUnauthorized } = openStream();
 
   FakeEventSocket.getLatest().close(4401);
@@ -64,7 +64,7 @@ it('reports a revoked session instead of reconnecting', () => {
   expect(FakeEventSocket.instances).toHaveLength(1);
 });
 
-it('cancels a pending reconnect when closed', () => {
+test('cancels a pending reconnect when closed', () => {
   const { stream } = openStream();
   FakeEventSocket.getLatest().close(ABNORMAL_CLOSE_CODE);
 
@@ -74,7 +74,7 @@ it('cancels a pending reconnect when closed', () => {
   expect(FakeEventSocket.instances).toHaveLength(1);
 });
 
-it('keeps one connection open after a forced reconnect', () => {
+test('keeps one connection open after a forced reconnect', () => {
   const { stream } = openStream();
 
   stream.reconnect();

@@ -19,7 +19,7 @@ function createFixture() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('refetches only the threads that an event names', async () => {
+test('refetches only the threads that an event names', async () => {
   const { observeQuery, handleEvent } = createFixture();
   const fetchNamedThread = observeQuery(queryKeys.thread('named'));
   const fetchOtherThread = observeQuery(queryKeys.thread('other'));
@@ -31,7 +31,7 @@ it('refetches only the threads that an event names', async () => {
   expect(fetchOtherThread).not.toHaveBeenCalled();
 });
 
-it('refetches at the start and at the end of a burst of events', async () => {
+test('refetches at the start and at the end of a burst of events', async () => {
   const { observeQuery, handleEvent } = createFixture();
   const fetchList = observeQuery(queryKeys.threadList({}));
 
@@ -44,7 +44,7 @@ it('refetches at the start and at the end of a burst of events', async () => {
   expect(fetchList).toHaveBeenCalledTimes(2);
 });
 
-it('fetches again when an event arrives during the first load', async () => {
+test('fetches again when an event arrives during the first load', async () => {
   const { queryClient, handleEvent } = createFixture();
   const queryFn = jest
     .fn(async () => 'current')
@@ -57,7 +57,7 @@ it('fetches again when an event arrives during the first load', async () => {
   expect(queryClient.getQueryData(queryKeys.mailboxes)).toBe('current');
 });
 
-it.each<[QueryKey]>([
+test.each<[QueryKey]>([
   [queryKeys.currentUser],
   [queryKeys.mailboxes],
   [queryKeys.teams],
@@ -74,7 +74,7 @@ it.each<[QueryKey]>([
   expect(fetchQuery).toHaveBeenCalledTimes(1);
 });
 
-it('does not repeat a model call after a reconnect', async () => {
+test('does not repeat a model call after a reconnect', async () => {
   const { observeQuery, handleEvent } = createFixture();
   const fetchSuggestions = observeQuery(queryKeys.suggestions('thread', ''));
 

@@ -34,7 +34,7 @@ function createOverfilledClient(): QueryClient {
   return queryClient;
 }
 
-it('restores the first two pages of a thread list', async () => {
+test('restores the first two pages of a thread list', async () => {
   const queryClient = createTestQueryClient();
   const page = [buildThread()];
   queryClient.setQueryData(INBOX_KEY, buildThreadPages(page, page, page));
@@ -44,7 +44,7 @@ it('restores the first two pages of a thread list', async () => {
   expect(restoredClient.getQueryData(INBOX_KEY)).toEqual(buildThreadPages(page, page));
 });
 
-it('restores a list whose last refetch failed', async () => {
+test('restores a list whose last refetch failed', async () => {
   const queryClient = createTestQueryClient();
   const pages = buildThreadPages([buildThread()]);
   queryClient.setQueryData(INBOX_KEY, pages);
@@ -56,7 +56,7 @@ it('restores a list whose last refetch failed', async () => {
   expect(restoredClient.getQueryState(INBOX_KEY)).toMatchObject({ status: 'success', data: pages });
 });
 
-it('stores neither searches nor thread bodies', async () => {
+test('stores neither searches nor thread bodies', async () => {
   const queryClient = createTestQueryClient();
   queryClient.setQueryData(queryKeys.threadList({ query: 'quote' }), buildThreadPages([]));
   queryClient.setQueryData(queryKeys.thread(THREAD_ID), buildThread());
@@ -66,7 +66,7 @@ it('stores neither searches nor thread bodies', async () => {
   expect(restoredClient.getQueryCache().getAll()).toEqual([]);
 });
 
-it("stays below Android's entry limit with three-byte characters", async () => {
+test("stays below Android's entry limit with three-byte characters", async () => {
   await restartClient(createOverfilledClient());
 
   const byteCount = Buffer.byteLength((await AsyncStorage.getItem('queryCache')) ?? '');
@@ -75,7 +75,7 @@ it("stays below Android's entry limit with three-byte characters", async () => {
   expect(byteCount).toBeLessThan(ANDROID_ENTRY_BYTE_LIMIT);
 });
 
-it('keeps the user when the cache is full', async () => {
+test('keeps the user when the cache is full', async () => {
   const queryClient = createOverfilledClient();
   const user = buildUser({ toneProfile: 'x'.repeat(60_000) });
   queryClient.setQueryData(queryKeys.currentUser, user);
@@ -85,7 +85,7 @@ it('keeps the user when the cache is full', async () => {
   expect(restoredClient.getQueryData(queryKeys.currentUser)).toEqual(user);
 });
 
-it('sends a change made offline after a restart', async () => {
+test('sends a change made offline after a restart', async () => {
   const api = startApiServer();
   const queryClient = createTestQueryClient();
   const options = { mutationKey: UPDATE_USER_MUTATION_KEY };
@@ -99,7 +99,7 @@ it('sends a change made offline after a restart', async () => {
   expect(api.getRequestBodies('PATCH /me')).toEqual([{ locale: 'de' }]);
 });
 
-it('does not store the password of a connection test in flight', async () => {
+test('does not store the password of a connection test in flight', async () => {
   const queryClient = createTestQueryClient();
   const mutationFn = (_settings: { password: string }) => new Promise(() => {});
   void new MutationObserver(queryClient, { mutationFn }).mutate({ password: 'imap-secret' });

@@ -6,7 +6,7 @@ import {
 } from '../api/endpoints/api.schemas';
 import { matchesFilter, type FilterContext } from './threadFilter';
 
-export const AWAITING_STATES = ['awaitingMe', 'awaitingThem'] as const;
+const AWAITING_STATES = ['awaitingMe', 'awaitingThem'] as const;
 
 export type AwaitingState = (typeof AWAITING_STATES)[number];
 

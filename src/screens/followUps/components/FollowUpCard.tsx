@@ -35,7 +35,7 @@ interface FollowUpCardProps {
 
 const AVATAR_SIZE = 36;
 // On a narrower screen, the buttons also use the space below the avatar.
-const MIN_INDENTED_WIDTH = 375;
+const MIN_INDENTED_WIDTH = 390;
 
 export const FollowUpCard = memo(function FollowUpCard({
   thread,

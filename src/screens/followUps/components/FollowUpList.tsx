@@ -7,7 +7,7 @@ import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { MailRefreshControl } from '@/components/MailRefreshControl';
 import { VIRTUALIZATION_PROPS } from '@/components/threadList/virtualization';
 import { Button, ROW_TRANSITION, SectionHeader, spacing } from '@/design-system';
-import { useConnectionStatus } from '@/hooks/useConnectionStatus';
+import { useIsConnected } from '@/hooks/useConnectionStatus';
 import { useOpenThread } from '@/hooks/useOpenThread';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { Thread } from '@/services/api/endpoints/api.schemas';
@@ -34,7 +34,7 @@ export const FollowUpList = memo(function FollowUpList({
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const openThread = useOpenThread();
-  const isOnline = useConnectionStatus() === 'online';
+  const isConnected = useIsConnected();
 
   function renderItem(item: FollowUpItem) {
     switch (item.kind) {
@@ -59,7 +59,7 @@ export const FollowUpList = memo(function FollowUpList({
           <FollowUpCard
             thread={item.thread}
             state={item.state}
-            isAiAvailable={isOnline}
+            isAiAvailable={isConnected}
             onOpen={openThread}
             onOpenSheet={onOpenSheet}
             onComplete={onComplete}

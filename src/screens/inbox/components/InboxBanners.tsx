@@ -7,7 +7,7 @@ import { MailboxAlert } from '@/components/MailboxAlert';
 import { NotificationPrompt } from '@/components/NotificationPrompt';
 import { OutboxBanner } from '@/components/OutboxBanner';
 import { spacing } from '@/design-system';
-import { useConnectionStatus } from '@/hooks/useConnectionStatus';
+import { useIsConnected } from '@/hooks/useConnectionStatus';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useMailboxes } from '@/hooks/useMailboxes';
 
@@ -17,10 +17,10 @@ const MAX_CACHE_AGE_MINUTES = 30;
 
 export const InboxBanners = memo(function InboxBanners() {
   const { data: mailboxes = [], dataUpdatedAt, isFetching } = useMailboxes();
-  const isOnline = useConnectionStatus() === 'online';
+  const isConnected = useIsConnected();
   const isCacheOld = differenceInMinutes(useCurrentTime(), dataUpdatedAt) > MAX_CACHE_AGE_MINUTES;
   // In an old cache, as after a night in the background, every mailbox looks stale.
-  const showsSyncStates = isOnline && !(isCacheOld && isFetching);
+  const showsSyncStates = isConnected && !(isCacheOld && isFetching);
 
   return (
     <View style={styles.banners}>
@@ -36,7 +36,7 @@ export const InboxBanners = memo(function InboxBanners() {
             <MailboxAlert key={mailbox.id} mailbox={mailbox} showLabel />
           ),
         )}
-      {isOnline && <NotificationPrompt />}
+      {isConnected && <NotificationPrompt />}
     </View>
   );
 });

@@ -2,7 +2,7 @@ import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { memo, useEffect, useRef } from 'react';
 
 import { useDevice } from '@/contexts/DeviceContext';
-import { useConnectionStatus } from '@/hooks/useConnectionStatus';
+import { useIsConnected } from '@/hooks/useConnectionStatus';
 import type { Thread, ThreadTab } from '@/services/api/endpoints/api.schemas';
 import { getThreadListOptions } from '@/services/threads/threadListQuery';
 import { prefetchThread } from '@/services/threads/threadQuery';
@@ -15,13 +15,13 @@ const PREFETCH_DELAY_MS = 500;
 export const TabPrefetcher = memo(function TabPrefetcher({ tab }: { tab: ThreadTab }) {
   const queryClient = useQueryClient();
   const { fileStore } = useDevice();
-  const isOnline = useConnectionStatus() === 'online';
+  const isConnected = useIsConnected();
   const firstPage = useInfiniteQuery(getThreadListOptions({ tab })).data?.pages[0];
   // An unchanged thread keeps its identity, so a list update does not check its file again.
   const handledThreads = useRef(new WeakSet<Thread>());
 
   useEffect(() => {
-    if (!isOnline || !firstPage) return;
+    if (!isConnected || !firstPage) return;
     let isCancelled = false;
 
     async function prefetchThreads(threads: Thread[]) {
@@ -39,7 +39,7 @@ export const TabPrefetcher = memo(function TabPrefetcher({ tab }: { tab: ThreadT
       isCancelled = true;
       clearTimeout(timeoutId);
     };
-  }, [isOnline, firstPage, queryClient, fileStore]);
+  }, [isConnected, firstPage, queryClient, fileStore]);
 
   return null;
 });
