@@ -1,17 +1,24 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import type { ComposerParams } from '@/navigation/routes';
 import { startApiServer } from '@test/apiServer';
 import { buildMailbox, buildUser, THREAD_ID } from '@test/builders';
 import { renderComposer } from '@test/composer';
 import { fillField, pressButton, selectOption } from '@test/controls';
 import { createExternalFile, readStoredDrafts } from '@test/drafts';
-import { getCurrentRoute, renderScreen } from '@test/render';
+import { getCurrentRoute, renderScreen, type RenderOptions } from '@test/render';
 
 import { ComposerScreen } from './ComposerScreen';
 
 const PRIYA = { name: 'Priya Nair', address: 'priya@example.org' };
 const TO_PRIYA = { mode: 'new' as const, to: [PRIYA] };
 const HOME_MAILBOX = buildMailbox({ id: 'home', address: 'home@example.com', signature: 'M.' });
+
+async function renderWithSubject(params: ComposerParams, options?: RenderOptions) {
+  const context = await renderComposer(params, options);
+  await fillField('Subject', 'Quote');
+  return context;
+}
 
 describe('opening', () => {
   test('uses the default mailbox and its signature', async () => {
@@ -55,7 +62,7 @@ describe('opening', () => {
 describe('addresses', () => {
   test('an alias can be chosen as the sender', async () => {
     const mailboxes = [buildMailbox({ aliases: ['hello@example.com'] })];
-    await renderComposer(TO_PRIYA, { data: { mailboxes } });
+    await renderWithSubject(TO_PRIYA, { data: { mailboxes } });
 
     await pressButton(/^From/);
     await selectOption(/hello@example.com/);
@@ -84,7 +91,7 @@ describe('addresses', () => {
   });
 
   test('a suggestion from past mail replaces the typed text', async () => {
-    await renderComposer({ mode: 'new' }, { data: { recipients: [PRIYA] } });
+    await renderWithSubject({ mode: 'new' }, { data: { recipients: [PRIYA] } });
 
     await fillField('To', 'pri');
     await pressButton(/Priya Nair/);
@@ -104,7 +111,7 @@ describe('addresses', () => {
   });
 
   test('one that is typed but not yet a chip is sent too', async () => {
-    await renderComposer(TO_PRIYA);
+    await renderWithSubject(TO_PRIYA);
     await pressButton('Cc, Bcc');
 
     for (const text of ['s', 's@ex', 's@ex.org']) await fillField('Bcc', text);
@@ -214,7 +221,7 @@ describe('Send', () => {
   });
 
   test('queues the email and closes the screen', async () => {
-    await renderComposer(TO_PRIYA);
+    await renderWithSubject(TO_PRIYA);
 
     await pressButton('Send');
 
@@ -222,8 +229,18 @@ describe('Send', () => {
     expect(getCurrentRoute().name).toBe('Tabs');
   });
 
+  test('needs a confirmation when the subject is empty', async () => {
+    await renderComposer(TO_PRIYA);
+    await pressButton('Send');
+    await screen.findByText('(No subject)');
+
+    await pressButton('Send anyway');
+
+    expect(await readStoredDrafts()).toMatchObject([{ queuePosition: 1 }]);
+  });
+
   test('is undone by Undo, which reopens the email', async () => {
-    const { device } = await renderComposer(TO_PRIYA);
+    const { device } = await renderWithSubject(TO_PRIYA);
     await act(async () => device.connectivity.setState('offline'));
     await fillField('Message', 'Too hasty');
     await pressButton('Send');
@@ -235,7 +252,7 @@ describe('Send', () => {
   });
 
   test('later hands the chosen time to the server', async () => {
-    const { api } = await renderComposer(TO_PRIYA);
+    const { api } = await renderWithSubject(TO_PRIYA);
 
     await pressButton('Send later');
     await pressButton(/Tomorrow/);

@@ -45,7 +45,8 @@ export function Composer({ draftId, initialContent, onClose }: ComposerProps) {
   const attachments = useAttachmentPicker(form);
   const { changeBody, applySuggestion } = useBodyEditor(form, teamThreadId);
   const warnings = useSendWarnings(content, teamThreadId);
-  const sendFlow = useSendFlow(draftId, form, warnings.length > 0);
+  const isSubjectMissing = !content.subject.trim();
+  const sendFlow = useSendFlow(draftId, form, warnings.length > 0 || isSubjectMissing);
   const [openSheet, setOpenSheet] = useState<'sendLater' | 'suggestions'>();
   const bodyRef = useRef<TextInputHandle>(null);
 
@@ -128,6 +129,7 @@ export function Composer({ draftId, initialContent, onClose }: ComposerProps) {
       <SendWarningsDialog
         visible={sendFlow.isConfirming}
         warnings={warnings}
+        isSubjectMissing={isSubjectMissing}
         onConfirm={sendFlow.confirmSend}
         onClose={sendFlow.cancelSend}
       />

@@ -22,11 +22,17 @@ export function SendWarnings({ warnings }: { warnings: SendWarning[] }) {
 interface SendWarningsDialogProps {
   visible: boolean;
   warnings: SendWarning[];
+  /** Shown only here, because each new email starts without a subject. */
+  isSubjectMissing: boolean;
   onConfirm: () => void;
   onClose: () => void;
 }
 
-export function SendWarningsDialog({ warnings, ...dialogProps }: SendWarningsDialogProps) {
+export function SendWarningsDialog({
+  warnings,
+  isSubjectMissing,
+  ...dialogProps
+}: SendWarningsDialogProps) {
   const { t } = useTranslation();
   return (
     <ConfirmDialog
@@ -36,6 +42,7 @@ export function SendWarningsDialog({ warnings, ...dialogProps }: SendWarningsDia
       confirmLabel={t('drafts.sendAnyway')}
       cancelLabel={t('common.keepEditing')}
     >
+      {isSubjectMissing && <Banner icon="type" title={t('common.noSubject')} />}
       <SendWarnings warnings={warnings} />
     </ConfirmDialog>
   );
