@@ -2,7 +2,15 @@ import { waitFor } from '@testing-library/react-native';
 
 import { queryKeys } from '@/services/query/queryKeys';
 import { prefetchThread } from '@/services/threads/threadQuery';
-import { buildComment, buildMailbox, buildThread, buildThreadPages, TEAM_ID } from '@test/builders';
+import {
+  buildComment,
+  buildDraft,
+  buildMailbox,
+  buildThread,
+  buildThreadPages,
+  TEAM_ID,
+} from '@test/builders';
+import { readStoredDrafts } from '@test/drafts';
 import { emitServerEvent } from '@test/events';
 import { renderAppHook } from '@test/render';
 
@@ -55,4 +63,19 @@ test("deletes the team's thread files and keeps the user's own", async () => {
   await waitFor(() =>
     expect([...device.fileStore.files.keys()]).toEqual([expect.stringContaining(OWN_THREAD.id)]),
   );
+});
+
+test('marks the scheduled email of a removed mailbox as failed', async () => {
+  const drafts = [buildDraft({ sendState: 'queued', sendAt: '2099-06-15T12:00:00Z' })];
+  const { api, queryClient } = await renderAppHook(useMailboxEviction, { data: { drafts } });
+  await waitFor(() => expect(queryClient.getQueryData(queryKeys.mailboxes)).toHaveLength(1));
+  await waitFor(async () =>
+    expect(await readStoredDrafts()).toMatchObject([{ state: 'submitted' }]),
+  );
+
+  api.data.mailboxes = [];
+  api.data.drafts = [];
+  await emitServerEvent({ type: 'mailboxChanged' });
+
+  await waitFor(async () => expect(await readStoredDrafts()).toMatchObject([{ state: 'failed' }]));
 });

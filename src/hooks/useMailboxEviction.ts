@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import { useDevice } from '@/contexts/DeviceContext';
+import { useOutbox } from '@/contexts/OutboxContext';
 import { evictMailboxes } from '@/services/query/evictMailboxes';
 import { retainThreadFiles } from '@/services/threads/threadFiles';
 
@@ -10,6 +11,7 @@ import { mailboxesQueryOptions } from './useMailboxes';
 /** Deletes a mailbox's mail from the device when it is removed or its team is no longer the user's. */
 export function useMailboxEviction(): void {
   const { fileStore } = useDevice();
+  const outbox = useOutbox();
   const queryClient = useQueryClient();
   const { data: mailboxIds } = useQuery({
     ...mailboxesQueryOptions,
@@ -21,7 +23,11 @@ export function useMailboxEviction(): void {
     if (!mailboxIds) return;
     const removedIds = previousIds.current.filter((id) => !mailboxIds.includes(id));
     previousIds.current = mailboxIds;
-    if (removedIds.length > 0) evictMailboxes(queryClient, removedIds);
+    if (removedIds.length > 0) {
+      evictMailboxes(queryClient, removedIds);
+      // The server drops a removed mailbox's scheduled emails without a `draftChanged` event.
+      void outbox.refreshDrafts();
+    }
     void retainThreadFiles(fileStore, mailboxIds);
-  }, [mailboxIds, queryClient, fileStore]);
+  }, [mailboxIds, queryClient, fileStore, outbox]);
 }

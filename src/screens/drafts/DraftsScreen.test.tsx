@@ -64,6 +64,14 @@ test('names a rejected recipient', async () => {
   expect(await screen.findByText('The mail server rejected sam@example.org.')).toBeOnTheScreen();
 });
 
+test('names a removed mailbox as the cause of a failure', async () => {
+  await storeLocalDraft({ state: 'failed', failure: { code: 'notFound' } });
+
+  await renderScreen('Drafts', DraftsScreen, { data: { mailboxes: [] } });
+
+  expect(await screen.findByText('Can’t send from this mailbox')).toBeOnTheScreen();
+});
+
 test('says that an email with an unknown outcome may have been sent', async () => {
   await renderServerDraft({ error: 'mayHaveBeenSent' });
 
