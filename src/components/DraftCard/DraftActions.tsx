@@ -7,6 +7,8 @@ import { Button, ConfirmDialog, IconButton, spacing } from '@/design-system';
 import { useDraftActions } from '@/hooks/useDraftActions';
 import type { LocalDraft, SendFailure } from '@/services/outbox';
 
+import { getDraftStatus } from './draftStatus';
+
 interface DraftActionsProps {
   draft: LocalDraft;
   isThreadVisible: boolean;
@@ -21,6 +23,8 @@ export function DraftActions({ draft, isThreadVisible, onEdit }: DraftActionsPro
   const { threadId } = draft.content;
   const failure = draft.state === 'failed' ? draft.failure : undefined;
   const needsReview = failure?.code === 'alreadyAnswered' && !isThreadVisible;
+  // Editing a scheduled email cancels its schedule, so the button has to say that.
+  const isScheduled = getDraftStatus(draft) === 'scheduled';
 
   function confirmDiscard() {
     setIsConfirming(false);
@@ -41,8 +45,8 @@ export function DraftActions({ draft, isThreadVisible, onEdit }: DraftActionsPro
           <Button
             compact
             variant="secondary"
-            icon="edit-2"
-            label={t('common.edit')}
+            icon={isScheduled ? 'x-circle' : 'edit-2'}
+            label={isScheduled ? t('drafts.cancelSend') : t('common.edit')}
             onPress={onEdit}
           />
         )}

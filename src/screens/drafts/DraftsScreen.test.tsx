@@ -58,6 +58,14 @@ test('shows when a scheduled email leaves', async () => {
   expect(await screen.findByText(/^Will be sent .*2099/)).toBeOnTheScreen();
 });
 
+test('Cancel send reopens a scheduled email in the Composer', async () => {
+  await renderServerDraft({ sendState: 'queued', sendAt: '2099-06-15T12:00:00Z' });
+
+  await pressButton('Cancel send');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Composer'));
+});
+
 test('names a rejected recipient', async () => {
   await renderServerDraft({ error: 'recipientRejected', rejectedRecipients: ['sam@example.org'] });
 
