@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ThreadListTemplate } from '@/components/threadList/ThreadListTemplate';
 import { useBackHandler } from '@/design-system';
+import { useTabReselect } from '@/hooks/useTabReselect';
 import { useThreadList } from '@/hooks/useThreadList';
 
 import { FilterButton } from './components/FilterButton';
@@ -20,6 +21,7 @@ export function InboxScreen() {
   const isInboxView = filter.view === 'inbox';
   const showInboxView = () => filter.updateFilter({ view: 'inbox' });
   useBackHandler(!isInboxView, showInboxView);
+  useTabReselect(showInboxView);
 
   return (
     <>
