@@ -13,7 +13,9 @@ export function renderThreadScreen(options?: RenderOptions) {
 
 /** Renders the screen for one thread and waits until its messages and mailbox have loaded. */
 export async function openThread(thread: Partial<ThreadDetail> = {}, data: Partial<ApiData> = {}) {
-  const context = await renderThreadScreen({ data: { threads: [buildThread(thread)], ...data } });
+  // An unread thread is marked read from a timer, which would update state outside act().
+  const threads = [buildThread({ isRead: true, ...thread })];
+  const context = await renderThreadScreen({ data: { threads, ...data } });
   await screen.findByRole('button', { name: 'Forward' });
   await screen.findByText('Studio');
   return context;

@@ -20,9 +20,10 @@ function compareLongestWaitFirst(first: Thread, second: Thread): number {
 }
 
 function useFollowUpGroup(state: AwaitingState) {
+  const isFocused = useIsFocused();
   const filter = useMemo(() => ({ followUpState: state }), [state]);
   // A refetch requests every page, so behind another screen it waits until this one returns.
-  const { query, threads } = useThreadList(filter, { subscribed: useIsFocused() });
+  const { query, threads } = useThreadList(filter, { subscribed: isFocused });
   const sortedThreads = useMemo(
     () => [...(threads ?? [])].sort(compareLongestWaitFirst),
     [threads],
@@ -31,8 +32,9 @@ function useFollowUpGroup(state: AwaitingState) {
 
   // The server lists the newest first, so the longest wait is on the last page.
   useEffect(() => {
+    if (!isFocused) return;
     if (data && hasNextPage && fetchStatus === 'idle' && !isError) void fetchNextPage();
-  }, [data, hasNextPage, fetchStatus, isError, fetchNextPage]);
+  }, [isFocused, data, hasNextPage, fetchStatus, isError, fetchNextPage]);
 
   return { state, query, threads: sortedThreads };
 }
