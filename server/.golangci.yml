@@ -49,7 +49,10 @@ linters:
             - { pkg: dunlin/server/internal/triage, desc: *sideways }
             - { pkg: dunlin/server/internal/user, desc: *sideways }
         foundation:
-          files: ['${base-path}/internal/{ai,mail,model,platform,search}/**', '!$test']
+          files: ['${base-path}/internal/{ai,i18n,mail,model,platform,search}/**', '!$test']
           deny:
             - { pkg: dunlin/server/internal/credential, desc: &foundation The foundation imports nothing above it. }
+            - { pkg: dunlin/server/internal/followup, desc: *foundation }
             - { pkg: dunlin/server/internal/ingest, desc: *foundation }
+            - { pkg: dunlin/server/internal/input, desc: *foundation }
+            - { pkg: dunlin/server/internal/systemmail, desc: *foundation }

@@ -11,23 +11,23 @@ import (
 )
 
 func TestParseHostAcceptsWhatPeoplePaste(t *testing.T) {
-	for pasted, expected := range map[string]string{
-		" IMAP.Example.com\n":           "imap.example.com",
-		"imaps://imap.example.com:993/": "imap.example.com",
-		"ssl://imap.example.com":        "imap.example.com",
-		"imap.example.com:993":          "imap.example.com",
-		"imap.example.com.":             "imap.example.com",
-		"\u200eimap.example.com\u00a0":  "imap.example.com",
-		"ｉｍａｐ．ｅｘａｍｐｌｅ．ｃｏｍ":              "imap.example.com",
-		"mail.bücher.example":           "mail.xn--bcher-kva.example",
-		"203.0.113.7:993":               "203.0.113.7",
-		"2001:db8::1":                   "2001:db8::1",
-		"[2001:db8::1]:993":             "2001:db8::1",
+	for _, testCase := range []struct{ pasted, expected string }{
+		{" IMAP.Example.com\n", "imap.example.com"},
+		{"imaps://imap.example.com:993/", "imap.example.com"},
+		{"ssl://imap.example.com", "imap.example.com"},
+		{"imap.example.com:993", "imap.example.com"},
+		{"imap.example.com.", "imap.example.com"},
+		{"\u200eimap.example.com\u00a0", "imap.example.com"},
+		{"ｉｍａｐ．ｅｘａｍｐｌｅ．ｃｏｍ", "imap.example.com"},
+		{"mail.bücher.example", "mail.xn--bcher-kva.example"},
+		{"203.0.113.7:993", "203.0.113.7"},
+		{"2001:db8::1", "2001:db8::1"},
+		{"[2001:db8::1]:993", "2001:db8::1"},
 	} {
-		actual, err := parseHost("imapHost", pasted)
+		actual, err := parseHost("imapHost", testCase.pasted)
 
-		require.NoError(t, err, pasted)
-		assert.Equal(t, expected, actual)
+		require.NoError(t, err, testCase.pasted)
+		assert.Equal(t, testCase.expected, actual)
 	}
 }
 

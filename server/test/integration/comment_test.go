@@ -35,18 +35,22 @@ func TestCommentReachesTeammateLive(t *testing.T) {
 	assert.Equal(t, "Mara", comments[0].Author.DisplayName)
 }
 
-func TestCommentLength(t *testing.T) {
+func TestCommentHasOneTo2000Characters(t *testing.T) {
 	t.Parallel()
 	team := harness.Start(t).CreateTeam()
-	expectedStatuses := map[string]int{
-		" \n":                     http.StatusBadRequest,
-		"k":                       http.StatusOK,
-		strings.Repeat("🙂", 2000): http.StatusOK,
-		strings.Repeat("a", 2001): http.StatusBadRequest,
-	}
-	for text, expected := range expectedStatuses {
-		actual := team.Admin.Send(http.MethodPost, team.GetThreadPath("/comments"), api.CommentInput{Text: text}).Status
-		assert.Equal(t, expected, actual, "text of %d bytes", len(text))
+
+	for _, testCase := range []struct {
+		text           string
+		expectedStatus int
+	}{
+		{" \n", http.StatusBadRequest},
+		{"k", http.StatusOK},
+		{strings.Repeat("🙂", 2000), http.StatusOK},
+		{strings.Repeat("a", 2001), http.StatusBadRequest},
+	} {
+		response := team.Admin.Send(http.MethodPost, team.GetThreadPath("/comments"), api.CommentInput{Text: testCase.text})
+
+		assert.Equal(t, testCase.expectedStatus, response.Status, "text of %d bytes", len(testCase.text))
 	}
 }
 

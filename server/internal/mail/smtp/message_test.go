@@ -101,7 +101,9 @@ func TestLongestFileNameIsSplitIntoContinuations(t *testing.T) {
 
 	raw := encodeMessage(t, message)
 
-	partHeader := readHeader(t, raw[bytes.Index(raw, []byte("Content-Disposition")):])
+	fieldIndex := bytes.Index(raw, []byte("Content-Disposition"))
+	require.Positive(t, fieldIndex)
+	partHeader := readHeader(t, raw[fieldIndex:])
 	_, parameters, err := stdmime.ParseMediaType(partHeader.Get("Content-Disposition"))
 	require.NoError(t, err)
 	assert.Equal(t, message.Attachments[0].Name, parameters["filename"])
