@@ -35,7 +35,8 @@ func (scorer evaluator) scoreExamples(ctx context.Context, examples []example) (
 				scores.recordResult(expected, actual)
 				return nil
 			}
-			scores.failedCount, scores.lastFailure = scores.failedCount+1, err
+			scores.failedCount++
+			scores.lastFailure = err
 			if scores.requestAccuracy.totalCount == 0 && scores.failedCount == min(maxInitialFailureCount, len(examples)) {
 				return fmt.Errorf("the first %d model calls failed: %w", scores.failedCount, err)
 			}

@@ -55,13 +55,13 @@ func (client *Client) buildRequestBody(task prompt, input any) (string, error) {
 		body["reasoning_effort"] = client.config.ReasoningEffort
 	}
 	switch client.config.ResponseFormat {
-	case ResponseFormatJSONSchema:
+	case responseFormatJSONSchema:
 		body["response_format"] = map[string]any{
-			"type":        ResponseFormatJSONSchema,
+			"type":        responseFormatJSONSchema,
 			"json_schema": map[string]any{"name": task.name, "strict": true, "schema": json.RawMessage(task.schema)},
 		}
-	case ResponseFormatJSONObject:
-		body["response_format"] = map[string]any{"type": ResponseFormatJSONObject}
+	case responseFormatJSONObject:
+		body["response_format"] = map[string]any{"type": responseFormatJSONObject}
 	}
 	return encodeJSON(body)
 }
@@ -93,7 +93,7 @@ func (client *Client) sendRequest(ctx context.Context, body string) ([]byte, err
 	if err != nil {
 		return nil, err
 	}
-	defer func() { _ = response.Body.Close() }()
+	defer response.Body.Close()
 	responseBody, err := io.ReadAll(io.LimitReader(response.Body, maxResponseSize))
 	if err != nil {
 		return nil, fmt.Errorf("read response body: %w", err)

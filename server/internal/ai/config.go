@@ -10,15 +10,15 @@ import (
 
 // The values of Config.ResponseFormat.
 const (
-	ResponseFormatJSONSchema = "json_schema"
-	ResponseFormatJSONObject = "json_object"
-	ResponseFormatNone       = "none"
+	responseFormatJSONSchema = "json_schema"
+	responseFormatJSONObject = "json_object"
+	responseFormatNone       = "none"
 )
 
 // The values of Config.TokenLimitField.
 const (
-	TokenLimitFieldMaxTokens           = "max_tokens"
-	TokenLimitFieldMaxCompletionTokens = "max_completion_tokens"
+	tokenLimitFieldMaxTokens           = "max_tokens"
+	tokenLimitFieldMaxCompletionTokens = "max_completion_tokens"
 )
 
 // Config locates an OpenAI-compatible endpoint and describes what it accepts.
@@ -36,8 +36,8 @@ type Config struct {
 
 // Validate returns an error that names the first invalid variable.
 func (config Config) Validate() error {
-	responseFormats := []string{ResponseFormatJSONSchema, ResponseFormatJSONObject, ResponseFormatNone}
-	tokenLimitFields := []string{TokenLimitFieldMaxTokens, TokenLimitFieldMaxCompletionTokens}
+	responseFormats := []string{responseFormatJSONSchema, responseFormatJSONObject, responseFormatNone}
+	tokenLimitFields := []string{tokenLimitFieldMaxTokens, tokenLimitFieldMaxCompletionTokens}
 	baseURL, err := url.Parse(config.BaseURL)
 	switch {
 	case err != nil || baseURL.Host == "" || (baseURL.Scheme != "https" && baseURL.Scheme != "http"):

@@ -1,7 +1,6 @@
 package ai
 
 import (
-	"fmt"
 	"regexp"
 	"slices"
 	"strings"
@@ -28,7 +27,7 @@ var (
 // BuildThread converts messages, oldest first, to model input of at most MaxInputLength characters.
 // The oldest text is dropped first.
 func BuildThread(subject string, messages []model.Message) Thread {
-	thread := Thread{Subject: ShortenLine(subject, maxSubjectLength)}
+	thread := Thread{Subject: shortenLine(subject, maxSubjectLength)}
 	remainingLength := MaxInputLength - utf8.RuneCountInString(thread.Subject)
 	for index, message := range slices.Backward(messages) {
 		sender := formatSender(message.Sender)
@@ -73,9 +72,5 @@ func collapseWhitespace(text string) string {
 }
 
 func formatSender(sender model.Address) string {
-	address := ShortenLine(sender.Address, maxSenderLength)
-	if sender.Name == "" {
-		return address
-	}
-	return fmt.Sprintf("%s <%s>", ShortenLine(sender.Name, maxSenderLength), address)
+	return model.Address{Name: shortenLine(sender.Name, maxSenderLength), Address: shortenLine(sender.Address, maxSenderLength)}.FormatText()
 }

@@ -43,8 +43,8 @@ func CountWords(text string) int {
 
 func divideRoundingUp(dividend, divisor int) int { return (dividend + divisor - 1) / divisor }
 
-// ShortenLine returns text on one line of at most maxLength characters. An ellipsis marks a cut.
-func ShortenLine(text string, maxLength int) string {
+// shortenLine returns text on one line of at most maxLength characters. An ellipsis marks a cut.
+func shortenLine(text string, maxLength int) string {
 	line := strings.Join(strings.Fields(removeControlCharacters(text)), " ")
 	if utf8.RuneCountInString(line) <= maxLength {
 		return line

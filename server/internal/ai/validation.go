@@ -15,16 +15,16 @@ import (
 
 // Limits on a model's output. Lengths are in characters.
 const (
-	SuggestionCount        = 3
-	MaxSuggestionWordCount = 120
-	MaxSummaryLength       = 140
-	MaxToneProfileLength   = 2000
+	SuggestionCount  = 3
+	MaxSummaryLength = 140
 
-	maxSuggestionLength = 2000
-	maxLabelLength      = 40
-	maxReasonLength     = 200
-	maxQuestionLength   = 200
-	maxQuestionCount    = 5
+	maxSuggestionWordCount = 120
+	maxToneProfileLength   = 2000
+	maxSuggestionLength    = 2000
+	maxLabelLength         = 40
+	maxReasonLength        = 200
+	maxQuestionLength      = 200
+	maxQuestionCount       = 5
 )
 
 // ErrInvalidOutput reports model output that is truncated, refused, malformed or against the rules.
@@ -43,10 +43,10 @@ func (validator validatingProvider) TriageThread(ctx context.Context, request Tr
 	}
 	result := TriageResult{
 		Language:  normalizeLanguageTag(output.Language),
-		Summary:   ShortenLine(output.Summary, MaxSummaryLength),
+		Summary:   shortenLine(output.Summary, MaxSummaryLength),
 		Questions: normalizeQuestions(output.Questions),
 		Category:  normalizeEnumValue(output.Category),
-		Reason:    ShortenLine(output.Reason, maxReasonLength),
+		Reason:    shortenLine(output.Reason, maxReasonLength),
 		Priority:  normalizeEnumValue(output.Priority),
 	}
 	switch {
@@ -76,8 +76,8 @@ func (validator validatingProvider) SuggestReplies(ctx context.Context, request 
 	var suggestions []Suggestion
 	for _, output := range outputs {
 		suggestion := Suggestion{
-			Label:              ShortenLine(output.Label, maxLabelLength),
-			Body:               limitWords(normalizeText(output.Body, maxSuggestionLength), MaxSuggestionWordCount),
+			Label:              shortenLine(output.Label, maxLabelLength),
+			Body:               limitWords(normalizeText(output.Body, maxSuggestionLength), maxSuggestionWordCount),
 			IsQuestionAnswered: make([]bool, len(request.OpenQuestions)),
 		}
 		copy(suggestion.IsQuestionAnswered, output.IsQuestionAnswered)
@@ -96,7 +96,7 @@ func (validator validatingProvider) DescribeTone(ctx context.Context, request To
 	if err != nil {
 		return "", err
 	}
-	toneProfile := normalizeText(output, MaxToneProfileLength)
+	toneProfile := normalizeText(output, maxToneProfileLength)
 	if toneProfile == "" {
 		return "", fmt.Errorf("%w: tone profile is empty", ErrInvalidOutput)
 	}
@@ -123,7 +123,7 @@ func normalizeLanguageTag(value string) string {
 func normalizeQuestions(outputs []string) []string {
 	var questions []string
 	for _, output := range outputs {
-		question := ShortenLine(output, maxQuestionLength)
+		question := shortenLine(output, maxQuestionLength)
 		if question != "" && len(questions) < maxQuestionCount && !slices.Contains(questions, question) {
 			questions = append(questions, question)
 		}

@@ -89,7 +89,7 @@ func (service *Service) CreateComment(ctx context.Context, userID, threadID uuid
 		return Comment{}, fmt.Errorf("create comment on thread %s: %w", thread.ID, err)
 	}
 
-	service.Events.PublishToMailboxUsers(ctx, thread.MailboxID, api.ServerEvent{Type: api.ServerEventTypeCommentsChanged, ThreadID: &thread.ID})
+	service.Events.PublishCommentsChanged(ctx, thread)
 	if len(mentionedIDs) > 0 {
 		service.Queue.Enqueue(ctx, queue.DeliverNotifications, comment.ID)
 	}

@@ -10,6 +10,7 @@ import (
 
 	"dunlin/server/internal/model"
 	"dunlin/server/internal/platform"
+	"dunlin/server/internal/platform/database"
 	"dunlin/server/internal/platform/queue"
 	"dunlin/server/internal/platform/storage"
 )
@@ -35,6 +36,11 @@ type Service struct {
 // NewService returns a Service.
 func NewService(infrastructure platform.Infrastructure, mailboxes Mailboxes, teams Teams) *Service {
 	return &Service{Infrastructure: infrastructure, mailboxes: mailboxes, teams: teams}
+}
+
+// ListJobs returns the purge job.
+func (service *Service) ListJobs() []queue.Job {
+	return []queue.Job{{Type: queue.PurgeUser, Handle: service.purgeUser, FindDue: service.findDeletedUserIDs}}
 }
 
 // RequestDeletion revokes the user's sessions, disconnects their mailboxes, ends their memberships
@@ -82,18 +88,8 @@ func eraseProfile(tx *gorm.DB, user model.User) error {
 	return nil
 }
 
-// ListJobs returns the purge job.
-func (service *Service) ListJobs() []queue.Job {
-	return []queue.Job{{Type: queue.PurgeUser, Handle: service.purgeUser, FindDue: service.findDeletedUserIDs}}
-}
-
 func (service *Service) findDeletedUserIDs(ctx context.Context) ([]uuid.UUID, error) {
-	var userIDs []uuid.UUID
-	err := service.DB.WithContext(ctx).Model(&model.User{}).Where("deletion_requested_at IS NOT NULL").Pluck("id", &userIDs).Error
-	if err != nil {
-		return nil, fmt.Errorf("find deleted users: %w", err)
-	}
-	return userIDs, nil
+	return database.PluckIDs(service.DB.WithContext(ctx).Model(&model.User{}).Where("deletion_requested_at IS NOT NULL"))
 }
 
 // purgeUser deletes the user's row once their mailboxes are purged; the row's foreign keys delete or

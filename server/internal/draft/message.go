@@ -9,6 +9,7 @@ import (
 	"dunlin/server/internal/mail"
 	"dunlin/server/internal/mail/smtp"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 // maxReferenceCount bounds the References header of a long thread.
@@ -30,9 +31,9 @@ func (service *Service) buildMessage(ctx context.Context, draft Draft, submitted
 		MessageID: draft.ProviderMessageID,
 		Date:      submittedAt.UTC(),
 		From:      mail.Address{Name: author.Name, Address: draft.FromAddress},
-		To:        convertAddresses(draft.ToRecipients),
-		Cc:        convertAddresses(draft.CcRecipients),
-		Bcc:       convertAddresses(draft.BccRecipients),
+		To:        sliceutil.Map(draft.ToRecipients, convertAddress),
+		Cc:        sliceutil.Map(draft.CcRecipients, convertAddress),
+		Bcc:       sliceutil.Map(draft.BccRecipients, convertAddress),
 		Subject:   draft.Subject,
 		Text:      draft.Body,
 	}
@@ -85,10 +86,4 @@ func (service *Service) readAttachments(ctx context.Context, files []model.Attac
 	return attachments, nil
 }
 
-func convertAddresses(addresses []model.Address) []mail.Address {
-	converted := make([]mail.Address, len(addresses))
-	for index, address := range addresses {
-		converted[index] = mail.Address(address)
-	}
-	return converted
-}
+func convertAddress(address model.Address) mail.Address { return mail.Address(address) }

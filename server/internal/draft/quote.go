@@ -7,6 +7,7 @@ import (
 	"dunlin/server/internal/i18n"
 	"dunlin/server/internal/mail/markup"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 // quoteDateLayout reads the same in every language. The server does not know the author's time zone.
@@ -29,7 +30,7 @@ func appendQuote(content Content, source model.Message, translator i18n.Translat
 func formatAttribution(source model.Message, translator i18n.Translator) string {
 	return translator.Translate("quote.attribution", i18n.Values{
 		"date":   source.SentAt.UTC().Format(quoteDateLayout),
-		"sender": formatAddresses(source.Sender),
+		"sender": source.Sender.FormatText(),
 	})
 }
 
@@ -49,11 +50,11 @@ func formatForwardHeader(source model.Message, translator i18n.Translator) strin
 	var header strings.Builder
 	header.WriteString("---------- " + translator.Translate("quote.forwardedMessage", nil) + " ----------\n")
 	for _, field := range []struct{ labelKey, value string }{
-		{"quote.from", formatAddresses(source.Sender)},
+		{"quote.from", source.Sender.FormatText()},
 		{"quote.date", source.SentAt.UTC().Format(quoteDateLayout)},
 		{"quote.subject", source.Subject},
-		{"quote.to", formatAddresses(source.ToRecipients...)},
-		{"quote.cc", formatAddresses(source.CcRecipients...)},
+		{"quote.to", formatAddresses(source.ToRecipients)},
+		{"quote.cc", formatAddresses(source.CcRecipients)},
 	} {
 		if field.value != "" {
 			header.WriteString(translator.Translate(field.labelKey, nil) + ": " + field.value + "\n")
@@ -62,13 +63,6 @@ func formatForwardHeader(source model.Message, translator i18n.Translator) strin
 	return header.String()
 }
 
-func formatAddresses(addresses ...model.Address) string {
-	formatted := make([]string, len(addresses))
-	for index, address := range addresses {
-		formatted[index] = address.Address
-		if address.Name != "" {
-			formatted[index] = address.Name + " <" + address.Address + ">"
-		}
-	}
-	return strings.Join(formatted, ", ")
+func formatAddresses(addresses []model.Address) string {
+	return strings.Join(sliceutil.Map(addresses, model.Address.FormatText), ", ")
 }

@@ -3,13 +3,13 @@ package draft
 import (
 	"context"
 	"errors"
-	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"dunlin/server/api"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/database"
 	"dunlin/server/internal/platform/queue"
 )
 
@@ -23,20 +23,12 @@ func (service *Service) queryQueueHeads(ctx context.Context) *gorm.DB {
 }
 
 func (service *Service) findDraftIDsToSend(ctx context.Context) ([]uuid.UUID, error) {
-	return pluckDraftIDs(service.queryQueueHeads(ctx).Scopes(queue.WithoutLease(queue.SendDraft, "heads.mailbox_id")))
+	return database.PluckIDs(service.queryQueueHeads(ctx).Scopes(queue.WithoutLease(queue.SendDraft, "heads.mailbox_id")))
 }
 
 // findQueueHeadID returns at most one ID.
 func (service *Service) findQueueHeadID(ctx context.Context, mailboxID uuid.UUID) ([]uuid.UUID, error) {
-	return pluckDraftIDs(service.queryQueueHeads(ctx).Where("mailbox_id = ?", mailboxID))
-}
-
-func pluckDraftIDs(query *gorm.DB) ([]uuid.UUID, error) {
-	var draftIDs []uuid.UUID
-	if err := query.Pluck("id", &draftIDs).Error; err != nil {
-		return nil, fmt.Errorf("find due drafts: %w", err)
-	}
-	return draftIDs, nil
+	return database.PluckIDs(service.queryQueueHeads(ctx).Where("mailbox_id = ?", mailboxID))
 }
 
 // processSendQueue handles the first draft in the queue that draftID belongs to. The lease is on

@@ -52,8 +52,7 @@ func (service *Service) markSent(ctx context.Context, draft *Draft) error {
 	}
 	service.publishChange(ctx, *draft)
 	if isTeamReply {
-		event := api.ServerEvent{Type: api.ServerEventTypeCommentsChanged, ThreadID: &thread.ID}
-		service.Events.PublishToMailboxUsers(ctx, thread.MailboxID, event)
+		service.Events.PublishCommentsChanged(ctx, thread)
 	}
 	return nil
 }
@@ -84,7 +83,7 @@ func (service *Service) ingestSentMessage(ctx context.Context, draft Draft) ([]b
 }
 
 func (service *Service) findDraftIDsToCopy(ctx context.Context) ([]uuid.UUID, error) {
-	return pluckDraftIDs(service.DB.WithContext(ctx).Model(&Draft{}).
+	return database.PluckIDs(service.DB.WithContext(ctx).Model(&Draft{}).
 		Scopes(service.dueIn(api.SendStateSent), queue.WithoutLease(queue.StoreSentCopy, "drafts.id")))
 }
 

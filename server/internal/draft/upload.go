@@ -84,7 +84,7 @@ func (service *Service) storeUploadObject(ctx context.Context, draft Draft, stor
 		return 0, err
 	}
 	if err := service.Storage.PutObject(ctx, storageKey, io.NewSectionReader(spool, 0, size)); err != nil {
-		return 0, fmt.Errorf("%w: %w", apperror.New(api.ErrorCodeUnavailable, "the attachment store is unavailable"), err)
+		return 0, apperror.New(api.ErrorCodeUnavailable, "the attachment store is unavailable").WithCause(err)
 	}
 	return size, nil
 }

@@ -6,6 +6,7 @@ import (
 	"dunlin/server/api"
 	"dunlin/server/internal/comment"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 type commentHandler struct {
@@ -17,7 +18,7 @@ func (handler commentHandler) ListComments(ctx context.Context, request api.List
 	if err != nil {
 		return nil, err
 	}
-	return api.ListComments200JSONResponse{Items: convertAll(comments, convertComment)}, nil
+	return api.ListComments200JSONResponse{Items: sliceutil.Map(comments, convertComment)}, nil
 }
 
 func (handler commentHandler) CreateComment(ctx context.Context, request api.CreateCommentRequestObject) (api.CreateCommentResponseObject, error) {
@@ -33,7 +34,7 @@ func (handler commentHandler) ListActivities(ctx context.Context, request api.Li
 	if err != nil {
 		return nil, err
 	}
-	return api.ListActivities200JSONResponse{Items: convertAll(activities, convertActivity)}, nil
+	return api.ListActivities200JSONResponse{Items: sliceutil.Map(activities, convertActivity)}, nil
 }
 
 func (handler commentHandler) AnnounceTyping(ctx context.Context, request api.AnnounceTypingRequestObject) (api.AnnounceTypingResponseObject, error) {

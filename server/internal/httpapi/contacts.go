@@ -5,6 +5,7 @@ import (
 
 	"dunlin/server/api"
 	"dunlin/server/internal/contact"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 type contactHandler struct {
@@ -16,7 +17,7 @@ func (handler contactHandler) SuggestRecipients(ctx context.Context, request api
 	if err != nil {
 		return nil, err
 	}
-	return api.SuggestRecipients200JSONResponse{Items: convertAll(suggestions, convertAddress)}, nil
+	return api.SuggestRecipients200JSONResponse{Items: sliceutil.Map(suggestions, convertAddress)}, nil
 }
 
 func (handler contactHandler) GetContact(ctx context.Context, request api.GetContactRequestObject) (api.GetContactResponseObject, error) {
@@ -48,8 +49,8 @@ func convertContactOverview(source contact.Overview) api.ContactOverview {
 			LastSeenAt:   source.History.LastSeenAt,
 		},
 		ThreadCount:     source.History.ThreadCount,
-		RecentThreads:   convertAll(source.RecentThreads, convertThread),
-		FollowUpThreads: convertAll(source.FollowUpThreads, convertThread),
-		AssignedThreads: convertAll(source.AssignedThreads, convertThread),
+		RecentThreads:   sliceutil.Map(source.RecentThreads, convertThread),
+		FollowUpThreads: sliceutil.Map(source.FollowUpThreads, convertThread),
+		AssignedThreads: sliceutil.Map(source.AssignedThreads, convertThread),
 	}
 }

@@ -24,12 +24,12 @@ const (
 	closeUnauthorized     = 4401
 )
 
-type eventsHandler struct {
+type eventHandler struct {
 	auth   *auth.Service
 	events *events.Bus
 }
 
-func (handler eventsHandler) streamEvents(c echo.Context) error {
+func (handler eventHandler) streamEvents(c echo.Context) error {
 	// The first frame authenticates, not a cookie, so another origin gains nothing by connecting.
 	upgrader := websocket.Upgrader{CheckOrigin: func(*http.Request) bool { return true }}
 	connection, err := upgrader.Upgrade(c.Response(), c.Request(), nil)
@@ -46,7 +46,7 @@ func (handler eventsHandler) streamEvents(c echo.Context) error {
 	return nil
 }
 
-func (handler eventsHandler) serveConnection(ctx context.Context, connection *websocket.Conn) error {
+func (handler eventHandler) serveConnection(ctx context.Context, connection *websocket.Conn) error {
 	connection.SetReadLimit(maxClientFrameSize)
 	_ = connection.SetReadDeadline(time.Now().Add(authenticationTimeout))
 	var authentication api.EventAuthentication
@@ -67,7 +67,7 @@ func (handler eventsHandler) serveConnection(ctx context.Context, connection *we
 	return handler.forwardEvents(ctx, connection, authentication.Token, handler.events.Subscribe(ctx, session.UserID))
 }
 
-func (handler eventsHandler) forwardEvents(ctx context.Context, connection *websocket.Conn, token string, userEvents <-chan api.ServerEvent) error {
+func (handler eventHandler) forwardEvents(ctx context.Context, connection *websocket.Conn, token string, userEvents <-chan api.ServerEvent) error {
 	pingTicker := time.NewTicker(pingInterval)
 	defer pingTicker.Stop()
 	err := writeEvent(connection, api.ServerEvent{Type: api.ServerEventTypeReady})
@@ -84,7 +84,7 @@ func (handler eventsHandler) forwardEvents(ctx context.Context, connection *webs
 	return err
 }
 
-func (handler eventsHandler) forwardEvent(ctx context.Context, connection *websocket.Conn, token string, event api.ServerEvent) error {
+func (handler eventHandler) forwardEvent(ctx context.Context, connection *websocket.Conn, token string, event api.ServerEvent) error {
 	// A revocation publishes userChanged, and ready means that one may have been missed.
 	if event.Type == api.ServerEventTypeUserChanged || event.Type == api.ServerEventTypeReady {
 		if _, err := handler.auth.AuthenticateToken(ctx, token); err != nil {
@@ -103,7 +103,8 @@ func writeEvent(connection *websocket.Conn, event api.ServerEvent) error {
 func readUntilClosed(connection *websocket.Conn) {
 	extendDeadline := func(string) error { return connection.SetReadDeadline(time.Now().Add(pongTimeout)) }
 	connection.SetPongHandler(extendDeadline)
-	for err := extendDeadline(""); err == nil; {
+	err := extendDeadline("")
+	for err == nil {
 		_, _, err = connection.NextReader()
 	}
 }

@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"context"
-	"fmt"
 
 	"dunlin/server/api"
 	"dunlin/server/internal/platform/apperror"
@@ -18,7 +17,7 @@ func (healthHandler) GetHealth(context.Context, api.GetHealthRequestObject) (api
 
 func (handler healthHandler) GetReadiness(ctx context.Context, _ api.GetReadinessRequestObject) (api.GetReadinessResponseObject, error) {
 	if err := handler.checkReadiness(ctx); err != nil {
-		return nil, fmt.Errorf("%w: %w", apperror.New(api.ErrorCodeUnavailable, "PostgreSQL or Redis does not answer"), err)
+		return nil, apperror.New(api.ErrorCodeUnavailable, "PostgreSQL or Redis does not answer").WithCause(err)
 	}
 	return api.GetReadiness200Response{}, nil
 }

@@ -5,6 +5,7 @@ import (
 
 	"dunlin/server/api"
 	"dunlin/server/internal/notification"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 type notificationHandler struct {
@@ -16,7 +17,7 @@ func (handler notificationHandler) ListNotifications(ctx context.Context, _ api.
 	if err != nil {
 		return nil, err
 	}
-	return api.ListNotifications200JSONResponse{Items: convertAll(alerts, convertAlert)}, nil
+	return api.ListNotifications200JSONResponse{Items: sliceutil.Map(alerts, convertAlert)}, nil
 }
 
 func (handler notificationHandler) AcknowledgeNotification(ctx context.Context, request api.AcknowledgeNotificationRequestObject) (api.AcknowledgeNotificationResponseObject, error) {

@@ -7,6 +7,7 @@ import (
 	"dunlin/server/api"
 	"dunlin/server/internal/mailbox"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 type oauthHandler struct {
@@ -16,7 +17,7 @@ type oauthHandler struct {
 }
 
 func (handler oauthHandler) ListOAuthProviders(context.Context, api.ListOAuthProvidersRequestObject) (api.ListOAuthProvidersResponseObject, error) {
-	items := convertAll(handler.mailboxes.ListOAuthProviders(), func(provider model.Provider) api.OAuthProvider {
+	items := sliceutil.Map(handler.mailboxes.ListOAuthProviders(), func(provider model.Provider) api.OAuthProvider {
 		return api.OAuthProvider(provider)
 	})
 	return api.ListOAuthProviders200JSONResponse{Items: items}, nil

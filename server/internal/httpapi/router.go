@@ -52,6 +52,6 @@ func NewRouter(services Services, options Options) (http.Handler, error) {
 	router.Use(newRequestValidators(spec)...)
 
 	api.RegisterHandlers(router, api.NewStrictHandler(newHandlers(services, options.AppLinkBase), nil))
-	router.GET(eventsRoute, eventsHandler{auth: services.Auth, events: services.Events}.streamEvents)
+	router.GET(eventsRoute, eventHandler{auth: services.Auth, events: services.Events}.streamEvents)
 	return router, nil
 }

@@ -7,6 +7,7 @@ import (
 
 	"dunlin/server/api"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 	"dunlin/server/internal/team"
 )
 
@@ -20,7 +21,7 @@ func (handler teamHandler) ListTeams(ctx context.Context, _ api.ListTeamsRequest
 	if err != nil {
 		return nil, err
 	}
-	items := convertAll(teams, func(source model.Team) api.Team { return convertTeam(source, userID) })
+	items := sliceutil.Map(teams, func(source model.Team) api.Team { return convertTeam(source, userID) })
 	return api.ListTeams200JSONResponse{Items: items}, nil
 }
 
@@ -46,7 +47,7 @@ func (handler teamHandler) GetTeamWorkload(ctx context.Context, request api.GetT
 		return nil, err
 	}
 	response := api.GetTeamWorkload200JSONResponse{
-		Members:         convertAll(workload.Members, func(member team.MemberWorkload) api.MemberWorkload { return api.MemberWorkload(member) }),
+		Members:         sliceutil.Map(workload.Members, func(member team.MemberWorkload) api.MemberWorkload { return api.MemberWorkload(member) }),
 		UnassignedCount: workload.UnassignedCount,
 	}
 	if workload.OldestUnansweredThread != nil {
@@ -68,7 +69,7 @@ func (handler teamHandler) ListInvitations(ctx context.Context, _ api.ListInvita
 	if err != nil {
 		return nil, err
 	}
-	return api.ListInvitations200JSONResponse{Items: convertAll(invitations, convertInvitation)}, nil
+	return api.ListInvitations200JSONResponse{Items: sliceutil.Map(invitations, convertInvitation)}, nil
 }
 
 func (handler teamHandler) JoinTeam(ctx context.Context, request api.JoinTeamRequestObject) (api.JoinTeamResponseObject, error) {
@@ -93,7 +94,7 @@ func (handler teamHandler) DeleteMembership(ctx context.Context, request api.Del
 
 // convertTeam sets Role to the role of the member with callerID.
 func convertTeam(source model.Team, callerID uuid.UUID) api.Team {
-	converted := api.Team{ID: source.ID, Name: source.Name, CreatedBy: source.CreatedBy, Members: convertAll(source.Memberships, convertMembership)}
+	converted := api.Team{ID: source.ID, Name: source.Name, CreatedBy: source.CreatedBy, Members: sliceutil.Map(source.Memberships, convertMembership)}
 	for _, member := range converted.Members {
 		if getOrZero(member.UserID) == callerID {
 			converted.Role = member.Role

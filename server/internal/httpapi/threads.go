@@ -5,6 +5,7 @@ import (
 	"mime"
 
 	"dunlin/server/api"
+	"dunlin/server/internal/platform/sliceutil"
 	"dunlin/server/internal/thread"
 )
 
@@ -17,7 +18,7 @@ func (handler threadHandler) ListThreads(ctx context.Context, request api.ListTh
 	if err != nil {
 		return nil, err
 	}
-	return api.ListThreads200JSONResponse{Items: convertAll(page.Threads, convertThread), NextCursor: omitZero(page.NextCursor)}, nil
+	return api.ListThreads200JSONResponse{Items: sliceutil.Map(page.Threads, convertThread), NextCursor: omitZero(page.NextCursor)}, nil
 }
 
 func (handler threadHandler) GetThreadCounts(ctx context.Context, request api.GetThreadCountsRequestObject) (api.GetThreadCountsResponseObject, error) {

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"dunlin/server/api"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 	"dunlin/server/internal/thread"
 )
 
@@ -12,7 +13,7 @@ func convertThread(source model.Thread) api.Thread {
 		MailboxID:           source.MailboxID,
 		Subject:             source.Subject,
 		Correspondent:       convertAddress(source.Correspondent),
-		Participants:        convertAll(source.Participants, convertAddress),
+		Participants:        sliceutil.Map(source.Participants, convertAddress),
 		Snippet:             source.Snippet,
 		LastMessageID:       source.LastMessageID,
 		LastMessageAt:       source.LastMessageAt,
@@ -43,7 +44,7 @@ func convertThread(source model.Thread) api.Thread {
 func convertThreadDetail(source thread.Detail) api.ThreadDetail {
 	base := convertThread(source.Thread)
 	return api.ThreadDetail{
-		Messages:       convertAll(source.Messages, convertMessage),
+		Messages:       sliceutil.Map(source.Messages, convertMessage),
 		CanUnsubscribe: source.CanUnsubscribe,
 
 		ID:                  base.ID,
@@ -84,9 +85,9 @@ func convertMessage(source thread.Message) api.Message {
 		ProviderMessageID: omitZero(source.ProviderMessageID),
 		DraftID:           source.DraftID,
 		From:              convertAddress(source.Sender),
-		To:                convertAll(source.ToRecipients, convertAddress),
-		Cc:                convertAll(source.CcRecipients, convertAddress),
-		ReplyTo:           convertAll(source.ReplyTo, convertAddress),
+		To:                sliceutil.Map(source.ToRecipients, convertAddress),
+		Cc:                sliceutil.Map(source.CcRecipients, convertAddress),
+		ReplyTo:           sliceutil.Map(source.ReplyTo, convertAddress),
 		Subject:           source.Subject,
 		SentAt:            source.SentAt,
 		Direction:         api.MessageDirection(source.Direction),
@@ -103,7 +104,7 @@ func convertMessage(source thread.Message) api.Message {
 		TrackerCount:      source.Body.TrackerCount,
 		Notice:            omitZero(api.MessageNotice(source.Notice)),
 		BouncedRecipients: source.BouncedRecipients,
-		Attachments:       convertAll(source.Attachments, convertAttachment),
+		Attachments:       sliceutil.Map(source.Attachments, convertAttachment),
 	}
 }
 

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"dunlin/server/api"
+	"dunlin/server/internal/platform/sliceutil"
 	"dunlin/server/internal/triage"
 )
 
@@ -20,7 +21,7 @@ func (handler triageHandler) ListSortingRules(ctx context.Context, _ api.ListSor
 	if err != nil {
 		return nil, err
 	}
-	return api.ListSortingRules200JSONResponse{Items: convertAll(rules, convertSortingRule)}, nil
+	return api.ListSortingRules200JSONResponse{Items: sliceutil.Map(rules, convertSortingRule)}, nil
 }
 
 func (handler triageHandler) SaveSortingRule(ctx context.Context, request api.SaveSortingRuleRequestObject) (api.SaveSortingRuleResponseObject, error) {
@@ -35,12 +36,12 @@ func (handler triageHandler) DeleteSortingRule(ctx context.Context, request api.
 	return api.DeleteSortingRule204Response{}, handler.triage.DeleteSortingRule(ctx, getUserID(ctx), request.ID)
 }
 
-func convertSortingRule(rule triage.SortingRule) api.SortingRule {
+func convertSortingRule(source triage.SortingRule) api.SortingRule {
 	return api.SortingRule{
-		ID:            rule.ID,
-		TeamID:        rule.TeamID,
-		SenderAddress: rule.SenderAddress,
-		Category:      omitZero(api.Category(rule.Category)),
-		Priority:      omitZero(api.Priority(rule.Priority)),
+		ID:            source.ID,
+		TeamID:        source.TeamID,
+		SenderAddress: source.SenderAddress,
+		Category:      omitZero(api.Category(source.Category)),
+		Priority:      omitZero(api.Priority(source.Priority)),
 	}
 }

@@ -68,8 +68,7 @@ func (dialer Dialer) Dial(ctx context.Context, endpoint Endpoint) (net.Conn, err
 // classifyHandshakeError treats a closed connection as an outage: a load balancer accepts
 // connections for a server that is down.
 func classifyHandshakeError(err error) Cause {
-	var syscallError *os.SyscallError
-	if errors.Is(err, io.EOF) || errors.As(err, &syscallError) {
+	if _, isSyscallError := errors.AsType[*os.SyscallError](err); isSyscallError || errors.Is(err, io.EOF) {
 		return CauseUnreachable
 	}
 	return CauseTLS

@@ -2,7 +2,6 @@ package mailbox
 
 import (
 	"context"
-	"fmt"
 
 	"dunlin/server/api"
 	"dunlin/server/internal/credential"
@@ -43,5 +42,5 @@ func (p protocol) checkLogin(ctx context.Context, dialer mail.Dialer, endpoint m
 	case mail.CauseProtocolDisabled, mail.CauseThrottled:
 		// No setting in the form causes these.
 	}
-	return fmt.Errorf("%w: %w", appError, err)
+	return appError.WithCause(err)
 }

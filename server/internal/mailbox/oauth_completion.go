@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"context"
 	"errors"
-	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
@@ -94,7 +93,7 @@ func (service *Service) convertOAuthError(ctx context.Context, started authoriza
 	if code == api.ErrorCodeOAuthFailed || code == api.ErrorCodeProviderNotConfigured {
 		service.Logger.ErrorContext(ctx, "OAuth authorization failed", "provider", started.Provider, "error", err)
 	}
-	return fmt.Errorf("%w: %w", apperror.New(code, "authorization with provider %s failed", started.Provider), err)
+	return apperror.New(code, "authorization with provider %s failed", started.Provider).WithCause(err)
 }
 
 // checkGrant logs in to both servers. A delegate opens IMAP under the shared address, but submits

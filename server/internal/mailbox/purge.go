@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/database"
 	"dunlin/server/internal/platform/queue"
 	"dunlin/server/internal/platform/storage"
 )
@@ -15,13 +16,8 @@ import (
 const purgeBatchSize = 500
 
 func (service *Service) findRemovedMailboxIDs(ctx context.Context) ([]uuid.UUID, error) {
-	var mailboxIDs []uuid.UUID
-	err := service.DB.WithContext(ctx).Model(&model.Mailbox{}).Where("removed_at IS NOT NULL").
-		Scopes(queue.WithoutLease(queue.PurgeMailbox, "mailboxes.id")).Pluck("id", &mailboxIDs).Error
-	if err != nil {
-		return nil, fmt.Errorf("find removed mailboxes: %w", err)
-	}
-	return mailboxIDs, nil
+	return database.PluckIDs(service.DB.WithContext(ctx).Model(&model.Mailbox{}).Where("removed_at IS NOT NULL").
+		Scopes(queue.WithoutLease(queue.PurgeMailbox, "mailboxes.id")))
 }
 
 // purgeMailbox does nothing while another task holds a lease on the mailbox, because that task

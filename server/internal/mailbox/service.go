@@ -9,13 +9,12 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"dunlin/server/api"
 	"dunlin/server/internal/credential"
 	"dunlin/server/internal/mail"
 	"dunlin/server/internal/mail/oauth"
 	"dunlin/server/internal/model"
 	"dunlin/server/internal/platform"
-	"dunlin/server/internal/platform/apperror"
+	"dunlin/server/internal/platform/database"
 	"dunlin/server/internal/platform/queue"
 )
 
@@ -80,9 +79,9 @@ func listViews(db *gorm.DB, userID uuid.UUID) ([]View, error) {
 
 // RequestSync starts a sync of each of the user's mailboxes without waiting for it.
 func (service *Service) RequestSync(ctx context.Context, userID uuid.UUID) error {
-	var mailboxIDs []uuid.UUID
-	if err := model.QueryAccessibleMailboxes(service.DB.WithContext(ctx), userID).Pluck("id", &mailboxIDs).Error; err != nil {
-		return fmt.Errorf("list mailbox IDs of user %s: %w", userID, err)
+	mailboxIDs, err := database.PluckIDs(model.QueryAccessibleMailboxes(service.DB.WithContext(ctx), userID))
+	if err != nil {
+		return err
 	}
 	service.Queue.Enqueue(ctx, queue.SyncMailbox, mailboxIDs...)
 	return nil
@@ -101,14 +100,7 @@ func requireManager(db *gorm.DB, userID uuid.UUID, owner model.Owner) error {
 	if owner.TeamID == nil {
 		return nil
 	}
-	membership, err := model.FindActiveMembership(db, userID, *owner.TeamID)
-	if err != nil {
-		return err
-	}
-	if membership.Role != model.TeamRoleAdmin {
-		return apperror.New(api.ErrorCodeForbidden, "only admins of team %s may manage its mailboxes", owner.TeamID)
-	}
-	return nil
+	return model.RequireTeamAdmin(db, userID, *owner.TeamID)
 }
 
 // publishChange announces a change that the manager userID made, and returns its result.

@@ -19,7 +19,7 @@ func (service *Service) UpdateMailbox(ctx context.Context, userID, mailboxID uui
 	if err != nil {
 		return View{}, err
 	}
-	columns, err := parseUpdate(mailbox, update)
+	columns, err := buildColumnUpdates(mailbox, update)
 	if err != nil {
 		return View{}, err
 	}
@@ -29,7 +29,7 @@ func (service *Service) UpdateMailbox(ctx context.Context, userID, mailboxID uui
 	return service.publishChange(ctx, userID, mailboxID)
 }
 
-func parseUpdate(mailbox model.Mailbox, update api.MailboxUpdate) (map[string]any, error) {
+func buildColumnUpdates(mailbox model.Mailbox, update api.MailboxUpdate) (map[string]any, error) {
 	columns := map[string]any{}
 	var err error
 	if update.Label != nil {

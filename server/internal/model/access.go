@@ -5,6 +5,9 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"dunlin/server/api"
+	"dunlin/server/internal/platform/apperror"
 )
 
 // Owner is the user or the team that a mailbox, contact or sorting rule belongs to.
@@ -94,6 +97,15 @@ func FindActiveMembership(db *gorm.DB, userID, teamID uuid.UUID) (Membership, er
 		return Membership{}, fmt.Errorf("find membership of user %s in team %s: %w", userID, teamID, err)
 	}
 	return membership, nil
+}
+
+// RequireTeamAdmin fails as FindActiveMembership does, and with forbidden for a member who is not an admin.
+func RequireTeamAdmin(db *gorm.DB, userID, teamID uuid.UUID) error {
+	membership, err := FindActiveMembership(db, userID, teamID)
+	if err == nil && membership.Role != TeamRoleAdmin {
+		return apperror.New(api.ErrorCodeForbidden, "the operation needs the admin role in team %s", teamID)
+	}
+	return err
 }
 
 // ListMailboxUserIDs returns the mailbox's owner, or the active members of its team.

@@ -8,6 +8,14 @@ type Address struct {
 	Address string `json:"address"`
 }
 
+// FormatText returns "Name <address>", or the address alone, without the quoting of a header field.
+func (address Address) FormatText() string {
+	if address.Name == "" {
+		return address.Address
+	}
+	return address.Name + " <" + address.Address + ">"
+}
+
 // GormDataType keeps GORM from treating an Address as an association.
 func (Address) GormDataType() string { return "jsonb" }
 

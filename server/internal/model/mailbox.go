@@ -22,11 +22,10 @@ type SyncState string
 
 // The values of SyncState.
 const (
-	SyncStateConnecting SyncState = "connecting"
-	SyncStateSyncing    SyncState = "syncing"
-	SyncStateOK         SyncState = "ok"
-	SyncStateAuthError  SyncState = "authError"
-	SyncStateError      SyncState = "error"
+	SyncStateSyncing   SyncState = "syncing"
+	SyncStateOK        SyncState = "ok"
+	SyncStateAuthError SyncState = "authError"
+	SyncStateError     SyncState = "error"
 )
 
 // ServerSettings locates an IMAP or SMTP server. A false UseTLS means mandatory STARTTLS.

@@ -11,13 +11,7 @@ import (
 
 	"dunlin/server/api"
 	"dunlin/server/internal/model"
-	"dunlin/server/internal/platform/queue"
 )
-
-// ListJobs returns the delivery job.
-func (service *Service) ListJobs() []queue.Job {
-	return []queue.Job{{Type: queue.DeliverNotifications, Handle: service.deliverNotifications, FindDue: service.findUndeliveredCauseIDs}}
-}
 
 func (service *Service) queryUndelivered(ctx context.Context) *gorm.DB {
 	return service.DB.WithContext(ctx).Model(&model.Notification{}).Where("delivered_at IS NULL")

@@ -15,6 +15,7 @@ import (
 	"dunlin/server/internal/i18n"
 	"dunlin/server/internal/model"
 	"dunlin/server/internal/platform"
+	"dunlin/server/internal/platform/queue"
 )
 
 const (
@@ -33,6 +34,11 @@ type Service struct {
 // NewService returns a Service.
 func NewService(infrastructure platform.Infrastructure, catalog *i18n.Catalog, relay RelayConfig) *Service {
 	return &Service{Infrastructure: infrastructure, catalog: catalog, relay: relay}
+}
+
+// ListJobs returns the delivery job.
+func (service *Service) ListJobs() []queue.Job {
+	return []queue.Job{{Type: queue.DeliverNotifications, Handle: service.deliverNotifications, FindDue: service.findUndeliveredCauseIDs}}
 }
 
 // ListAlerts returns the newest unacknowledged notifications, oldest first. It leaves out those

@@ -13,6 +13,7 @@ import (
 	"dunlin/server/internal/mail/quote"
 	"dunlin/server/internal/model"
 	"dunlin/server/internal/platform/apperror"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 // maxSourceTextLength bounds the time that a huge message adds to the search for details.
@@ -68,7 +69,7 @@ func (service *Service) SuggestReplies(ctx context.Context, userID, threadID uui
 func (service *Service) SuggestDrafts(ctx context.Context, userID uuid.UUID, draft DraftRequest) ([]Suggestion, error) {
 	instruction := strings.TrimSpace(draft.Instruction)
 	if instruction == "" {
-		return nil, apperror.NewInvalidField("instruction", api.ErrorCodeRequired, "value is blank")
+		return nil, apperror.NewInvalidField("instruction", api.ErrorCodeRequired, "must not be blank")
 	}
 	mailbox, err := ai.FindEnabledMailbox(service.DB.WithContext(ctx), userID, draft.MailboxID)
 	if err != nil {
@@ -130,11 +131,7 @@ func listSourceTexts(thread model.Thread, messages []model.Message) []string {
 }
 
 func listAddresses(parties []model.Address) []string {
-	addresses := make([]string, len(parties))
-	for index, party := range parties {
-		addresses[index] = party.Address
-	}
-	return addresses
+	return sliceutil.Map(parties, func(party model.Address) string { return party.Address })
 }
 
 func getFirstRecipientName(recipients []model.Address) string {

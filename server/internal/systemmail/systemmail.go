@@ -106,7 +106,7 @@ func (sender *Sender) sendCard(ctx context.Context, address string, content card
 	paragraphs = slices.DeleteFunc(paragraphs, func(paragraph string) bool { return paragraph == "" })
 	email := mail.SystemEmail{To: address, Subject: content.Subject, Text: strings.Join(paragraphs, "\n\n"), HTML: html}
 	if err := sender.mailer.SendSystemEmail(ctx, email); err != nil {
-		return fmt.Errorf("%w: %w", apperror.New(api.ErrorCodeEmailDeliveryFailed, "the SMTP server did not accept the email"), err)
+		return apperror.New(api.ErrorCodeEmailDeliveryFailed, "the SMTP server did not accept the email").WithCause(err)
 	}
 	return nil
 }

@@ -11,7 +11,6 @@ import (
 
 	"dunlin/server/internal/model"
 	"dunlin/server/internal/platform/database"
-	"dunlin/server/internal/platform/queue"
 )
 
 const hasNoMembership = "NOT EXISTS (SELECT FROM memberships WHERE team_id = teams.id)"
@@ -93,17 +92,8 @@ func (service *Service) closeTeam(tx *gorm.DB, teamID uuid.UUID) error {
 	return service.mailboxes.RemoveOwnedMailboxes(tx, model.Owner{TeamID: &teamID})
 }
 
-// ListJobs returns the job that purges teams without members.
-func (service *Service) ListJobs() []queue.Job {
-	return []queue.Job{{Type: queue.PurgeTeam, Handle: service.purgeTeam, FindDue: service.findClosedTeamIDs}}
-}
-
 func (service *Service) findClosedTeamIDs(ctx context.Context) ([]uuid.UUID, error) {
-	var teamIDs []uuid.UUID
-	if err := service.DB.WithContext(ctx).Model(&model.Team{}).Where(hasNoMembership).Pluck("id", &teamIDs).Error; err != nil {
-		return nil, fmt.Errorf("find teams without members: %w", err)
-	}
-	return teamIDs, nil
+	return database.PluckIDs(service.DB.WithContext(ctx).Model(&model.Team{}).Where(hasNoMembership))
 }
 
 // purgeTeam deletes the team once its mailboxes are purged. It removes mailboxes again, in case a

@@ -67,7 +67,7 @@ func (service *Service) sendInvitationEmail(ctx context.Context, membershipID uu
 // ListInvitations returns the open invitations to userID's address, with their teams and inviters.
 func (service *Service) ListInvitations(ctx context.Context, userID uuid.UUID) ([]model.Membership, error) {
 	var invitations []model.Membership
-	err := service.DB.WithContext(ctx).Preload("Team").Preload("Inviter").Scopes(selectInvitations(userID)).Order("id").Find(&invitations).Error
+	err := service.DB.WithContext(ctx).Preload("Team").Preload("Inviter").Scopes(withInvitee(userID)).Order("id").Find(&invitations).Error
 	if err != nil {
 		return nil, fmt.Errorf("list invitations of user %s: %w", userID, err)
 	}
@@ -82,7 +82,7 @@ func (service *Service) JoinTeam(ctx context.Context, userID, teamID uuid.UUID) 
 			return err
 		}
 		accepted := model.Membership{UserID: &userID, Status: model.MembershipStatusActive, JoinedAt: new(service.Clock.Now())}
-		return tx.Model(&model.Membership{}).Scopes(selectInvitations(userID)).Where("team_id = ?", teamID).Updates(accepted).Error
+		return tx.Model(&model.Membership{}).Scopes(withInvitee(userID)).Where("team_id = ?", teamID).Updates(accepted).Error
 	})
 	if err != nil {
 		return model.Membership{}, fmt.Errorf("join team %s: %w", teamID, err)
@@ -95,7 +95,7 @@ func (service *Service) JoinTeam(ctx context.Context, userID, teamID uuid.UUID) 
 	return membership, nil
 }
 
-func selectInvitations(userID uuid.UUID) model.Scope {
+func withInvitee(userID uuid.UUID) model.Scope {
 	return func(db *gorm.DB) *gorm.DB {
 		return db.Where("status = ? AND email = (SELECT email FROM users WHERE id = ?)", model.MembershipStatusInvited, userID)
 	}

@@ -64,7 +64,7 @@ func requireHolderOrAdmin(tx *gorm.DB, userID uuid.UUID, membership model.Member
 	if err != nil || caller.Email == membership.Email {
 		return err
 	}
-	return requireAdmin(tx, userID, membership.TeamID)
+	return model.RequireTeamAdmin(tx, userID, membership.TeamID)
 }
 
 func (service *Service) findMembership(ctx context.Context, membershipID uuid.UUID) (model.Membership, error) {

@@ -12,8 +12,8 @@ import (
 	"dunlin/server/internal/input"
 	"dunlin/server/internal/model"
 	"dunlin/server/internal/platform"
-	"dunlin/server/internal/platform/apperror"
 	"dunlin/server/internal/platform/database"
+	"dunlin/server/internal/platform/queue"
 	"dunlin/server/internal/systemmail"
 )
 
@@ -33,6 +33,11 @@ type Service struct {
 // NewService returns a Service.
 func NewService(infrastructure platform.Infrastructure, emails *systemmail.Sender, mailboxes Mailboxes) *Service {
 	return &Service{Infrastructure: infrastructure, emails: emails, mailboxes: mailboxes}
+}
+
+// ListJobs returns the job that purges teams without members.
+func (service *Service) ListJobs() []queue.Job {
+	return []queue.Job{{Type: queue.PurgeTeam, Handle: service.purgeTeam, FindDue: service.findClosedTeamIDs}}
 }
 
 // ListTeams returns the teams in which userID is active, each with its memberships and their users.
@@ -124,7 +129,7 @@ func (service *Service) updateAsAdmin(ctx context.Context, userID, teamID uuid.U
 		if err := lockTeam(tx, teamID); err != nil {
 			return err
 		}
-		if err := requireAdmin(tx, userID, teamID); err != nil {
+		if err := model.RequireTeamAdmin(tx, userID, teamID); err != nil {
 			return err
 		}
 		return update(tx)
@@ -141,12 +146,4 @@ func lockTeam(tx *gorm.DB, teamID uuid.UUID) error {
 		return fmt.Errorf("lock team %s: %w", teamID, err)
 	}
 	return nil
-}
-
-func requireAdmin(tx *gorm.DB, userID, teamID uuid.UUID) error {
-	membership, err := model.FindActiveMembership(tx, userID, teamID)
-	if err == nil && membership.Role != model.TeamRoleAdmin {
-		return apperror.New(api.ErrorCodeForbidden, "the operation needs the admin role in team %s", teamID)
-	}
-	return err
 }

@@ -40,14 +40,8 @@ func (service *Service) UpdateFollowUp(ctx context.Context, threadID uuid.UUID) 
 	return nil
 }
 
-func (service *Service) findDueFollowUps(ctx context.Context) ([]uuid.UUID, error) {
+func (service *Service) findDueFollowUpThreadIDs(ctx context.Context) ([]uuid.UUID, error) {
 	now := service.Clock.Now()
-	var threadIDs []uuid.UUID
-	err := service.DB.WithContext(ctx).Model(&model.Thread{}).
-		Where("follow_up_due_at <= ? OR follow_up_snooze_until <= ?", now, now).
-		Limit(maxDueThreadCount).Pluck("id", &threadIDs).Error
-	if err != nil {
-		return nil, fmt.Errorf("find due follow-ups: %w", err)
-	}
-	return threadIDs, nil
+	return database.PluckIDs(service.DB.WithContext(ctx).Model(&model.Thread{}).
+		Where("follow_up_due_at <= ? OR follow_up_snooze_until <= ?", now, now).Limit(maxDueThreadCount))
 }

@@ -15,8 +15,6 @@ import (
 	"dunlin/server/internal/platform/queue"
 )
 
-type columnValues = map[string]any
-
 // unchangedSince selects thread only while it has the same newest message and triage state, which
 // keeps a slow result from overwriting a newer one.
 func unchangedSince(thread model.Thread) model.Scope {

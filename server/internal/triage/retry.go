@@ -35,7 +35,7 @@ func getRetryDelay(err error, retryCount int) (delay time.Duration, isRetryable 
 // scheduleRetry changes nothing when newer mail has arrived, because that has attempts of its own.
 func (service *Service) scheduleRetry(ctx context.Context, thread model.Thread, delay time.Duration) error {
 	err := service.DB.WithContext(ctx).Model(&model.Thread{}).Scopes(unchangedSince(thread)).
-		Updates(columnValues{"triage_due_at": service.Clock.Now().Add(delay), "triage_attempt_count": thread.TriageAttemptCount + 1}).Error
+		Updates(map[string]any{"triage_due_at": service.Clock.Now().Add(delay), "triage_attempt_count": thread.TriageAttemptCount + 1}).Error
 	if err != nil {
 		return fmt.Errorf("schedule triage retry of thread %s: %w", thread.ID, err)
 	}

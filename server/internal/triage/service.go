@@ -11,6 +11,7 @@ import (
 	"dunlin/server/internal/ai"
 	"dunlin/server/internal/model"
 	"dunlin/server/internal/platform"
+	"dunlin/server/internal/platform/database"
 	"dunlin/server/internal/platform/queue"
 )
 
@@ -34,14 +35,14 @@ func (service *Service) ListJobs() []queue.Job {
 		{
 			Type:    queue.TriageThread,
 			Handle:  service.TriageThread,
-			FindDue: func(ctx context.Context) ([]uuid.UUID, error) { return service.findDueThreads(ctx, "NOT is_backlog") },
+			FindDue: func(ctx context.Context) ([]uuid.UUID, error) { return service.findDueThreadIDs(ctx, "NOT is_backlog") },
 		},
 		{
 			Type:    queue.TriageBacklogThread,
 			Handle:  service.TriageThread,
-			FindDue: func(ctx context.Context) ([]uuid.UUID, error) { return service.findDueThreads(ctx, "is_backlog") },
+			FindDue: func(ctx context.Context) ([]uuid.UUID, error) { return service.findDueThreadIDs(ctx, "is_backlog") },
 		},
-		{Type: queue.UpdateFollowUp, Handle: service.UpdateFollowUp, FindDue: service.findDueFollowUps},
+		{Type: queue.UpdateFollowUp, Handle: service.UpdateFollowUp, FindDue: service.findDueFollowUpThreadIDs},
 	}
 }
 
@@ -59,7 +60,7 @@ func (service *Service) RequestTriage(ctx context.Context, userID, threadID uuid
 
 	result := db.Model(&model.Thread{}).Scopes(model.NotDiscarded).
 		Where("id = ? AND triage_state IN ?", thread.ID, []model.TriageState{model.TriageStateDeferred, model.TriageStateFailed}).
-		Updates(columnValues{"triage_state": model.TriageStatePending, "triage_due_at": service.Clock.Now(), "triage_attempt_count": 0})
+		Updates(map[string]any{"triage_state": model.TriageStatePending, "triage_due_at": service.Clock.Now(), "triage_attempt_count": 0})
 	if result.Error != nil {
 		return fmt.Errorf("request triage of thread %s: %w", thread.ID, result.Error)
 	}
@@ -70,14 +71,9 @@ func (service *Service) RequestTriage(ctx context.Context, userID, threadID uuid
 	return nil
 }
 
-func (service *Service) findDueThreads(ctx context.Context, backlogCondition string) ([]uuid.UUID, error) {
-	var threadIDs []uuid.UUID
-	err := service.DB.WithContext(ctx).Model(&model.Thread{}).
+func (service *Service) findDueThreadIDs(ctx context.Context, backlogCondition string) ([]uuid.UUID, error) {
+	return database.PluckIDs(service.DB.WithContext(ctx).Model(&model.Thread{}).
 		Where("triage_due_at <= ?", service.Clock.Now()).Where(backlogCondition).
 		Scopes(queue.WithoutLease(queue.TriageThread, "threads.last_message_id")).
-		Order("last_message_at DESC").Limit(maxDueThreadCount).Pluck("id", &threadIDs).Error
-	if err != nil {
-		return nil, fmt.Errorf("find threads due for triage: %w", err)
-	}
-	return threadIDs, nil
+		Order("last_message_at DESC").Limit(maxDueThreadCount))
 }

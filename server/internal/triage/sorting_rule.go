@@ -53,10 +53,12 @@ func (service *Service) SaveSortingRule(ctx context.Context, userID uuid.UUID, r
 	rule := SortingRule{ID: model.NewID(), Owner: mailbox.Owner, SenderAddress: senderAddress}
 	var givenColumns []string
 	if request.Category != nil {
-		rule.Category, givenColumns = model.Category(*request.Category), append(givenColumns, "category")
+		rule.Category = model.Category(*request.Category)
+		givenColumns = append(givenColumns, "category")
 	}
 	if request.Priority != nil {
-		rule.Priority, givenColumns = model.Priority(*request.Priority), append(givenColumns, "priority")
+		rule.Priority = model.Priority(*request.Priority)
+		givenColumns = append(givenColumns, "priority")
 	}
 	ownerColumn := "owner_user_id"
 	if mailbox.TeamID != nil {

@@ -33,7 +33,7 @@ func (service *Service) GetUser(ctx context.Context, userID uuid.UUID) (model.Us
 // UpdateUser sets the fields that are present in update.
 func (service *Service) UpdateUser(ctx context.Context, userID uuid.UUID, update api.UserUpdate) (model.User, error) {
 	db := service.DB.WithContext(ctx)
-	columns, err := buildColumnValues(db, userID, update)
+	columns, err := buildColumnUpdates(db, userID, update)
 	if err != nil {
 		return model.User{}, err
 	}
@@ -44,7 +44,7 @@ func (service *Service) UpdateUser(ctx context.Context, userID uuid.UUID, update
 	return model.FindUser(db, userID)
 }
 
-func buildColumnValues(db *gorm.DB, userID uuid.UUID, update api.UserUpdate) (map[string]any, error) {
+func buildColumnUpdates(db *gorm.DB, userID uuid.UUID, update api.UserUpdate) (map[string]any, error) {
 	var err error
 	columns := map[string]any{}
 	if update.DisplayName != nil {

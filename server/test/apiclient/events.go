@@ -39,8 +39,8 @@ func (client *Client) OpenEvents() *EventStream {
 	return stream
 }
 
-// ReadEvent returns the next event, or the error that ended the stream.
-func (stream *EventStream) ReadEvent() (api.ServerEvent, error) {
+// readEvent returns the next event, or the error that ended the stream.
+func (stream *EventStream) readEvent() (api.ServerEvent, error) {
 	var event api.ServerEvent
 	_ = stream.connection.SetReadDeadline(time.Now().Add(eventTimeout))
 	err := stream.connection.ReadJSON(&event)
@@ -52,7 +52,7 @@ func (stream *EventStream) ReadEventsUntil(eventType api.ServerEventType) []api.
 	stream.t.Helper()
 	var events []api.ServerEvent
 	for {
-		event, err := stream.ReadEvent()
+		event, err := stream.readEvent()
 		require.NoError(stream.t, err, "waiting for a %s event", eventType)
 		if events = append(events, event); event.Type == eventType {
 			return events
@@ -71,7 +71,7 @@ func (stream *EventStream) WaitForEvent(eventType api.ServerEventType) api.Serve
 func (stream *EventStream) WaitForCloseCode() int {
 	stream.t.Helper()
 	for {
-		if _, err := stream.ReadEvent(); err != nil {
+		if _, err := stream.readEvent(); err != nil {
 			var closeError *websocket.CloseError
 			require.ErrorAs(stream.t, err, &closeError)
 			return closeError.Code

@@ -52,7 +52,7 @@ func CreateDatabase(t testing.TB) string {
 // StartRedis runs an in-memory Redis for the test.
 func StartRedis(t testing.TB) *miniredis.Miniredis {
 	t.Helper()
-	server, err := standin.StartRedis(NewCleanupContext(t))
+	server, err := standin.StartRedis(newCleanupContext(t))
 	require.NoError(t, err)
 	return server
 }
@@ -60,14 +60,14 @@ func StartRedis(t testing.TB) *miniredis.Miniredis {
 // StartS3 runs an in-memory S3 server for the test.
 func StartS3(t testing.TB) storage.Config {
 	t.Helper()
-	config, err := standin.StartS3(NewCleanupContext(t), s3mem.New())
+	config, err := standin.StartS3(newCleanupContext(t), s3mem.New())
 	require.NoError(t, err)
 	return config
 }
 
-// NewCleanupContext returns a context that ends in cleanup order, whereas t.Context ends before
+// newCleanupContext returns a context that ends in cleanup order, whereas t.Context ends before
 // all cleanups. A backing service therefore outlives whatever is started after it.
-func NewCleanupContext(t testing.TB) context.Context {
+func newCleanupContext(t testing.TB) context.Context {
 	ctx, cancel := context.WithCancel(context.Background())
 	t.Cleanup(cancel)
 	return ctx

@@ -158,7 +158,7 @@ func (extractor *textExtractor) writeWord(word string, isQuoted bool) {
 	switch {
 	case isFirstWord:
 	case extractor.pendingLineBreakCount > 0:
-		extractor.output.WriteString("\n\n"[:min(extractor.pendingLineBreakCount, 2)])
+		extractor.output.WriteString(strings.Repeat("\n", min(extractor.pendingLineBreakCount, 2)))
 	case extractor.hasPendingSpace:
 		extractor.output.WriteByte(' ')
 	}

@@ -14,6 +14,7 @@ import (
 	gomail "github.com/wneessen/go-mail"
 
 	"dunlin/server/internal/mail"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 // Message is an outgoing email. Its message IDs have no angle brackets. Names, the subject and file
@@ -98,9 +99,9 @@ func (message Message) setHeaders(built *gomail.Msg) {
 	built.SetDateWithValue(message.Date)
 	built.Subject(formatSubject(message.Subject))
 	built.FromMailAddress(convertAddress(message.From))
-	built.ToMailAddress(convertAddresses(message.To)...)
-	built.CcMailAddress(convertAddresses(message.Cc)...)
-	built.BccMailAddress(convertAddresses(message.Bcc)...)
+	built.ToMailAddress(sliceutil.Map(message.To, convertAddress)...)
+	built.CcMailAddress(sliceutil.Map(message.Cc, convertAddress)...)
+	built.BccMailAddress(sliceutil.Map(message.Bcc, convertAddress)...)
 	if len(message.To)+len(message.Cc) == 0 {
 		built.SetGenHeader(gomail.Header(gomail.HeaderTo), "undisclosed-recipients:;")
 	}
@@ -145,14 +146,6 @@ func writeMessage(built *gomail.Msg) ([]byte, error) {
 
 func convertAddress(address mail.Address) *netmail.Address {
 	return &netmail.Address{Name: ToSingleLine(address.Name), Address: address.Address}
-}
-
-func convertAddresses(addresses []mail.Address) []*netmail.Address {
-	converted := make([]*netmail.Address, len(addresses))
-	for index, address := range addresses {
-		converted[index] = convertAddress(address)
-	}
-	return converted
 }
 
 func getDomain(address string) string {

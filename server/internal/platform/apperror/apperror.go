@@ -36,6 +36,9 @@ func (e *Error) WithField(field string, code api.ErrorCode) *Error {
 	return e
 }
 
+// WithCause returns an error that wraps e and cause. The log shows both, and the client only e.
+func (e *Error) WithCause(cause error) error { return fmt.Errorf("%w: %w", e, cause) }
+
 func (e *Error) Error() string { return e.err.Error() }
 
 func (e *Error) Unwrap() error { return e.err }

@@ -15,7 +15,6 @@ import (
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 	gormlogger "gorm.io/gorm/logger"
 
 	"dunlin/server/migrations"
@@ -92,15 +91,4 @@ func Close(db *gorm.DB) error {
 		return fmt.Errorf("get connection pool: %w", err)
 	}
 	return pool.Close()
-}
-
-// ForUpdate is a scope that locks the selected rows until the transaction ends. It does not block
-// inserts of rows that reference them.
-func ForUpdate(db *gorm.DB) *gorm.DB {
-	return db.Clauses(clause.Locking{Strength: "NO KEY UPDATE"})
-}
-
-// LockName holds a lock on name until the transaction ends, for work that has no row to lock.
-func LockName(tx *gorm.DB, name string) error {
-	return tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", name).Error
 }

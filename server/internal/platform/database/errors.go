@@ -20,6 +20,6 @@ func IsInvalidText(err error) bool {
 
 // IsUnreachable reports whether err is a failure to connect to PostgreSQL.
 func IsUnreachable(err error) bool {
-	var connectError *pgconn.ConnectError
-	return errors.As(err, &connectError)
+	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
+	return isConnectError
 }

@@ -74,6 +74,11 @@ func (bus *Bus) PublishThreadsChanged(ctx context.Context, mailboxID uuid.UUID, 
 	}
 }
 
+// PublishCommentsChanged sends a commentsChanged event, which covers a thread's activities too.
+func (bus *Bus) PublishCommentsChanged(ctx context.Context, thread model.Thread) {
+	bus.PublishToMailboxUsers(ctx, thread.MailboxID, api.ServerEvent{Type: api.ServerEventTypeCommentsChanged, ThreadID: &thread.ID})
+}
+
 // PublishMailboxChanged sends a mailboxChanged event.
 func (bus *Bus) PublishMailboxChanged(ctx context.Context, mailboxID uuid.UUID) {
 	bus.PublishToMailboxUsers(ctx, mailboxID, api.ServerEvent{Type: api.ServerEventTypeMailboxChanged})

@@ -17,8 +17,8 @@ const (
 	leaseRenewInterval = 4 * time.Second
 )
 
-// ErrLeaseLost is the cancellation cause of work whose lease could not be renewed.
-var ErrLeaseLost = errors.New("lease lost")
+// errLeaseLost is the cancellation cause of work whose lease could not be renewed.
+var errLeaseLost = errors.New("lease lost")
 
 // RunWithLease runs work unless another call, in any process, holds the lease on (taskType, id);
 // then it returns nil at once. A crashed holder's lease expires within 12 seconds, whereas asynq
@@ -93,7 +93,7 @@ func (l lease) renewUntilDone(ctx context.Context) error {
 		)
 		cancel()
 		if result.RowsAffected == 0 {
-			return errors.Join(fmt.Errorf("renew lease %q: %w", l.name, ErrLeaseLost), result.Error)
+			return errors.Join(fmt.Errorf("renew lease %q: %w", l.name, errLeaseLost), result.Error)
 		}
 	}
 }

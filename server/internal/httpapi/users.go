@@ -6,6 +6,7 @@ import (
 	"dunlin/server/api"
 	"dunlin/server/internal/deletion"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 	"dunlin/server/internal/user"
 )
 
@@ -47,7 +48,7 @@ func convertUser(source model.User) api.User {
 		ToneProfile:      omitZero(source.ToneProfile),
 		SummariesEnabled: source.SummariesEnabled,
 		DefaultMailboxID: source.DefaultMailboxID,
-		MutedNotificationKinds: convertAll(source.MutedNotificationKinds, func(kind model.NotificationKind) api.NotificationKind {
+		MutedNotificationKinds: sliceutil.Map(source.MutedNotificationKinds, func(kind model.NotificationKind) api.NotificationKind {
 			return api.NotificationKind(kind)
 		}),
 		CreatedAt:           source.CreatedAt,

@@ -17,12 +17,3 @@ func getOrZero[T any](pointer *T) T {
 	}
 	return *pointer
 }
-
-// convertAll never returns nil, which would be written as null.
-func convertAll[From, To any](values []From, convert func(From) To) []To {
-	converted := make([]To, len(values))
-	for index, value := range values {
-		converted[index] = convert(value)
-	}
-	return converted
-}

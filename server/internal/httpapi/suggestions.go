@@ -5,6 +5,7 @@ import (
 
 	"dunlin/server/api"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 	"dunlin/server/internal/reply"
 )
 
@@ -18,7 +19,7 @@ func (handler suggestionHandler) SuggestReplies(ctx context.Context, request api
 	if err != nil {
 		return nil, err
 	}
-	return api.SuggestReplies200JSONResponse{Items: convertAll(suggestions, convertSuggestion)}, nil
+	return api.SuggestReplies200JSONResponse{Items: sliceutil.Map(suggestions, convertSuggestion)}, nil
 }
 
 func (handler suggestionHandler) SuggestDrafts(ctx context.Context, request api.SuggestDraftsRequestObject) (api.SuggestDraftsResponseObject, error) {
@@ -26,14 +27,14 @@ func (handler suggestionHandler) SuggestDrafts(ctx context.Context, request api.
 		MailboxID:   request.Body.MailboxID,
 		Instruction: request.Body.Instruction,
 		Subject:     getOrZero(request.Body.Subject),
-		To: convertAll(request.Body.To, func(recipient api.Address) model.Address {
+		To: sliceutil.Map(request.Body.To, func(recipient api.Address) model.Address {
 			return model.Address{Name: getOrZero(recipient.Name), Address: recipient.Address}
 		}),
 	})
 	if err != nil {
 		return nil, err
 	}
-	return api.SuggestDrafts200JSONResponse{Items: convertAll(suggestions, convertSuggestion)}, nil
+	return api.SuggestDrafts200JSONResponse{Items: sliceutil.Map(suggestions, convertSuggestion)}, nil
 }
 
 func (handler suggestionHandler) LearnTone(ctx context.Context, request api.LearnToneRequestObject) (api.LearnToneResponseObject, error) {
@@ -49,24 +50,24 @@ func (handler suggestionHandler) ListToneSamples(ctx context.Context, _ api.List
 	if err != nil {
 		return nil, err
 	}
-	return api.ListToneSamples200JSONResponse{Items: convertAll(samples, convertToneSample)}, nil
+	return api.ListToneSamples200JSONResponse{Items: sliceutil.Map(samples, convertToneSample)}, nil
 }
 
-func convertSuggestion(suggestion reply.Suggestion) api.Suggestion {
+func convertSuggestion(source reply.Suggestion) api.Suggestion {
 	return api.Suggestion{
-		Label:               suggestion.Label,
-		Body:                suggestion.Body,
-		UnverifiedDetails:   suggestion.UnverifiedDetails,
-		UnansweredQuestions: suggestion.UnansweredQuestions,
+		Label:               source.Label,
+		Body:                source.Body,
+		UnverifiedDetails:   source.UnverifiedDetails,
+		UnansweredQuestions: source.UnansweredQuestions,
 	}
 }
 
-func convertToneSample(sample reply.ToneSample) api.ToneSample {
+func convertToneSample(source reply.ToneSample) api.ToneSample {
 	return api.ToneSample{
-		MessageID: sample.Message.ID,
-		Subject:   sample.Message.Subject,
-		To:        convertAll(sample.Message.ToRecipients, convertAddress),
-		Text:      sample.Text,
-		SentAt:    sample.Message.SentAt,
+		MessageID: source.Message.ID,
+		Subject:   source.Message.Subject,
+		To:        sliceutil.Map(source.Message.ToRecipients, convertAddress),
+		Text:      source.Text,
+		SentAt:    source.Message.SentAt,
 	}
 }

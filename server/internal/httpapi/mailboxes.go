@@ -6,6 +6,7 @@ import (
 	"dunlin/server/api"
 	"dunlin/server/internal/mailbox"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 type mailboxHandler struct {
@@ -17,7 +18,7 @@ func (handler mailboxHandler) ListMailboxes(ctx context.Context, _ api.ListMailb
 	if err != nil {
 		return nil, err
 	}
-	return api.ListMailboxes200JSONResponse{Items: convertAll(views, convertMailbox)}, nil
+	return api.ListMailboxes200JSONResponse{Items: sliceutil.Map(views, convertMailbox)}, nil
 }
 
 func (handler mailboxHandler) CreateMailbox(ctx context.Context, request api.CreateMailboxRequestObject) (api.CreateMailboxResponseObject, error) {
@@ -63,35 +64,35 @@ func (handler mailboxHandler) RequestSync(ctx context.Context, _ api.RequestSync
 	return api.RequestSync204Response{}, handler.mailboxes.RequestSync(ctx, getUserID(ctx))
 }
 
-func convertMailbox(view mailbox.View) api.Mailbox {
+func convertMailbox(source mailbox.View) api.Mailbox {
 	converted := api.Mailbox{
-		ID:            view.ID,
-		OwnerUserID:   view.OwnerUserID,
-		TeamID:        view.TeamID,
-		Provider:      api.MailboxProvider(view.Provider),
-		Address:       view.Address,
-		Label:         view.Label,
-		SenderName:    omitZero(view.SenderName),
-		Signature:     omitZero(view.Signature),
-		Aliases:       append([]string{}, view.Aliases...),
-		AIEnabled:     view.AIEnabled,
-		CanSend:       view.CanSend,
-		CanManage:     view.CanManage,
-		IMAPHost:      &view.IMAP.Host,
-		IMAPPort:      &view.IMAP.Port,
-		UseTLS:        view.IMAP.UseTLS,
-		SMTPHost:      &view.SMTP.Host,
-		SMTPPort:      &view.SMTP.Port,
-		SMTPUseTLS:    &view.SMTP.UseTLS,
-		SyncState:     api.SyncState(view.SyncState),
-		SyncErrorCode: omitZero(api.ErrorCode(view.SyncErrorCode)),
-		LastSyncAt:    view.LastSyncAt,
+		ID:            source.ID,
+		OwnerUserID:   source.OwnerUserID,
+		TeamID:        source.TeamID,
+		Provider:      api.MailboxProvider(source.Provider),
+		Address:       source.Address,
+		Label:         source.Label,
+		SenderName:    omitZero(source.SenderName),
+		Signature:     omitZero(source.Signature),
+		Aliases:       append([]string{}, source.Aliases...),
+		AIEnabled:     source.AIEnabled,
+		CanSend:       source.CanSend,
+		CanManage:     source.CanManage,
+		IMAPHost:      &source.IMAP.Host,
+		IMAPPort:      &source.IMAP.Port,
+		UseTLS:        source.IMAP.UseTLS,
+		SMTPHost:      &source.SMTP.Host,
+		SMTPPort:      &source.SMTP.Port,
+		SMTPUseTLS:    &source.SMTP.UseTLS,
+		SyncState:     api.SyncState(source.SyncState),
+		SyncErrorCode: omitZero(api.ErrorCode(source.SyncErrorCode)),
+		LastSyncAt:    source.LastSyncAt,
 	}
-	if view.CanManage {
-		converted.Username, converted.SMTPUsername = omitZero(view.IMAP.Username), omitZero(view.SMTP.Username)
+	if source.CanManage {
+		converted.Username, converted.SMTPUsername = omitZero(source.IMAP.Username), omitZero(source.SMTP.Username)
 	}
-	if view.SyncState == model.SyncStateSyncing && view.TotalCount > 0 {
-		converted.SyncProgress = &api.SyncProgress{SyncedCount: view.SyncedCount, TotalCount: view.TotalCount}
+	if source.SyncState == model.SyncStateSyncing && source.TotalCount > 0 {
+		converted.SyncProgress = &api.SyncProgress{SyncedCount: source.SyncedCount, TotalCount: source.TotalCount}
 	}
 	return converted
 }

@@ -5,6 +5,7 @@ import (
 
 	"dunlin/server/api"
 	"dunlin/server/internal/draft"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 type draftHandler struct {
@@ -16,7 +17,7 @@ func (handler draftHandler) ListDrafts(ctx context.Context, _ api.ListDraftsRequ
 	if err != nil {
 		return nil, err
 	}
-	return api.ListDrafts200JSONResponse{Items: convertAll(drafts, convertDraft)}, nil
+	return api.ListDrafts200JSONResponse{Items: sliceutil.Map(drafts, convertDraft)}, nil
 }
 
 func (handler draftHandler) GetDraft(ctx context.Context, request api.GetDraftRequestObject) (api.GetDraftResponseObject, error) {
@@ -91,12 +92,12 @@ func convertDraft(source draft.Draft) api.Draft {
 		LastSeenMessageID:      source.LastSeenMessageID,
 		ForwardedAttachmentIDs: source.ForwardedAttachmentIDs,
 		FromAddress:            &source.FromAddress,
-		To:                     convertAll(source.ToRecipients, convertAddress),
-		Cc:                     convertAll(source.CcRecipients, convertAddress),
-		Bcc:                    convertAll(source.BccRecipients, convertAddress),
+		To:                     sliceutil.Map(source.ToRecipients, convertAddress),
+		Cc:                     sliceutil.Map(source.CcRecipients, convertAddress),
+		Bcc:                    sliceutil.Map(source.BccRecipients, convertAddress),
 		Subject:                source.Subject,
 		Body:                   source.Body,
-		Attachments:            append(convertAll(source.ForwardedAttachments, convertAttachment), convertAll(source.Uploads, convertUpload)...),
+		Attachments:            append(sliceutil.Map(source.ForwardedAttachments, convertAttachment), sliceutil.Map(source.Uploads, convertUpload)...),
 		SendState:              source.SendState,
 		SendAt:                 source.SendAt,
 		Error:                  omitZero(source.ErrorCode),
@@ -105,6 +106,6 @@ func convertDraft(source draft.Draft) api.Draft {
 	}
 }
 
-func convertUpload(upload draft.Upload) api.Attachment {
-	return api.Attachment{ID: upload.ID, DraftID: &upload.DraftID, Name: upload.Name, Mime: upload.Mime, Size: upload.Size}
+func convertUpload(source draft.Upload) api.Attachment {
+	return api.Attachment{ID: source.ID, DraftID: &source.DraftID, Name: source.Name, Mime: source.Mime, Size: source.Size}
 }
