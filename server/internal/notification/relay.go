@@ -13,6 +13,7 @@ import (
 	"dunlin/server/api"
 	"dunlin/server/internal/i18n"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 const (
@@ -38,6 +39,15 @@ type gorushNotification struct {
 	Data     any      `json:"data"`
 }
 
+// gorushResponse has status 200 even when Gorush has dropped a push.
+type gorushResponse struct {
+	// TargetCount leaves out the devices of a platform that is not enabled.
+	TargetCount int `json:"counts"`
+	Failures    []struct {
+		Error string `json:"error"`
+	} `json:"logs"`
+}
+
 // pushData tells the app which screen a tap opens.
 type pushData struct {
 	ID        uuid.UUID              `json:"notificationId"`
@@ -49,10 +59,9 @@ type pushData struct {
 
 // postToRelay sends IDs and fixed text only; the relay, Apple and Google see no mail content.
 func postToRelay(ctx context.Context, relay RelayConfig, translator i18n.Translator, notification model.Notification, devices []model.Session) error {
-	pushes := make([]gorushNotification, len(devices))
-	for index, device := range devices {
-		pushes[index] = buildPush(relay, translator, notification, device)
-	}
+	pushes := sliceutil.Map(devices, func(device model.Session) gorushNotification {
+		return buildPush(relay, translator, notification, device)
+	})
 	body, err := json.Marshal(map[string]any{"notifications": pushes})
 	if err != nil {
 		return fmt.Errorf("encode relay request: %w", err)
@@ -70,8 +79,22 @@ func postToRelay(ctx context.Context, relay RelayConfig, translator i18n.Transla
 		return fmt.Errorf("post to PUSH_RELAY_URL: %w", err)
 	}
 	defer response.Body.Close()
+	return checkRelayResponse(response, len(devices))
+}
+
+func checkRelayResponse(response *http.Response, deviceCount int) error {
 	if response.StatusCode != http.StatusOK {
-		return fmt.Errorf("post to PUSH_RELAY_URL: status %d", response.StatusCode)
+		return fmt.Errorf("relay returned status %d", response.StatusCode)
+	}
+	var result gorushResponse
+	if err := json.NewDecoder(response.Body).Decode(&result); err != nil {
+		return fmt.Errorf("decode relay response: %w", err)
+	}
+	if len(result.Failures) > 0 {
+		return fmt.Errorf("relay failed for %d of %d devices: %s", len(result.Failures), deviceCount, result.Failures[0].Error)
+	}
+	if result.TargetCount < deviceCount {
+		return fmt.Errorf("relay accepted %d of %d devices; enable both platforms in Gorush", result.TargetCount, deviceCount)
 	}
 	return nil
 }

@@ -72,13 +72,22 @@ func TestRemovedMemberLosesTeamNotifications(t *testing.T) {
 	assert.Empty(t, team.Member.ListNotifications())
 }
 
-// startTeamWithRelay registers the member's iPhone with a relay that answers relayStatus.
-func startTeamWithRelay(t *testing.T, relayStatus int) (team harness.Team, relayRequests chan string) {
+type relayResponse struct {
+	status int
+	body   string
+}
+
+// acceptedRelayResponse is Gorush's answer for one iPhone: it counts the token and the topic.
+var acceptedRelayResponse = relayResponse{http.StatusOK, `{"success": "ok", "counts": 2, "logs": []}`}
+
+// startTeamWithRelay registers the member's iPhone with a relay that answers with response.
+func startTeamWithRelay(t *testing.T, response relayResponse) (team harness.Team, relayRequests chan string) {
 	relayRequests = make(chan string, 10)
 	relay := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		body, _ := io.ReadAll(request.Body)
 		relayRequests <- string(body)
-		writer.WriteHeader(relayStatus)
+		writer.WriteHeader(response.status)
+		_, _ = io.WriteString(writer, response.body)
 	}))
 	t.Cleanup(relay.Close)
 	team = harness.Start(t, func(h *harness.Harness) {
@@ -96,7 +105,7 @@ func assignAndWaitForDelivery(team harness.Team) (notificationID uuid.UUID) {
 
 func TestRelayReceivesIDsAndNoMailContent(t *testing.T) {
 	t.Parallel()
-	team, relayRequests := startTeamWithRelay(t, http.StatusOK)
+	team, relayRequests := startTeamWithRelay(t, acceptedRelayResponse)
 
 	notificationID := assignAndWaitForDelivery(team)
 
@@ -112,7 +121,7 @@ func TestRelayReceivesIDsAndNoMailContent(t *testing.T) {
 
 func TestRelayedNotificationIsNotReplayed(t *testing.T) {
 	t.Parallel()
-	team, _ := startTeamWithRelay(t, http.StatusOK)
+	team, _ := startTeamWithRelay(t, acceptedRelayResponse)
 
 	assignAndWaitForDelivery(team)
 
@@ -121,16 +130,25 @@ func TestRelayedNotificationIsNotReplayed(t *testing.T) {
 
 func TestNotificationIsReplayedWhenRelayFails(t *testing.T) {
 	t.Parallel()
-	team, _ := startTeamWithRelay(t, http.StatusBadGateway)
+	for name, response := range map[string]relayResponse{
+		"relay is down":           {http.StatusBadGateway, ""},
+		"platform is not enabled": {http.StatusOK, `{"success": "ok", "counts": 0, "logs": []}`},
+		"queue is full":           {http.StatusOK, `{"success": "ok", "counts": 2, "logs": [{"type": "failed-push", "error": "max capacity reached"}]}`},
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			team, _ := startTeamWithRelay(t, response)
 
-	assignAndWaitForDelivery(team)
+			assignAndWaitForDelivery(team)
 
-	assert.Len(t, team.Member.ListNotifications(), 1)
+			assert.Len(t, team.Member.ListNotifications(), 1)
+		})
+	}
 }
 
 func TestUnregisteredDeviceGetsNoPush(t *testing.T) {
 	t.Parallel()
-	team, relayRequests := startTeamWithRelay(t, http.StatusOK)
+	team, relayRequests := startTeamWithRelay(t, acceptedRelayResponse)
 
 	team.Member.RequireSuccess(http.MethodDelete, "/me/push-registration", nil)
 	assignAndWaitForDelivery(team)
@@ -140,7 +158,7 @@ func TestUnregisteredDeviceGetsNoPush(t *testing.T) {
 
 func TestDeviceGetsNoPushForItsPreviousUser(t *testing.T) {
 	t.Parallel()
-	team, relayRequests := startTeamWithRelay(t, http.StatusOK)
+	team, relayRequests := startTeamWithRelay(t, acceptedRelayResponse)
 
 	team.Admin.RequireSuccess(http.MethodPut, "/me/push-registration", api.PushRegistration{DeviceToken: "token", Platform: api.PushPlatformIos})
 	assignAndWaitForDelivery(team)
