@@ -3,7 +3,6 @@ package ai_test
 import (
 	"context"
 	"encoding/json"
-	"errors"
 	"io"
 	"maps"
 	"net/http"
@@ -58,17 +57,25 @@ func getStatusError(t *testing.T, status int, header http.Header, body string) *
 	return statusError
 }
 
-func TestClientDecodesEachKindOfResult(t *testing.T) {
-	client := startClient(t, nil, (&fakeai.Handler{}).ServeHTTP)
+func TestClientDecodesTriageResult(t *testing.T) {
+	actual, err := startClient(t, nil, (&fakeai.Handler{}).ServeHTTP).TriageThread(t.Context(), ai.TriageRequest{})
 
-	result, triageErr := client.TriageThread(t.Context(), ai.TriageRequest{})
-	suggestions, suggestionErr := client.SuggestReplies(t.Context(), ai.SuggestionRequest{})
-	toneProfile, toneErr := client.DescribeTone(t.Context(), ai.ToneRequest{})
+	require.NoError(t, err)
+	assert.Equal(t, fakeai.NewTriageResult(), actual)
+}
 
-	require.NoError(t, errors.Join(triageErr, suggestionErr, toneErr))
-	assert.Equal(t, fakeai.NewTriageResult(), result)
-	assert.Equal(t, fakeai.NewSuggestions(), suggestions)
-	assert.Equal(t, fakeai.ToneProfile, toneProfile)
+func TestClientDecodesSuggestions(t *testing.T) {
+	actual, err := startClient(t, nil, (&fakeai.Handler{}).ServeHTTP).SuggestReplies(t.Context(), ai.SuggestionRequest{})
+
+	require.NoError(t, err)
+	assert.Equal(t, fakeai.NewSuggestions(), actual)
+}
+
+func TestClientDecodesToneProfile(t *testing.T) {
+	actual, err := startClient(t, nil, (&fakeai.Handler{}).ServeHTTP).DescribeTone(t.Context(), ai.ToneRequest{})
+
+	require.NoError(t, err)
+	assert.Equal(t, fakeai.ToneProfile, actual)
 }
 
 func TestRequestFollowsConfig(t *testing.T) {

@@ -128,7 +128,7 @@ func (f *fixture) startSlowTriage() (finish func()) {
 	}
 }
 
-func (f *fixture) countCalls() int { return len(f.provider.ListCalls()) }
+func (f *fixture) countCalls() int { return len(f.provider.ListInputs()) }
 
 func newUrgentResult() ai.TriageResult {
 	return ai.TriageResult{

@@ -82,7 +82,7 @@ func TestHeaderSignalsReachTheModel(t *testing.T) {
 	f.storeMessage(imap.RoleInbox, automaticHeader+"\r\nList-Id: <news.client.example>", f.clock.Now())
 	f.runDueJobs()
 
-	request, isTriageRequest := f.provider.ListCalls()[1].Input.(ai.TriageRequest)
+	request, isTriageRequest := f.provider.ListInputs()[1].(ai.TriageRequest)
 	require.True(t, isTriageRequest)
 	assert.Equal(t, ai.Signals{IsMailingList: true, IsAutomatic: true, HasWrittenToSender: true}, request.Signals)
 }

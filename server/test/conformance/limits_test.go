@@ -39,18 +39,18 @@ func TestPathologicalMailIsServedWithinBoundedMemory(t *testing.T) {
 		"NUL-bytes":   {harness.Email{Headers: map[string]string{"Content-Transfer-Encoding": "quoted-printable"}, Body: "a=00b"}, "ab", nil},
 	}
 	var rawMessages [][]byte
-	for name, test := range cases {
-		test.email.MessageID, test.email.Subject = name, "Re: "+name
-		rawMessages = append(rawMessages, test.email.BuildRaw())
+	for name, testCase := range cases {
+		testCase.email.MessageID, testCase.email.Subject = name, "Re: "+name
+		rawMessages = append(rawMessages, testCase.email.BuildRaw())
 	}
 	environment := startEnvironment(t)
 
 	messages := getMessagesByID(environment.syncInbox(rawMessages))
 
-	for name, test := range cases {
+	for name, testCase := range cases {
 		assert.Equal(t, "Re: "+name, messages[name].Subject)
-		assert.Equal(t, test.expectedText, messages[name].BodyText, name)
-		assert.Equal(t, test.expectedNotice, messages[name].Notice, name)
+		assert.Equal(t, testCase.expectedText, messages[name].BodyText, name)
+		assert.Equal(t, testCase.expectedNotice, messages[name].Notice, name)
 	}
 	environment.assertBoundedMemory()
 }

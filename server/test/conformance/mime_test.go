@@ -37,7 +37,7 @@ func TestEveryMIMEMessageAppearsAndIsTriaged(t *testing.T) {
 	for _, thread := range client.ListThreads("") {
 		messageCount += thread.MessageCount
 	}
-	require.Len(t, rawMessages, messageCount)
+	require.Equal(t, len(rawMessages), messageCount)
 	testinfra.WaitUntil(t, "every thread is triaged", func() bool {
 		return len(slices.DeleteFunc(client.ListThreads(""), apiclient.IsTriaged)) == 0
 	})

@@ -7,8 +7,6 @@ import (
 	"net"
 	"net/http"
 	"strings"
-	"sync"
-	"sync/atomic"
 	"syscall"
 	"testing"
 
@@ -27,26 +25,16 @@ func TestGracefulShutdownFinishesRunningSend(t *testing.T) {
 	t.Parallel()
 	f := newFaultFixture(t)
 	mailbox := f.startServerWithMailbox()
-	var isSubmitting atomic.Bool
-	released := make(chan struct{})
-	releaseSubmission := sync.OnceFunc(func() { close(released) })
-	defer releaseSubmission()
-	f.account.SetSMTPHook(func(step mailserver.SMTPStep) error {
-		if step == mailserver.SMTPStepEndOfData {
-			isSubmitting.Store(true)
-			<-released
-		}
-		return nil
-	})
+	waitUntilPaused, resume := harness.PauseSMTPStep(t, f.account, mailserver.SMTPStepEndOfData)
 	draft := f.client.QueueDraft(apiclient.NewDraftInput(mailbox.ID))
-	testinfra.WaitUntil(t, "the submission starts", isSubmitting.Load)
+	waitUntilPaused()
 
 	require.NoError(t, f.process.Command.Process.Signal(syscall.SIGTERM))
 	testinfra.WaitUntil(t, "the API stops listening", func() bool {
 		connection, err := net.Dial("tcp", strings.TrimPrefix(f.process.URL, "https://"))
 		return err != nil || connection.Close() != nil
 	})
-	releaseSubmission()
+	resume()
 
 	require.NoError(t, f.process.Command.Wait())
 	f.startServer()

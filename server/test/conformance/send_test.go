@@ -5,7 +5,6 @@ package conformance
 import (
 	"net/http"
 	"slices"
-	"sync/atomic"
 	"testing"
 	"time"
 
@@ -18,6 +17,7 @@ import (
 	"dunlin/server/test/apiclient"
 	"dunlin/server/test/deployment"
 	"dunlin/server/test/dovecot"
+	"dunlin/server/test/harness"
 	"dunlin/server/test/testinfra"
 )
 
@@ -115,18 +115,13 @@ func TestServerKilledDuringASendDeliversOnce(t *testing.T) {
 			account := services.MailServer.AddAccount("mara@studio.example", "password")
 			process := services.StartProcess()
 			mara := process.SignIn(account.Address)
-			mailbox := mara.ConnectMailbox(standin.NewMailboxCreation(account.GetIMAPEndpoint(), account.GetSMTPEndpoint()))
-			var isAtKillStep atomic.Bool
-			account.SetSMTPHook(func(step mailserver.SMTPStep) error {
-				if step == killStep && !isAtKillStep.Swap(true) {
-					<-t.Context().Done()
-				}
-				return nil
-			})
+			mailbox := mara.ConnectMailbox(harness.NewMailboxCreation(account))
+			waitUntilPaused, resume := harness.PauseSMTPStep(t, account, killStep)
 			draft := mara.QueueDraft(apiclient.NewDraftInput(mailbox.ID))
-			testinfra.WaitUntil(t, "the submission is at "+string(killStep), isAtKillStep.Load)
+			waitUntilPaused()
 
 			process.Kill()
+			resume()
 			mara.BaseURL = services.StartProcess().URL
 
 			testinfra.WaitUntil(t, "the draft is sent or failed", draft.IsSettled)

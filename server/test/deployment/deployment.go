@@ -49,9 +49,7 @@ type Deployment struct {
 // further mail servers such as Dovecot.
 func New(t testing.TB, trustedCertificates ...[]byte) *Deployment {
 	t.Helper()
-	mailServer, err := mailserver.Start(mailserver.Config{})
-	require.NoError(t, err)
-	t.Cleanup(func() { _ = mailServer.Close() })
+	mailServer := testinfra.StartMailServer(t, mailserver.Config{})
 	mailServer.AddAccount(systemAddress, accountPassword)
 	smtpURL := url.URL{
 		Scheme: "smtps",

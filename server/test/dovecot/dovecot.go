@@ -3,7 +3,6 @@
 package dovecot
 
 import (
-	"context"
 	"errors"
 	"fmt"
 	"net"
@@ -100,7 +99,7 @@ func (server *Server) SetUIDValidity(username, imapMailbox string, uidValidity i
 
 // RunDoveadm runs an administration command against this server.
 func (server *Server) RunDoveadm(arguments ...string) error {
-	command := exec.CommandContext(context.Background(), "doveadm", append([]string{"-c", server.getPath("dovecot.conf")}, arguments...)...)
+	command := exec.Command("doveadm", append([]string{"-c", server.getPath("dovecot.conf")}, arguments...)...)
 	if output, err := command.CombinedOutput(); err != nil {
 		return fmt.Errorf("doveadm %v: %w: %s", arguments, err, output)
 	}
@@ -122,7 +121,7 @@ func (server *Server) startProcess() error {
 		return err
 	}
 	defer logFile.Close()
-	process := exec.CommandContext(context.Background(), findExecutable(), "-F", "-c", server.getPath("dovecot.conf"))
+	process := exec.Command(findExecutable(), "-F", "-c", server.getPath("dovecot.conf"))
 	process.Stderr = logFile
 	process.SysProcAttr = &syscall.SysProcAttr{Setpgid: true}
 	if err := process.Start(); err != nil {

@@ -11,26 +11,11 @@ import (
 	"dunlin/server/internal/model"
 )
 
-// The values of Call.Method.
-const (
-	MethodTriageThread   = "TriageThread"
-	MethodDetectQuestion = "DetectQuestion"
-	MethodSuggestReplies = "SuggestReplies"
-	MethodDescribeTone   = "DescribeTone"
-)
-
 // The default results.
 const (
 	Summary     = "Canned summary."
 	ToneProfile = "Warm and brief."
 )
-
-// Call is one recorded call.
-type Call struct {
-	Method string
-	// Input is an ai.TriageRequest, ai.Thread, ai.SuggestionRequest or ai.ToneRequest.
-	Input any
-}
 
 // behavior is what a call does. A call keeps the behavior that was set when it started.
 type behavior struct {
@@ -46,7 +31,7 @@ type behavior struct {
 type Provider struct {
 	mutex    sync.Mutex
 	behavior behavior
-	calls    []Call
+	inputs   []any
 }
 
 // NewProvider returns a Provider that answers with NewTriageResult, NewSuggestions and no questions.
@@ -112,34 +97,35 @@ func (provider *Provider) UnblockNewCalls() {
 	provider.updateBehavior(func(next *behavior) { next.released = nil })
 }
 
-// ListCalls returns the calls that have started, oldest first.
-func (provider *Provider) ListCalls() []Call {
+// ListInputs returns the ai.TriageRequest, ai.Thread, ai.SuggestionRequest or ai.ToneRequest of each
+// call that has started, oldest first.
+func (provider *Provider) ListInputs() []any {
 	provider.mutex.Lock()
 	defer provider.mutex.Unlock()
-	return slices.Clone(provider.calls)
+	return slices.Clone(provider.inputs)
 }
 
 // TriageThread implements ai.Provider.
 func (provider *Provider) TriageThread(ctx context.Context, request ai.TriageRequest) (ai.TriageResult, error) {
-	current, err := provider.handleCall(ctx, Call{MethodTriageThread, request})
+	current, err := provider.handleCall(ctx, request)
 	return current.triageResult, err
 }
 
 // DetectQuestion implements ai.Provider.
 func (provider *Provider) DetectQuestion(ctx context.Context, thread ai.Thread) ([]string, error) {
-	current, err := provider.handleCall(ctx, Call{MethodDetectQuestion, thread})
+	current, err := provider.handleCall(ctx, thread)
 	return current.questions, err
 }
 
 // SuggestReplies implements ai.Provider.
 func (provider *Provider) SuggestReplies(ctx context.Context, request ai.SuggestionRequest) ([]ai.Suggestion, error) {
-	current, err := provider.handleCall(ctx, Call{MethodSuggestReplies, request})
+	current, err := provider.handleCall(ctx, request)
 	return current.suggestions, err
 }
 
 // DescribeTone implements ai.Provider.
 func (provider *Provider) DescribeTone(ctx context.Context, request ai.ToneRequest) (string, error) {
-	current, err := provider.handleCall(ctx, Call{MethodDescribeTone, request})
+	current, err := provider.handleCall(ctx, request)
 	return current.toneProfile, err
 }
 
@@ -149,9 +135,9 @@ func (provider *Provider) updateBehavior(update func(*behavior)) {
 	update(&provider.behavior)
 }
 
-func (provider *Provider) handleCall(ctx context.Context, call Call) (behavior, error) {
+func (provider *Provider) handleCall(ctx context.Context, input any) (behavior, error) {
 	provider.mutex.Lock()
-	provider.calls = append(provider.calls, call)
+	provider.inputs = append(provider.inputs, input)
 	current := provider.behavior
 	provider.mutex.Unlock()
 

@@ -47,9 +47,7 @@ type Option func(*Harness)
 // WithMailServer replaces the default mail provider.
 func WithMailServer(mailConfig mailserver.Config) Option {
 	return func(h *Harness) {
-		server, err := mailserver.Start(mailConfig)
-		require.NoError(h.T, err)
-		h.T.Cleanup(func() { _ = server.Close() })
+		server := testinfra.StartMailServer(h.T, mailConfig)
 		h.MailServer, h.Dependencies.MailDialer = server, server.NewDialer()
 	}
 }

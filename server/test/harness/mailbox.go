@@ -2,12 +2,6 @@ package harness
 
 import (
 	"cmp"
-	"fmt"
-	"maps"
-	"mime"
-	"slices"
-	"strings"
-	"time"
 
 	"github.com/emersion/go-imap/v2"
 	"github.com/google/uuid"
@@ -69,55 +63,4 @@ func (mailbox Mailbox) ReceiveEmail(email Email) api.Thread {
 	mailbox.harness.T.Helper()
 	mailbox.harness.AppendEmail(mailbox.Account, mailserver.Inbox, email)
 	return mailbox.client.WaitForThread(email.Subject, apiclient.IsTriaged)
-}
-
-// Email is a plain-text test message. Empty fields get defaults.
-type Email struct {
-	From    string
-	To      string
-	Subject string
-	Body    string
-	// MessageID and InReplyTo have no angle brackets.
-	MessageID string
-	InReplyTo string
-	Date      time.Time
-	// Headers adds or replaces header fields, such as Content-Type.
-	Headers map[string]string
-}
-
-// BuildRaw returns the email in RFC 5322 format.
-func (email Email) BuildRaw() []byte {
-	headers := map[string]string{
-		"From":         cmp.Or(email.From, "Priya Nair <priya@client.example>"),
-		"To":           email.To,
-		"Subject":      mime.QEncoding.Encode("utf-8", email.Subject),
-		"Date":         email.Date.Format(time.RFC1123Z),
-		"Message-ID":   "<" + cmp.Or(email.MessageID, uuid.NewString()+"@client.example") + ">",
-		"MIME-Version": "1.0",
-		"Content-Type": "text/plain; charset=utf-8",
-	}
-	if email.InReplyTo != "" {
-		headers["In-Reply-To"] = "<" + email.InReplyTo + ">"
-	}
-	maps.Copy(headers, email.Headers)
-
-	var raw strings.Builder
-	for _, name := range slices.Sorted(maps.Keys(headers)) {
-		fmt.Fprintf(&raw, "%s: %s\r\n", name, headers[name])
-	}
-	fmt.Fprintf(&raw, "\r\n%s\r\n", cmp.Or(email.Body, "Hello."))
-	return []byte(raw.String())
-}
-
-// NewEmailWithAttachment returns an email with one PDF file whose content depends on subject.
-func NewEmailWithAttachment(subject string) Email {
-	return Email{
-		Subject: subject,
-		Headers: map[string]string{"Content-Type": "multipart/mixed; boundary=part"},
-		Body: strings.Join([]string{
-			"--part", "Content-Type: text/plain", "", "The file is attached.",
-			"--part", "Content-Type: application/pdf", "Content-Disposition: attachment; filename=scope.pdf", "", "%PDF " + subject,
-			"--part--",
-		}, "\r\n"),
-	}
 }

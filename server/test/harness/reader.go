@@ -2,7 +2,6 @@ package harness
 
 import (
 	"net/http"
-	"strings"
 
 	"dunlin/server/api"
 	"dunlin/server/dev/mailserver"
@@ -47,14 +46,4 @@ func (reader Reader) AppendReply(thread api.Thread, imapMailbox, body string) ap
 		return detail.MessageCount > previousCount
 	})
 	return detail
-}
-
-// NewMultipartEmail returns a multipart/mixed email. Each part is a header, a blank line and a body.
-func NewMultipartEmail(subject string, parts ...string) Email {
-	body := "--part\n" + strings.Join(parts, "\n--part\n") + "\n--part--"
-	return Email{
-		Subject: subject,
-		Headers: map[string]string{"Content-Type": "multipart/mixed; boundary=part"},
-		Body:    strings.ReplaceAll(body, "\n", "\r\n"),
-	}
 }

@@ -5,6 +5,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"dunlin/server/api"
 	"dunlin/server/test/apiclient"
@@ -14,9 +15,11 @@ import (
 func expectForEverybody(status int) accessStatuses {
 	return accessStatuses{status, status, status, status, status}
 }
+
 func expectForMembers(status int) accessStatuses {
 	return accessStatuses{404, 404, 404, status, status}
 }
+
 func expectForAdmins(status int) accessStatuses { return accessStatuses{404, 404, 404, 403, status} }
 
 // expectForOwner is for a resource that belongs to the admin personally.
@@ -37,7 +40,9 @@ func (f accessFixture) listCases() []accessCase {
 
 func (f accessFixture) signInAgain() accessRequest {
 	for _, caller := range []*apiclient.Client{f.stranger, f.invited, f.removed, f.Member, f.Admin} {
-		caller.Token, _, _ = f.h.Services.Auth.CreateSession(f.h.T.Context(), caller.User.Email, "en")
+		token, _, err := f.h.Services.Auth.CreateSession(f.h.T.Context(), caller.User.Email, "en")
+		require.NoError(f.h.T, err)
+		caller.Token = token
 	}
 	return accessRequest{path: "/me"}
 }
@@ -72,7 +77,7 @@ func (f accessFixture) listMailboxCases() []accessCase {
 		{"listMailboxes", expectForEverybody(200), repeatRequest("/mailboxes", nil)},
 		{"requestSync", expectForEverybody(204), repeatRequest("/mailbox-syncs", nil)},
 		{"createMailbox", expectForAdmins(200), func() accessRequest {
-			creation := harness.NewMailboxCreation(f.h.MailServer.AddAccount(newUniqueAddress(), harness.AccountPassword))
+			creation := addMailAccount(f.h, newUniqueAddress())
 			creation.TeamID = &f.ID
 			return accessRequest{"/mailboxes", creation}
 		}},

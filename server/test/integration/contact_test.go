@@ -53,17 +53,24 @@ func TestContactAtAMailProviderHasNoOrganization(t *testing.T) {
 	assert.Nil(t, getContactOverview(reader.Client, reader.Mailbox, "bo@gmail.example").Contact.Organization)
 }
 
-func TestContactListsFollowUpsAndAssignedThreads(t *testing.T) {
+func TestContactListsOpenFollowUps(t *testing.T) {
 	t.Parallel()
 	team := harness.Start(t).CreateTeam()
-	team.AssignThread(team.Member)
 	question := team.Mailbox.ReceiveEmail(harness.Email{Subject: "Question"})
+
 	question = team.Admin.UpdateThread(question.ID, api.ThreadUpdate{FollowUpState: new(api.FollowUpStateAwaitingMe)})
 
-	overview := getContactOverview(team.Admin, team.Mailbox, contactAddress)
+	assert.Equal(t, []api.Thread{question}, getContactOverview(team.Admin, team.Mailbox, contactAddress).FollowUpThreads)
+}
 
-	assert.Equal(t, []api.Thread{question}, overview.FollowUpThreads)
-	assert.Equal(t, team.Member.ListThreads("tab=assigned"), overview.AssignedThreads)
+func TestContactListsAssignedThreads(t *testing.T) {
+	t.Parallel()
+	team := harness.Start(t).CreateTeam()
+	team.Mailbox.ReceiveEmail(harness.Email{Subject: "Unassigned"})
+
+	team.AssignThread(team.Member)
+
+	assert.Equal(t, team.Member.ListThreads("tab=assigned"), getContactOverview(team.Admin, team.Mailbox, contactAddress).AssignedThreads)
 }
 
 func TestTeamContactHoldsNothingPersonal(t *testing.T) {

@@ -17,10 +17,10 @@ import (
 
 func TestSavingADraftAgainReplacesItsContent(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	input := f.newInput()
 	input.Cc = []api.Address{{Address: "theo@studio.example"}}
-	draft := f.mara.CreateDraft(input)
+	draft := f.client.CreateDraft(input)
 
 	input.Cc, input.Body = nil, ""
 	actual := draft.Save(input)
@@ -31,12 +31,12 @@ func TestSavingADraftAgainReplacesItsContent(t *testing.T) {
 
 func TestDraftListOmitsSentDrafts(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
-	f.mara.SendDraft(f.newInput())
-	editing := f.mara.CreateDraft(f.newInput())
+	f := newMailboxFixture(t)
+	f.client.SendDraft(f.newInput())
+	editing := f.client.CreateDraft(f.newInput())
 	editing.Upload("estimate.pdf", []byte("estimate"))
 
-	assert.Equal(t, []api.Draft{editing.Load()}, apiclient.Get[api.DraftList](f.mara, "/drafts").Items)
+	assert.Equal(t, []api.Draft{editing.Load()}, apiclient.Get[api.DraftList](f.client, "/drafts").Items)
 }
 
 func TestTeammateCannotOverwriteADraft(t *testing.T) {
@@ -53,9 +53,9 @@ func TestTeammateCannotOverwriteADraft(t *testing.T) {
 
 func TestInvalidDraftFieldIsNamed(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	thread, other := f.mailbox.ReceiveEmail(harness.Email{Subject: "Hello"}), f.receiveEmailWithFiles()
-	otherAttachmentID := f.mara.GetThread(other.ID).Messages[0].Attachments[0].ID
+	otherAttachmentID := f.client.GetThread(other.ID).Messages[0].Attachments[0].ID
 
 	for field, change := range map[string]func(*api.DraftInput){
 		"cc":                func(input *api.DraftInput) { input.Cc = []api.Address{{Address: "theo@"}} },
@@ -70,39 +70,39 @@ func TestInvalidDraftFieldIsNamed(t *testing.T) {
 		input := apiclient.NewReplyInput(thread)
 		change(&input)
 
-		assert.Contains(t, f.mara.RequireError(http.MethodPut, "/drafts/"+uuid.NewString(), input).Fields, field)
+		assert.Contains(t, f.client.RequireError(http.MethodPut, "/drafts/"+uuid.NewString(), input).Fields, field)
 	}
 }
 
 func TestDraftHasAtMostOneHundredRecipients(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	input := f.newInput()
 	input.Bcc = slices.Repeat(input.To, 99)
-	draft := f.mara.CreateDraft(input)
+	draft := f.client.CreateDraft(input)
 
 	input.Cc = input.To
 
-	assert.Equal(t, api.ErrorCodeTooManyRecipients, f.mara.RequireError(http.MethodPut, draft.GetPath(""), input).Code)
+	assert.Equal(t, api.ErrorCodeTooManyRecipients, f.client.RequireError(http.MethodPut, draft.GetPath(""), input).Code)
 }
 
 func TestDraftWithoutRecipientsIsSavedButNotSent(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	input := f.newInput()
 	input.To = []api.Address{}
-	draft := f.mara.CreateDraft(input)
+	draft := f.client.CreateDraft(input)
 
-	assert.Equal(t, api.ErrorCodeNoRecipients, f.mara.RequireError(http.MethodPost, draft.GetPath("/send"), nil).Code)
+	assert.Equal(t, api.ErrorCodeNoRecipients, f.client.RequireError(http.MethodPost, draft.GetPath("/send"), nil).Code)
 }
 
 func TestRepeatedUploadAddsOneAttachment(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
-	draft := f.mara.CreateDraft(f.newInput())
+	f := newMailboxFixture(t)
+	draft := f.client.CreateDraft(f.newInput())
 	attachment := draft.Upload("estimate.pdf", []byte("estimate"))
 
-	f.mara.RequireSuccess(http.MethodPut, draft.GetUploadPath(attachment.ID, attachment.Name), []byte("estimate"))
+	f.client.RequireSuccess(http.MethodPut, draft.GetUploadPath(attachment.ID, attachment.Name), []byte("estimate"))
 
 	assert.Equal(t, []api.Attachment{attachment}, draft.Load().Attachments)
 	assert.Len(t, f.listStorageKeys(""), 1)
@@ -110,11 +110,11 @@ func TestRepeatedUploadAddsOneAttachment(t *testing.T) {
 
 func TestUploadPastTwentyFiveMegabytesIsRefusedAndTheDraftKept(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
-	draft := f.mara.CreateDraft(f.newInput())
+	f := newMailboxFixture(t)
+	draft := f.client.CreateDraft(f.newInput())
 	largest := draft.Upload("scan.pdf", make([]byte, 25_000_000))
 
-	actual := f.mara.RequireError(http.MethodPut, draft.GetUploadPath(uuid.New(), "byte.pdf"), []byte{0})
+	actual := f.client.RequireError(http.MethodPut, draft.GetUploadPath(uuid.New(), "byte.pdf"), []byte{0})
 
 	assert.Equal(t, api.ErrorCodeAttachmentsTooLarge, actual.Code)
 	assert.Equal(t, []api.Attachment{largest}, draft.Load().Attachments)
@@ -122,11 +122,11 @@ func TestUploadPastTwentyFiveMegabytesIsRefusedAndTheDraftKept(t *testing.T) {
 
 func TestDeletedAttachmentLeavesNoObject(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
-	draft := f.mara.CreateDraft(f.newInput())
+	f := newMailboxFixture(t)
+	draft := f.client.CreateDraft(f.newInput())
 	attachment := draft.Upload("estimate.pdf", []byte("estimate"))
 
-	f.mara.RequireSuccess(http.MethodDelete, draft.GetPath("/attachments/"+attachment.ID.String()), nil)
+	f.client.RequireSuccess(http.MethodDelete, draft.GetPath("/attachments/"+attachment.ID.String()), nil)
 
 	assert.Empty(t, draft.Load().Attachments)
 	assert.Empty(t, f.listStorageKeys(""))
@@ -134,11 +134,11 @@ func TestDeletedAttachmentLeavesNoObject(t *testing.T) {
 
 func TestDiscardedDraftLeavesNoObject(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
-	draft := f.mara.CreateDraft(f.newInput())
+	f := newMailboxFixture(t)
+	draft := f.client.CreateDraft(f.newInput())
 	draft.Upload("estimate.pdf", []byte("estimate"))
 
-	f.mara.RequireSuccess(http.MethodDelete, draft.GetPath(""), nil)
+	f.client.RequireSuccess(http.MethodDelete, draft.GetPath(""), nil)
 
 	assert.Empty(t, f.ListTablesContaining(draft.ID.String()))
 	assert.Empty(t, f.listStorageKeys(""))
@@ -146,15 +146,15 @@ func TestDiscardedDraftLeavesNoObject(t *testing.T) {
 
 func TestQueuedDraftCannotBeChangedOrDiscarded(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
-	draft := f.mara.CreateDraft(f.newInput())
+	f := newMailboxFixture(t)
+	draft := f.client.CreateDraft(f.newInput())
 	attachment := draft.Upload("estimate.pdf", []byte("estimate"))
 	draft.Post("/send", api.SendOptions{SendAt: new(f.Clock.Now().Add(time.Hour))})
 
 	for _, actual := range []api.ErrorBody{
-		f.mara.RequireError(http.MethodPut, draft.GetUploadPath(uuid.New(), "late.pdf"), []byte("late")),
-		f.mara.RequireError(http.MethodDelete, draft.GetPath("/attachments/"+attachment.ID.String()), nil),
-		f.mara.RequireError(http.MethodDelete, draft.GetPath(""), nil),
+		f.client.RequireError(http.MethodPut, draft.GetUploadPath(uuid.New(), "late.pdf"), []byte("late")),
+		f.client.RequireError(http.MethodDelete, draft.GetPath("/attachments/"+attachment.ID.String()), nil),
+		f.client.RequireError(http.MethodDelete, draft.GetPath(""), nil),
 	} {
 		assert.Equal(t, api.ErrorCodeDraftNotEditable, actual.Code)
 	}
@@ -162,8 +162,8 @@ func TestQueuedDraftCannotBeChangedOrDiscarded(t *testing.T) {
 
 func TestSendIncludesOnlyTheListedUploadsInUploadOrder(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
-	draft := f.mara.CreateDraft(f.newInput())
+	f := newMailboxFixture(t)
+	draft := f.client.CreateDraft(f.newInput())
 	first := draft.Upload("first.pdf", []byte("first"))
 	draft.Upload("removed.pdf", []byte("removed"))
 	empty := draft.Upload("empty.pdf", []byte{})

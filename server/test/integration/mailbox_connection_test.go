@@ -96,7 +96,7 @@ func TestMailServerOutsideTheAllowedNetworksIsRefused(t *testing.T) {
 
 func TestMailboxPasswordIsStoredEncrypted(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 
 	var stored model.Mailbox
 	require.NoError(t, f.DB.Take(&stored).Error)
@@ -107,11 +107,11 @@ func TestMailboxPasswordIsStoredEncrypted(t *testing.T) {
 
 func TestMailboxCannotBeConnectedTwice(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	creation := harness.NewMailboxCreation(f.mailbox.Account)
 	creation.Address = "MARA@studio.example"
 
-	assert.Equal(t, api.ErrorCodeMailboxAlreadyConnected, f.mara.RequireError(http.MethodPost, "/mailboxes", creation).Code)
+	assert.Equal(t, api.ErrorCodeMailboxAlreadyConnected, f.client.RequireError(http.MethodPost, "/mailboxes", creation).Code)
 }
 
 func TestSimultaneousConnectionsStopAtTenMailboxes(t *testing.T) {
@@ -134,31 +134,32 @@ func TestSimultaneousConnectionsStopAtTenMailboxes(t *testing.T) {
 
 func TestReconnectingWithANewPasswordResumesSync(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	f.mailbox.Account.SetPassword("changed")
 	f.mailbox.Account.DropIMAPConnections()
-	f.advanceClockUntil("the mailbox has an authError", func() bool { return listMailboxes(f.mara)[0].SyncState == api.SyncStateAuthError })
+	f.advanceClockUntil("the mailbox has an authError", func() bool { return listMailboxes(f.client)[0].SyncState == api.SyncStateAuthError })
 
-	f.mara.RequireSuccess(http.MethodPut, f.getMailboxPath()+"/connection", harness.NewMailboxCreation(f.mailbox.Account))
+	f.client.RequireSuccess(http.MethodPut, f.getMailboxPath()+"/connection", harness.NewMailboxCreation(f.mailbox.Account))
 
-	assert.Nil(t, f.mara.WaitForSyncState(f.mailbox.ID, api.SyncStateOk).SyncErrorCode)
+	assert.Nil(t, f.client.WaitForSyncState(f.mailbox.ID, api.SyncStateOk).SyncErrorCode)
 	f.mailbox.ReceiveEmail(harness.Email{Subject: "After reconnecting"})
 }
 
 func TestFailedReconnectionKeepsTheWorkingCredentials(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	settings := harness.NewMailboxCreation(f.mailbox.Account)
 	settings.Password = "wrong"
 
-	f.mara.RequireError(http.MethodPut, f.getMailboxPath()+"/connection", settings)
+	f.client.RequireError(http.MethodPut, f.getMailboxPath()+"/connection", settings)
+	f.client.SendDraft(f.newInput())
 
-	f.mara.SendDraft(f.newInput())
+	assert.Len(t, f.mailbox.Account.ListSubmissions(), 1)
 }
 
 func TestRestartWithANewKeyRotatesCredentials(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	newKey := encryption.Key{2}
 	newKeyring, err := encryption.NewKeyring([]encryption.Key{newKey})
 	require.NoError(t, err)

@@ -21,10 +21,10 @@ func removeAndPurgeMailbox(h *harness.Harness, client *apiclient.Client, mailbox
 
 func TestMailboxUpdateChangesOnlyTheGivenFields(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
-	f.mara.RequireSuccess(http.MethodPatch, f.getMailboxPath(), api.MailboxUpdate{Signature: new("Mara\nStudio\n"), AIEnabled: new(false)})
+	f := newMailboxFixture(t)
+	f.client.RequireSuccess(http.MethodPatch, f.getMailboxPath(), api.MailboxUpdate{Signature: new("Mara\nStudio\n"), AIEnabled: new(false)})
 
-	actual := apiclient.Call[api.Mailbox](f.mara, http.MethodPatch, f.getMailboxPath(), api.MailboxUpdate{Label: new(" Work ")})
+	actual := apiclient.Call[api.Mailbox](f.client, http.MethodPatch, f.getMailboxPath(), api.MailboxUpdate{Label: new(" Work ")})
 
 	assert.Equal(t, "Work", actual.Label)
 	assert.Equal(t, new("Mara\nStudio"), actual.Signature)
@@ -33,17 +33,17 @@ func TestMailboxUpdateChangesOnlyTheGivenFields(t *testing.T) {
 
 func TestEmptyMailboxUpdateSucceeds(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 
-	assert.Equal(t, "Studio", apiclient.Call[api.Mailbox](f.mara, http.MethodPatch, f.getMailboxPath(), api.MailboxUpdate{}).Label)
+	assert.Equal(t, "Studio", apiclient.Call[api.Mailbox](f.client, http.MethodPatch, f.getMailboxPath(), api.MailboxUpdate{}).Label)
 }
 
 func TestAliasesAreNormalizedWithoutRepetitions(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	update := api.MailboxUpdate{Aliases: []string{" Hello@Studio.example", "mailto:hello@studio.example", "mara@studio.example"}}
 
-	actual := apiclient.Call[api.Mailbox](f.mara, http.MethodPatch, f.getMailboxPath(), update)
+	actual := apiclient.Call[api.Mailbox](f.client, http.MethodPatch, f.getMailboxPath(), update)
 
 	assert.Equal(t, []string{"hello@studio.example"}, actual.Aliases)
 }
@@ -68,11 +68,11 @@ func TestMemberCannotConnectASharedMailbox(t *testing.T) {
 
 func TestRemovalDeletesMailFromTheServerAndNoneAtTheProvider(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	f.receiveEmailWithFiles()
-	f.mara.CreateDraft(f.newInput()).Upload("estimate.pdf", []byte("estimate"))
+	f.client.CreateDraft(f.newInput()).Upload("estimate.pdf", []byte("estimate"))
 
-	removeAndPurgeMailbox(f.Harness, f.mara, f.mailbox)
+	removeAndPurgeMailbox(f.Harness, f.client, f.mailbox)
 
 	assert.Empty(t, f.ListTablesContaining("priya"))
 	assert.Empty(t, f.listStorageKeys(""))
@@ -81,11 +81,11 @@ func TestRemovalDeletesMailFromTheServerAndNoneAtTheProvider(t *testing.T) {
 
 func TestRemovedMailboxCanBeConnectedAgainAtOnce(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
-	f.mara.RequireSuccess(http.MethodDelete, f.getMailboxPath(), nil)
+	f := newMailboxFixture(t)
+	f.client.RequireSuccess(http.MethodDelete, f.getMailboxPath(), nil)
 
-	connected := f.mara.ConnectMailbox(harness.NewMailboxCreation(f.mailbox.Account))
+	connected := f.client.ConnectMailbox(harness.NewMailboxCreation(f.mailbox.Account))
 
-	require.Len(t, listMailboxes(f.mara), 1)
+	require.Len(t, listMailboxes(f.client), 1)
 	assert.NotEqual(t, f.mailbox.ID, connected.ID)
 }

@@ -20,11 +20,11 @@ var (
 	outlookAuthorization = api.OAuthAuthorizationRequest{Provider: api.OAuthProviderOutlook}
 )
 
-// startGmailSender is startSender with a Gmail mailbox.
-func startGmailSender(t *testing.T) (harness.OAuthHarness, senderFixture) {
+// newGmailOAuthFixture is newMailboxFixture with a Gmail mailbox.
+func newGmailOAuthFixture(t *testing.T) (harness.OAuthHarness, mailboxFixture) {
 	h := harness.StartWithOAuth(t)
 	mara := h.SignIn("mara@studio.example")
-	return h, senderFixture{h.Harness, mara, h.ConnectOAuthMailbox(mara, gmailAuthorization, oauthserver.GmailDemoAddress)}
+	return h, mailboxFixture{h.Harness, mara, h.ConnectOAuthMailbox(mara, gmailAuthorization, oauthserver.GmailDemoAddress)}
 }
 
 func getCompletionError(client *apiclient.Client, completion map[string]string) api.ErrorCode {
@@ -106,13 +106,13 @@ func TestOutlookWithSMTPDisabledOnlyReceives(t *testing.T) {
 
 func TestDraftThatFailedOnARevokedGrantIsSentAfterReconnecting(t *testing.T) {
 	t.Parallel()
-	h, f := startGmailSender(t)
+	h, f := newGmailOAuthFixture(t)
 	h.AuthorizationServer.RevokeGrants(f.mailbox.Address)
-	draft := f.mara.QueueDraft(f.newInput())
+	draft := f.client.QueueDraft(f.newInput())
 	f.advanceClockUntil("the draft has failed", draft.IsSettled)
 	require.Equal(t, api.ErrorCodeReconnectRequired, draft.WaitForError())
 
-	h.ConnectOAuthMailbox(f.mara, api.OAuthAuthorizationRequest{Provider: api.OAuthProviderGmail, MailboxID: &f.mailbox.ID}, f.mailbox.Address)
+	h.ConnectOAuthMailbox(f.client, api.OAuthAuthorizationRequest{Provider: api.OAuthProviderGmail, MailboxID: &f.mailbox.ID}, f.mailbox.Address)
 	draft.Post("/retry", nil)
 
 	draft.WaitForState(api.SendStateSent)
@@ -120,33 +120,33 @@ func TestDraftThatFailedOnARevokedGrantIsSentAfterReconnecting(t *testing.T) {
 
 func TestReconnectingWithAnotherAccountIsRefused(t *testing.T) {
 	t.Parallel()
-	h, f := startGmailSender(t)
+	h, f := newGmailOAuthFixture(t)
 	request := api.OAuthAuthorizationRequest{Provider: api.OAuthProviderGmail, MailboxID: &f.mailbox.ID}
 
-	completion := h.Authorize(f.mara, request, "other@gmail.example", oauthserver.DecisionAllow)
+	completion := h.Authorize(f.client, request, "other@gmail.example", oauthserver.DecisionAllow)
 
-	assert.Equal(t, api.ErrorCodeOAuthAccountMismatch, getCompletionError(f.mara, completion))
+	assert.Equal(t, api.ErrorCodeOAuthAccountMismatch, getCompletionError(f.client, completion))
 }
 
 func TestGoogleGrantIsRevokedOnlyWithItsLastMailbox(t *testing.T) {
 	t.Parallel()
-	h, f := startGmailSender(t)
+	h, f := newGmailOAuthFixture(t)
 	theo := h.SignIn("theo@studio.example")
 	sameAccount := h.ConnectOAuthMailbox(theo, gmailAuthorization, f.mailbox.Address)
 
 	removeAndPurgeMailbox(h.Harness, theo, sameAccount)
 	assert.True(t, h.AuthorizationServer.HasGrant(f.mailbox.Address))
 
-	removeAndPurgeMailbox(h.Harness, f.mara, f.mailbox)
+	removeAndPurgeMailbox(h.Harness, f.client, f.mailbox)
 	assert.False(t, h.AuthorizationServer.HasGrant(f.mailbox.Address))
 }
 
 func TestGmailNeedsNoIMAPConnectionForItsSentCopy(t *testing.T) {
 	t.Parallel()
-	_, f := startGmailSender(t)
+	_, f := newGmailOAuthFixture(t)
 	f.mailbox.Account.StartIMAPOutage()
 
-	f.waitForSentCopy(f.mara.SendDraft(f.newInput()))
+	f.waitForSentCopy(f.client.SendDraft(f.newInput()))
 
 	assert.Equal(t, 1, f.countProviderMessages(mailserver.Sent))
 }
@@ -157,7 +157,7 @@ func TestDelegateSendsAsTheSharedMailboxAndStoresItsSentCopy(t *testing.T) {
 	mara := h.SignIn("mara@studio.example")
 	delegate, shared := h.MailServer.AddAccount("mara@tenant.example", ""), h.MailServer.AddAccount("support@tenant.example", "")
 	request := api.OAuthAuthorizationRequest{Provider: api.OAuthProviderOutlook, TeamID: new(mara.CreateTeam().ID), SharedAddress: &shared.Address}
-	f := senderFixture{h.Harness, mara, h.ConnectOAuthMailbox(mara, request, delegate.Address)}
+	f := mailboxFixture{h.Harness, mara, h.ConnectOAuthMailbox(mara, request, delegate.Address)}
 
 	f.waitForSentCopy(mara.SendDraft(f.newInput()))
 

@@ -8,7 +8,6 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"dunlin/server/api"
-	"dunlin/server/test/apiclient"
 	"dunlin/server/test/harness"
 )
 
@@ -16,7 +15,7 @@ func TestRequestValidation(t *testing.T) {
 	t.Parallel()
 	h := harness.Start(t)
 	client := h.SignIn("mara@studio.example")
-	creation := harness.NewMailboxCreation(h.MailServer.AddAccount("mara@studio.example", harness.AccountPassword))
+	creation := addMailAccount(h, "mara@studio.example")
 	creation.IMAPPort, creation.SMTPHost = 70000, ""
 
 	t.Run("names each invalid body field", func(t *testing.T) {
@@ -48,40 +47,4 @@ func TestRequestValidation(t *testing.T) {
 	t.Run("refuses a NUL character", func(t *testing.T) {
 		assert.Equal(t, api.ErrorCodeInvalidRequest, client.RequireError(http.MethodPost, "/teams", api.TeamInput{Name: "a\x00b"}).Code)
 	})
-}
-
-func TestProfileUpdate(t *testing.T) {
-	t.Parallel()
-	client := harness.Start(t).SignIn("mara@studio.example")
-	updateProfile := func(update any) api.User { return apiclient.Call[api.User](client, http.MethodPatch, "/me", update) }
-
-	t.Run("puts a pasted name on one line", func(t *testing.T) {
-		assert.Equal(t, "Mara Keller", updateProfile(api.UserUpdate{DisplayName: new(" Mara\r\nKeller ")}).DisplayName)
-	})
-	t.Run("keeps absent fields", func(t *testing.T) {
-		updateProfile(api.UserUpdate{Locale: new("zh-Hant")})
-		assert.Equal(t, "zh-Hant", updateProfile(api.UserUpdate{}).Locale)
-	})
-	t.Run("turns summaries off", func(t *testing.T) {
-		assert.False(t, updateProfile(api.UserUpdate{SummariesEnabled: new(false)}).SummariesEnabled)
-	})
-	t.Run("unmutes all notifications with an empty list", func(t *testing.T) {
-		updateProfile(api.UserUpdate{MutedNotificationKinds: []api.NotificationKind{api.NotificationKindAssigned}})
-		assert.Empty(t, updateProfile(map[string][]string{"mutedNotificationKinds": {}}).MutedNotificationKinds)
-	})
-	t.Run("refuses a tone profile over 2,000 characters", func(t *testing.T) {
-		failure := client.RequireError(http.MethodPatch, "/me", api.UserUpdate{ToneProfile: new(strings.Repeat("é", 2001))})
-		assert.Equal(t, api.ErrorCodeTooLong, failure.Fields["toneProfile"])
-	})
-}
-
-func TestReadinessFailsWithoutRedis(t *testing.T) {
-	t.Parallel()
-	h := harness.Start(t)
-	h.NewClient().RequireSuccess(http.MethodGet, "/readyz", nil)
-
-	h.Redis.SetError("ERR unavailable")
-	defer h.Redis.SetError("")
-
-	assert.Equal(t, http.StatusServiceUnavailable, h.NewClient().Send(http.MethodGet, "/readyz", nil).Status)
 }

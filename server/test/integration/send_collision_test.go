@@ -16,11 +16,11 @@ import (
 	"dunlin/server/test/testinfra"
 )
 
-// startTeamSender returns a team, and a senderFixture for its admin and its shared mailbox.
-func startTeamSender(t *testing.T, options ...harness.Option) (harness.Team, senderFixture) {
+// newSharedMailboxFixture returns a team, and a mailboxFixture for its admin and its shared mailbox.
+func newSharedMailboxFixture(t *testing.T, options ...harness.Option) (harness.Team, mailboxFixture) {
 	h := harness.Start(t, options...)
 	team := h.CreateTeam()
-	return team, senderFixture{h, team.Admin, team.Mailbox}
+	return team, mailboxFixture{h, team.Admin, team.Mailbox}
 }
 
 // queueSecondReply has the admin answer first, and returns the member's failed reply.
@@ -33,7 +33,7 @@ func queueSecondReply(t *testing.T, team harness.Team) apiclient.Draft {
 
 func TestSimultaneousRepliesOfTwoMembersProduceOneDelivery(t *testing.T) {
 	t.Parallel()
-	team, f := startTeamSender(t)
+	team, f := newSharedMailboxFixture(t)
 	input := apiclient.NewReplyInput(team.Thread)
 	first, second := team.Admin.CreateDraft(input), team.Member.CreateDraft(input)
 
@@ -49,7 +49,7 @@ func TestSimultaneousRepliesOfTwoMembersProduceOneDelivery(t *testing.T) {
 
 func TestUnsyncedReplyFromAnotherMailClientStopsAReply(t *testing.T) {
 	t.Parallel()
-	team, f := startTeamSender(t, func(h *harness.Harness) { h.Config.Sync.PollInterval = time.Hour })
+	team, f := newSharedMailboxFixture(t, func(h *harness.Harness) { h.Config.Sync.PollInterval = time.Hour })
 	f.AppendEmail(f.mailbox.Account, mailserver.Sent, harness.Email{From: f.mailbox.Address, Subject: "Re: Refund", InReplyTo: "refund@client.example"})
 
 	draft := team.Member.QueueDraft(apiclient.NewReplyInput(team.Thread))
@@ -60,7 +60,7 @@ func TestUnsyncedReplyFromAnotherMailClientStopsAReply(t *testing.T) {
 
 func TestReplyThatMayHaveBeenSentStopsAReply(t *testing.T) {
 	t.Parallel()
-	team, f := startTeamSender(t)
+	team, f := newSharedMailboxFixture(t)
 	f.failSMTPStepOnce(mailserver.SMTPStepDelivered, mailserver.ErrDropConnection)
 	f.advanceClockUntil("the first reply has failed", team.Admin.QueueDraft(apiclient.NewReplyInput(team.Thread)).IsSettled)
 
@@ -69,7 +69,7 @@ func TestReplyThatMayHaveBeenSentStopsAReply(t *testing.T) {
 
 func TestSendAnywayDeliversASecondReply(t *testing.T) {
 	t.Parallel()
-	team, _ := startTeamSender(t)
+	team, _ := newSharedMailboxFixture(t)
 	second := queueSecondReply(t, team)
 
 	second.Post("/retry", nil)
@@ -79,7 +79,7 @@ func TestSendAnywayDeliversASecondReply(t *testing.T) {
 
 func TestReplyIsSentOnceItsAuthorHasSeenTheOtherReply(t *testing.T) {
 	t.Parallel()
-	team, _ := startTeamSender(t)
+	team, _ := newSharedMailboxFixture(t)
 	second := queueSecondReply(t, team)
 
 	second.Post("/cancel", nil)
@@ -91,7 +91,7 @@ func TestReplyIsSentOnceItsAuthorHasSeenTheOtherReply(t *testing.T) {
 
 func TestOwnRepliesForwardsAndAutomaticRepliesDoNotStopAReply(t *testing.T) {
 	t.Parallel()
-	team, f := startTeamSender(t)
+	team, f := newSharedMailboxFixture(t)
 	reply, forward := apiclient.NewReplyInput(team.Thread), apiclient.NewReplyInput(team.Thread)
 	forward.Kind = new(api.DraftKindForward)
 	team.Member.SendDraft(reply)
@@ -107,7 +107,7 @@ func TestOwnRepliesForwardsAndAutomaticRepliesDoNotStopAReply(t *testing.T) {
 
 func TestTeamCanReplyDuringAnIMAPOutage(t *testing.T) {
 	t.Parallel()
-	team, f := startTeamSender(t)
+	team, f := newSharedMailboxFixture(t)
 	f.mailbox.Account.StartIMAPOutage()
 
 	f.advanceClockUntil("the reply is sent", team.Member.QueueDraft(apiclient.NewReplyInput(team.Thread)).IsSettled)
@@ -117,7 +117,7 @@ func TestTeamCanReplyDuringAnIMAPOutage(t *testing.T) {
 
 func TestTimelineShowsWhoSentAReply(t *testing.T) {
 	t.Parallel()
-	team, _ := startTeamSender(t)
+	team, _ := newSharedMailboxFixture(t)
 
 	team.Member.SendDraft(apiclient.NewReplyInput(team.Thread))
 
@@ -129,7 +129,7 @@ func TestTimelineShowsWhoSentAReply(t *testing.T) {
 
 func TestScheduledDraftOfARemovedMemberIsNotSent(t *testing.T) {
 	t.Parallel()
-	team, f := startTeamSender(t)
+	team, f := newSharedMailboxFixture(t)
 	draft := team.Member.CreateDraft(apiclient.NewReplyInput(team.Thread))
 	draft.Post("/send", api.SendOptions{SendAt: new(f.Clock.Now().Add(time.Second))})
 

@@ -19,12 +19,12 @@ import (
 	"dunlin/server/api"
 	"dunlin/server/dev/mailserver"
 	"dunlin/server/test/apiclient"
-	"dunlin/server/test/testinfra"
+	"dunlin/server/test/harness"
 )
 
 var errSMTPBusy = &smtp.SMTPError{Code: 451, Message: "Try again later"}
 
-func (f senderFixture) failSMTPStepOnce(failingStep mailserver.SMTPStep, err error) {
+func (f mailboxFixture) failSMTPStepOnce(failingStep mailserver.SMTPStep, err error) {
 	var hasFailed atomic.Bool
 	f.mailbox.Account.SetSMTPHook(func(step mailserver.SMTPStep) error {
 		if step == failingStep && !hasFailed.Swap(true) {
@@ -35,38 +35,28 @@ func (f senderFixture) failSMTPStepOnce(failingStep mailserver.SMTPStep, err err
 }
 
 // queueAndPauseAt queues a draft and returns once its submission is held at pausedStep.
-func (f senderFixture) queueAndPauseAt(pausedStep mailserver.SMTPStep) (draft apiclient.Draft, resume func()) {
-	var isPaused atomic.Bool
-	resumed := make(chan struct{})
-	resume = sync.OnceFunc(func() { close(resumed) })
-	f.T.Cleanup(resume)
-	f.mailbox.Account.SetSMTPHook(func(step mailserver.SMTPStep) error {
-		if step == pausedStep {
-			isPaused.Store(true)
-			<-resumed
-		}
-		return nil
-	})
-	draft = f.mara.QueueDraft(f.newInput())
-	testinfra.WaitUntil(f.T, "the submission is at "+string(pausedStep), isPaused.Load)
+func (f mailboxFixture) queueAndPauseAt(pausedStep mailserver.SMTPStep) (draft apiclient.Draft, resume func()) {
+	waitUntilPaused, resume := harness.PauseSMTPStep(f.T, f.mailbox.Account, pausedStep)
+	draft = f.client.QueueDraft(f.newInput())
+	waitUntilPaused()
 	return draft, resume
 }
 
 // queueWithCutAt cuts the first attempt's connection at step, and waits for the final outcome.
-func (f senderFixture) queueWithCutAt(step mailserver.SMTPStep) apiclient.Draft {
+func (f mailboxFixture) queueWithCutAt(step mailserver.SMTPStep) apiclient.Draft {
 	f.failSMTPStepOnce(step, mailserver.ErrDropConnection)
-	draft := f.mara.QueueDraft(f.newInput())
+	draft := f.client.QueueDraft(f.newInput())
 	f.advanceClockUntil("the draft is sent or failed", draft.IsSettled)
 	return draft
 }
 
 func TestRepeatingEachRequestOfASendDeliversOnce(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
-	draft, attachmentID := apiclient.Draft{ID: uuid.New(), Author: f.mara}, uuid.New()
+	f := newMailboxFixture(t)
+	draft, attachmentID := apiclient.Draft{ID: uuid.New(), Author: f.client}, uuid.New()
 	sendAllRequests := func() {
 		draft.Save(f.newInput())
-		f.mara.RequireSuccess(http.MethodPut, draft.GetUploadPath(attachmentID, "estimate.pdf"), []byte("estimate"))
+		f.client.RequireSuccess(http.MethodPut, draft.GetUploadPath(attachmentID, "estimate.pdf"), []byte("estimate"))
 		draft.Post("/send", api.SendOptions{AttachmentIDs: []uuid.UUID{attachmentID}})
 		draft.Post("/retry", nil)
 	}
@@ -85,16 +75,16 @@ func TestRepeatingEachRequestOfASendDeliversOnce(t *testing.T) {
 
 func TestDraftWithAnInterruptedUploadIsNotSent(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
-	draft, attachmentID := f.mara.CreateDraft(f.newInput()), uuid.New()
+	f := newMailboxFixture(t)
+	draft, attachmentID := f.client.CreateDraft(f.newInput()), uuid.New()
 	interrupted := io.MultiReader(strings.NewReader(strings.Repeat("x", 100_000)), iotest.ErrReader(errors.New("connection cut")))
 	request, err := http.NewRequestWithContext(t.Context(), http.MethodPut, f.URL+draft.GetUploadPath(attachmentID, "estimate.pdf"), interrupted)
 	require.NoError(t, err)
-	request.Header.Set("Authorization", "Bearer "+f.mara.Token)
-	_, err = f.mara.HTTP.Do(request)
+	request.Header.Set("Authorization", "Bearer "+f.client.Token)
+	_, err = f.client.HTTP.Do(request)
 	require.ErrorContains(t, err, "connection cut")
 
-	actual := f.mara.RequireError(http.MethodPost, draft.GetPath("/send"), api.SendOptions{AttachmentIDs: []uuid.UUID{attachmentID}})
+	actual := f.client.RequireError(http.MethodPost, draft.GetPath("/send"), api.SendOptions{AttachmentIDs: []uuid.UUID{attachmentID}})
 
 	assert.Equal(t, api.ErrorCodeAttachmentMissing, actual.Code)
 	assert.Equal(t, api.SendStateEditing, draft.Load().SendState)
@@ -116,7 +106,7 @@ func TestConnectionCutAtEachSMTPStepNeitherDuplicatesNorLosesSilently(t *testing
 	} {
 		t.Run(string(step), func(t *testing.T) {
 			t.Parallel()
-			f := startSender(t)
+			f := newMailboxFixture(t)
 
 			draft := f.queueWithCutAt(step)
 
@@ -128,7 +118,7 @@ func TestConnectionCutAtEachSMTPStepNeitherDuplicatesNorLosesSilently(t *testing
 
 func TestUnknownOutcomeCountsAsSentWhenTheMessageIsInSent(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	f.mailbox.Account.EnableSentCopies()
 
 	draft := f.queueWithCutAt(mailserver.SMTPStepDelivered)
@@ -139,7 +129,7 @@ func TestUnknownOutcomeCountsAsSentWhenTheMessageIsInSent(t *testing.T) {
 
 func TestRetryAfterAnUnknownOutcomeDeliversAMessageThatIsNotInSent(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	draft := f.queueWithCutAt(mailserver.SMTPStepEndOfData)
 	firstMessageID := f.loadDelivery(draft).ProviderMessageID
 
@@ -151,7 +141,7 @@ func TestRetryAfterAnUnknownOutcomeDeliversAMessageThatIsNotInSent(t *testing.T)
 
 func TestRetryAfterAnUnknownOutcomeSkipsAMessageThatReachedSentLate(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	draft := f.queueWithCutAt(mailserver.SMTPStepDelivered)
 	require.NoError(t, f.mailbox.Account.Append(mailserver.Sent, f.mailbox.Account.ListSubmissions()[0].Raw, f.Clock.Now()))
 
@@ -163,7 +153,7 @@ func TestRetryAfterAnUnknownOutcomeSkipsAMessageThatReachedSentLate(t *testing.T
 
 func TestRetryAfterAnUnknownOutcomeSendsNothingWhileSentIsUnreachable(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	draft := f.queueWithCutAt(mailserver.SMTPStepDelivered)
 	f.mailbox.Account.StartIMAPOutage()
 
@@ -176,7 +166,7 @@ func TestRetryAfterAnUnknownOutcomeSendsNothingWhileSentIsUnreachable(t *testing
 
 func TestFailedRetryKeepsAnEarlierOutcomeUnknown(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	draft := f.queueWithCutAt(mailserver.SMTPStepDelivered)
 	f.mailbox.Account.FailSMTPStep(mailserver.SMTPStepMailFrom, errSMTPBusy)
 
@@ -188,8 +178,8 @@ func TestFailedRetryKeepsAnEarlierOutcomeUnknown(t *testing.T) {
 
 func TestStaleSendingDraftIsNotRetriedAfterARestart(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
-	draft := f.mara.CreateDraft(f.newInput())
+	f := newMailboxFixture(t)
+	draft := f.client.CreateDraft(f.newInput())
 	draft.Post("/send", api.SendOptions{SendAt: new(f.Clock.Now().Add(time.Hour))})
 	require.NoError(t, f.DB.Exec("UPDATE drafts SET send_state = 'sending', submitted_at = due_at").Error)
 
@@ -203,7 +193,7 @@ func TestStaleSendingDraftIsNotRetriedAfterARestart(t *testing.T) {
 
 func TestFailedSentCopyIsRetriedWithoutASecondDelivery(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	var appendCount atomic.Int32
 	f.mailbox.Account.SetIMAPHook(func(command string) error {
 		if command == "APPEND" && appendCount.Add(1) == 1 {
@@ -212,38 +202,48 @@ func TestFailedSentCopyIsRetriedWithoutASecondDelivery(t *testing.T) {
 		return nil
 	})
 
-	f.waitForSentCopy(f.mara.SendDraft(f.newInput()))
+	f.waitForSentCopy(f.client.SendDraft(f.newInput()))
 
 	assert.EqualValues(t, 2, appendCount.Load())
 	assert.Equal(t, 1, f.countProviderMessages(mailserver.Sent))
 	f.requireOneSubmission()
 }
 
-func TestDraftFailsAfterThreeAttemptsAndAlertsItsAuthor(t *testing.T) {
+func TestDraftFailsAfterThreeAttempts(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	var attemptCount atomic.Int32
 	f.mailbox.Account.SetSMTPHook(func(mailserver.SMTPStep) error {
 		attemptCount.Add(1)
 		return errSMTPBusy
 	})
 
-	draft := f.mara.QueueDraft(f.newInput())
+	draft := f.client.QueueDraft(f.newInput())
 	f.advanceClockUntil("the draft has failed", draft.IsSettled)
 
 	assert.Equal(t, api.ErrorCodeSMTPUnreachable, draft.WaitForError())
 	assert.EqualValues(t, 3, attemptCount.Load())
-	assert.Equal(t, &draft.ID, f.mara.WaitForNotification(api.NotificationKindSendFailed).DraftID)
+}
+
+func TestFailedDraftAlertsItsAuthor(t *testing.T) {
+	t.Parallel()
+	f := newMailboxFixture(t)
+	f.mailbox.Account.FailSMTPStep(mailserver.SMTPStepMailFrom, errSMTPBusy)
+
+	draft := f.client.QueueDraft(f.newInput())
+	f.advanceClockUntil("the draft has failed", draft.IsSettled)
+
+	assert.Equal(t, &draft.ID, f.client.WaitForNotification(api.NotificationKindSendFailed).DraftID)
 }
 
 func TestRejectedRecipientIsNamedAndBlocksNoLaterDraft(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	input := f.newInput()
 	input.Cc = []api.Address{{Address: "rejected@client.example"}}
-	rejected := f.mara.QueueDraft(input)
+	rejected := f.client.QueueDraft(input)
 
-	f.mara.SendDraft(f.newInput())
+	f.client.SendDraft(f.newInput())
 
 	assert.Equal(t, api.ErrorCodeRecipientRejected, rejected.WaitForError())
 	assert.Equal(t, []string{"rejected@client.example"}, rejected.Load().RejectedRecipients)
@@ -251,16 +251,16 @@ func TestRejectedRecipientIsNamedAndBlocksNoLaterDraft(t *testing.T) {
 
 func TestChangedPasswordFailsTheDraftAtOnceAndAsksForAReconnection(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	f.mailbox.Account.SetPassword("changed")
 
-	assert.Equal(t, api.ErrorCodeSMTPAuthFailed, f.mara.QueueDraft(f.newInput()).WaitForError())
-	f.mara.WaitForNotification(api.NotificationKindReconnectRequired)
+	assert.Equal(t, api.ErrorCodeSMTPAuthFailed, f.client.QueueDraft(f.newInput()).WaitForError())
+	f.client.WaitForNotification(api.NotificationKindReconnectRequired)
 }
 
 func TestDraftEditedDuringTheSMTPLoginIsSentOnlyInItsNewVersion(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	draft, resume := f.queueAndPauseAt(mailserver.SMTPStepAuth)
 	edited := f.newInput()
 	edited.Subject = "Corrected"
@@ -276,8 +276,8 @@ func TestDraftEditedDuringTheSMTPLoginIsSentOnlyInItsNewVersion(t *testing.T) {
 
 func TestDraftCannotBeCancelledDuringItsTransfer(t *testing.T) {
 	t.Parallel()
-	f := startSender(t)
+	f := newMailboxFixture(t)
 	draft, _ := f.queueAndPauseAt(mailserver.SMTPStepDuringData)
 
-	assert.Equal(t, api.ErrorCodeDraftNotEditable, f.mara.RequireError(http.MethodPost, draft.GetPath("/cancel"), nil).Code)
+	assert.Equal(t, api.ErrorCodeDraftNotEditable, f.client.RequireError(http.MethodPost, draft.GetPath("/cancel"), nil).Code)
 }

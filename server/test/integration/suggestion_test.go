@@ -28,8 +28,8 @@ func suggestReplies(client *apiclient.Client, thread api.Thread, body any) []api
 func findModelInput[Input any](h *harness.Harness) Input {
 	h.T.Helper()
 	var inputs []Input
-	for _, call := range h.AI.ListCalls() {
-		if input, isMatch := call.Input.(Input); isMatch {
+	for _, recorded := range h.AI.ListInputs() {
+		if input, isMatch := recorded.(Input); isMatch {
 			inputs = append(inputs, input)
 		}
 	}
@@ -39,7 +39,7 @@ func findModelInput[Input any](h *harness.Harness) Input {
 
 func TestReplyPromptHasToneAndInstruction(t *testing.T) {
 	t.Parallel()
-	f := startAIFixture(t)
+	f := newMailboxFixture(t)
 	f.client.RequireSuccess(http.MethodPut, "/me/tone", api.ToneRequest{Samples: []string{"Sounds good!"}})
 
 	suggestReplies(f.client, f.receiveQuestions(), api.ReplySuggestionRequest{Instruction: new("decline")})
@@ -51,7 +51,7 @@ func TestReplyPromptHasToneAndInstruction(t *testing.T) {
 
 func TestSuggestionListsUnansweredQuestions(t *testing.T) {
 	t.Parallel()
-	f := startAIFixture(t)
+	f := newMailboxFixture(t)
 	partialAnswer := ai.Suggestion{Body: "The quote is attached.", IsQuestionAnswered: []bool{true}}
 	f.AI.SetSuggestions(append([]ai.Suggestion{partialAnswer}, fakeai.NewSuggestions()...)...)
 
@@ -62,7 +62,7 @@ func TestSuggestionListsUnansweredQuestions(t *testing.T) {
 
 func TestSuggestionListsDetailsFromNeitherThreadNorInstruction(t *testing.T) {
 	t.Parallel()
-	f := startAIFixture(t)
+	f := newMailboxFixture(t)
 	offer := ai.Suggestion{Body: "Not €900 but €950, plus €70. I’ll write to priya@client.example."}
 	f.AI.SetSuggestions(append([]ai.Suggestion{offer}, fakeai.NewSuggestions()...)...)
 
@@ -73,7 +73,7 @@ func TestSuggestionListsDetailsFromNeitherThreadNorInstruction(t *testing.T) {
 
 func TestSuggestionsForOutgoingMessageAreNudges(t *testing.T) {
 	t.Parallel()
-	f := startAIFixture(t)
+	f := newMailboxFixture(t)
 
 	suggestReplies(f.client, f.sendFromOtherClient(harness.Email{Subject: "Paper"}), nil)
 
@@ -82,7 +82,7 @@ func TestSuggestionsForOutgoingMessageAreNudges(t *testing.T) {
 
 func TestNewEmailGetsThreeDrafts(t *testing.T) {
 	t.Parallel()
-	f := startAIFixture(t)
+	f := newMailboxFixture(t)
 	request := api.DraftSuggestionRequest{MailboxID: f.mailbox.ID, Instruction: "invite Sam to lunch"}
 
 	suggestions := apiclient.Call[api.SuggestionList](f.client, http.MethodPost, "/draft-suggestions", request)
@@ -105,7 +105,7 @@ func TestCommentsNeverEnterAPrompt(t *testing.T) {
 
 func TestSuggestionsAreUnavailableWhenTheModelFails(t *testing.T) {
 	t.Parallel()
-	f := startAIFixture(t)
+	f := newMailboxFixture(t)
 	thread := f.receiveQuestions()
 
 	f.AI.SetError(&ai.StatusError{StatusCode: http.StatusBadGateway})
@@ -115,7 +115,7 @@ func TestSuggestionsAreUnavailableWhenTheModelFails(t *testing.T) {
 
 func TestAIRoutesAreRefusedWhenAIIsDisabled(t *testing.T) {
 	t.Parallel()
-	f := startAIFixture(t)
+	f := newMailboxFixture(t)
 	thread := f.receiveQuestions()
 
 	f.disableAI()
@@ -131,7 +131,7 @@ func TestAIRoutesAreRefusedWhenAIIsDisabled(t *testing.T) {
 
 func TestOtherUserGetsNoSuggestions(t *testing.T) {
 	t.Parallel()
-	f := startAIFixture(t)
+	f := newMailboxFixture(t)
 
 	actual := f.SignIn("noor@newcomer.example").RequireError(http.MethodPost, getSuggestionsPath(f.receiveQuestions()), nil)
 
@@ -149,7 +149,7 @@ func TestToneIsLearnedWithoutQuotedHistory(t *testing.T) {
 
 func TestToneSamplesAreTheUsersOwnText(t *testing.T) {
 	t.Parallel()
-	f := startAIFixture(t)
+	f := newMailboxFixture(t)
 	f.receiveQuestions()
 	f.sendFromOtherClient(harness.Email{Subject: "Scope", InReplyTo: "scope@client.example", Body: quotedReplyBody})
 
@@ -161,7 +161,7 @@ func TestToneSamplesAreTheUsersOwnText(t *testing.T) {
 
 func TestToneSamplesOmitMailboxWithAIDisabled(t *testing.T) {
 	t.Parallel()
-	f := startAIFixture(t)
+	f := newMailboxFixture(t)
 	f.sendFromOtherClient(harness.Email{Subject: "Lunch"})
 
 	f.disableAI()

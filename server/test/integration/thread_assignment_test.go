@@ -57,14 +57,14 @@ func TestAssigneeMustBeActiveInTheMailboxsTeam(t *testing.T) {
 	team.Admin.InviteMember(team.ID, invitee.User.Email)
 	personalThread := h.ConnectMailbox(team.Admin, "mara@home.example").ReceiveEmail(harness.Email{Subject: "Private"})
 
-	for name, test := range map[string]struct{ threadID, assigneeUserID uuid.UUID }{
+	for name, testCase := range map[string]struct{ threadID, assigneeUserID uuid.UUID }{
 		"invited member":   {team.Thread.ID, invitee.User.ID},
 		"unknown user":     {team.Thread.ID, uuid.New()},
 		"personal mailbox": {personalThread.ID, team.Member.User.ID},
 	} {
-		update := api.ThreadUpdate{AssigneeUserID: nullable.NewNullableWithValue(test.assigneeUserID)}
+		update := api.ThreadUpdate{AssigneeUserID: nullable.NewNullableWithValue(testCase.assigneeUserID)}
 
-		failure := team.Admin.RequireError(http.MethodPatch, "/threads/"+test.threadID.String(), update)
+		failure := team.Admin.RequireError(http.MethodPatch, "/threads/"+testCase.threadID.String(), update)
 
 		assert.Equal(t, api.ErrorCodeAssigneeNotMember, failure.Code, name)
 	}

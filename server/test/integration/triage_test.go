@@ -22,41 +22,27 @@ const (
 	startQuestion = "Could we start in March?"
 )
 
-// aiFixture is a signed-in user with one empty mailbox.
-type aiFixture struct {
-	*harness.Harness
-	client  *apiclient.Client
-	mailbox harness.Mailbox
-}
-
-func startAIFixture(t *testing.T, options ...harness.Option) aiFixture {
-	t.Helper()
-	h := harness.Start(t, options...)
-	client := h.SignIn("mara@studio.example")
-	return aiFixture{Harness: h, client: client, mailbox: h.ConnectMailbox(client, "mara@studio.example")}
-}
-
-func (f aiFixture) receiveQuestions() api.Thread {
+func (f mailboxFixture) receiveQuestions() api.Thread {
 	result := fakeai.NewTriageResult()
 	result.Questions = []string{quoteQuestion, startQuestion}
 	f.AI.SetTriageResult(result)
 	return f.mailbox.ReceiveEmail(harness.Email{Subject: "Scope", MessageID: "scope@client.example", Body: "Our budget is €900."})
 }
 
-func (f aiFixture) sendFromOtherClient(email harness.Email) api.Thread {
+func (f mailboxFixture) sendFromOtherClient(email harness.Email) api.Thread {
 	email.From, email.To = f.mailbox.Address, "Dev Shah <dev@client.example>"
 	f.AppendEmail(f.mailbox.Account, mailserver.Sent, email)
 	f.client.RequireSuccess(http.MethodPost, "/mailbox-syncs", nil)
 	return f.client.WaitForThread(email.Subject, func(thread api.Thread) bool { return thread.HasOutgoing })
 }
 
-func (f aiFixture) disableAI() {
+func (f mailboxFixture) disableAI() {
 	f.client.RequireSuccess(http.MethodPatch, "/mailboxes/"+f.mailbox.ID.String(), api.MailboxUpdate{AIEnabled: new(false)})
 }
 
 func TestFailedTriageCanBeTriedAgain(t *testing.T) {
 	t.Parallel()
-	f := startAIFixture(t)
+	f := newMailboxFixture(t)
 	f.AI.SetError(&ai.StatusError{StatusCode: http.StatusUnauthorized})
 	f.AppendEmail(f.mailbox.Account, mailserver.Inbox, harness.Email{Subject: "Scope"})
 	thread := f.client.WaitForThread("Scope", func(thread api.Thread) bool { return thread.TriageState == api.TriageStateFailed })
@@ -70,21 +56,21 @@ func TestFailedTriageCanBeTriedAgain(t *testing.T) {
 func TestNewMailIsTriagedAheadOfBacklog(t *testing.T) {
 	t.Parallel()
 	const backlogCount = 10
-	f := startAIFixture(t, func(h *harness.Harness) { h.Config.Worker.TriageConcurrency = 1 })
+	f := newMailboxFixture(t, func(h *harness.Harness) { h.Config.Worker.TriageConcurrency = 1 })
 	release := f.AI.BlockCalls()
 	account := f.MailServer.AddAccount("mara@home.example", harness.AccountPassword)
 	for range backlogCount {
 		f.AppendEmail(account, mailserver.Inbox, harness.Email{Subject: "Old"})
 	}
 	f.client.ConnectMailbox(harness.NewMailboxCreation(account))
-	testinfra.WaitUntil(t, "the first backlog call starts", func() bool { return len(f.AI.ListCalls()) == 1 })
+	testinfra.WaitUntil(t, "the first backlog call starts", func() bool { return len(f.AI.ListInputs()) == 1 })
 	f.AppendEmail(f.mailbox.Account, mailserver.Inbox, harness.Email{Subject: "New"})
 	testinfra.WaitUntil(t, "the new mail's task is enqueued", func() bool { return f.Redis.Exists("asynq:{triage}:pending") })
 
 	release()
 
-	testinfra.WaitUntil(t, "all mail is triaged", func() bool { return len(f.AI.ListCalls()) == backlogCount+1 })
-	secondRequest, _ := f.AI.ListCalls()[1].Input.(ai.TriageRequest)
+	testinfra.WaitUntil(t, "all mail is triaged", func() bool { return len(f.AI.ListInputs()) == backlogCount+1 })
+	secondRequest, _ := f.AI.ListInputs()[1].(ai.TriageRequest)
 	assert.Equal(t, "New", secondRequest.Thread.Subject)
 }
 
@@ -102,7 +88,7 @@ func TestTeamSortingRuleAppliesToSharedMailbox(t *testing.T) {
 
 func TestSortingRuleIsListedUntilRemoved(t *testing.T) {
 	t.Parallel()
-	f := startAIFixture(t)
+	f := newMailboxFixture(t)
 	input := api.SortingRuleInput{MailboxID: f.mailbox.ID, SenderAddress: "bank@client.example", Priority: new(api.PriorityLow)}
 	rule := apiclient.Call[api.SortingRule](f.client, http.MethodPost, "/sorting-rules", input)
 	require.Equal(t, []api.SortingRule{rule}, apiclient.Get[api.SortingRuleList](f.client, "/sorting-rules").Items)
@@ -114,7 +100,7 @@ func TestSortingRuleIsListedUntilRemoved(t *testing.T) {
 
 func TestReplyFromOtherClientEndsAwaitingMe(t *testing.T) {
 	t.Parallel()
-	f := startAIFixture(t)
+	f := newMailboxFixture(t)
 	require.Equal(t, api.FollowUpStateAwaitingMe, f.receiveQuestions().FollowUpState)
 
 	thread := f.sendFromOtherClient(harness.Email{Subject: "Scope", InReplyTo: "scope@client.example"})
@@ -124,7 +110,7 @@ func TestReplyFromOtherClientEndsAwaitingMe(t *testing.T) {
 
 func TestUnansweredQuestionIsListedAfterThreeDays(t *testing.T) {
 	t.Parallel()
-	f := startAIFixture(t)
+	f := newMailboxFixture(t)
 	f.AI.SetQuestions(quoteQuestion)
 	f.sendFromOtherClient(harness.Email{Subject: "Paper"})
 

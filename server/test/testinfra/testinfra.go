@@ -13,6 +13,7 @@ import (
 	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/require"
 
+	"dunlin/server/dev/mailserver"
 	"dunlin/server/dev/standin"
 	"dunlin/server/internal/platform"
 	"dunlin/server/internal/platform/database"
@@ -63,6 +64,15 @@ func StartS3(t testing.TB) storage.Config {
 	config, err := standin.StartS3(newCleanupContext(t), s3mem.New())
 	require.NoError(t, err)
 	return config
+}
+
+// StartMailServer runs an in-memory IMAP and SMTP server for the test.
+func StartMailServer(t testing.TB, config mailserver.Config) *mailserver.Server {
+	t.Helper()
+	server, err := mailserver.Start(config)
+	require.NoError(t, err)
+	t.Cleanup(func() { _ = server.Close() })
+	return server
 }
 
 // newCleanupContext returns a context that ends in cleanup order, whereas t.Context ends before

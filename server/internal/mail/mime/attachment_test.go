@@ -18,7 +18,7 @@ func parseAttachment(t *testing.T, bodyPart, attachmentPart string) mime.Attachm
 }
 
 func TestParseCleansAttachmentName(t *testing.T) {
-	for name, test := range map[string]struct{ parameters, expected string }{
+	for name, testCase := range map[string]struct{ parameters, expected string }{
 		"RFC 2231":           {`filename*=utf-8''%E8%AB%8B%E6%B1%82.pdf`, "請求.pdf"},
 		"RFC 2047":           {`filename="=?iso-8859-1?Q?caf=E9.pdf?="`, "café.pdf"},
 		"folded after =":     {"filename=\n \"=?utf-8?Q?a.pdf?=\"; size=7", "a.pdf"},
@@ -29,7 +29,7 @@ func TestParseCleansAttachmentName(t *testing.T) {
 		"too long":           {`filename="` + strings.Repeat("a", 400) + `.pdf"`, strings.Repeat("a", 251) + ".pdf"},
 	} {
 		t.Run(name, func(t *testing.T) {
-			assert.Equal(t, test.expected, parseAttachment(t, textPart, buildAttachmentPart(test.parameters)).Name)
+			assert.Equal(t, testCase.expected, parseAttachment(t, textPart, buildAttachmentPart(testCase.parameters)).Name)
 		})
 	}
 }

@@ -9,7 +9,7 @@ import (
 
 func TestParseDecodesBodyText(t *testing.T) {
 	const base64Header, quotedHeader = "Content-Transfer-Encoding: base64\n\n", "Content-Transfer-Encoding: Quoted-Printable\n\n"
-	for name, test := range map[string]struct{ source, expected string }{
+	for name, testCase := range map[string]struct{ source, expected string }{
 		"no content type":           {"Subject: x\n\none\ntwo\n", "one\ntwo"},
 		"invalid content type":      {"Content-Type: ;;\n\ntext", "text"},
 		"quoted-printable":          {quotedHeader + "caf=C3=A9 au =\nlait", "café au lait"},
@@ -28,7 +28,7 @@ func TestParseDecodesBodyText(t *testing.T) {
 		"flowed with DelSp":         {"Content-Type: text/plain; format=flowed; delsp=yes\n\n会 \n議", "会議"},
 	} {
 		t.Run(name, func(t *testing.T) {
-			assert.Equal(t, test.expected, parseSource(test.source).BodyText)
+			assert.Equal(t, testCase.expected, parseSource(testCase.source).BodyText)
 		})
 	}
 }

@@ -11,7 +11,7 @@ import (
 )
 
 func TestParseDecodesSubject(t *testing.T) {
-	for name, test := range map[string]struct{ header, expected string }{
+	for name, testCase := range map[string]struct{ header, expected string }{
 		"encoded words":     {"Subject: =?iso-8859-1?Q?Gr=FC?=\n =?utf-8?B?w59l?=", "Grüße"},
 		"folded lines":      {"Subject:  two\n\t lines ", "two lines"},
 		"raw UTF-8":         {"Subject: 会議", "会議"},
@@ -23,7 +23,7 @@ func TestParseDecodesSubject(t *testing.T) {
 		"encoded line feed": {"Subject: =?utf-8?Q?a=0ABcc:_b?=", "a Bcc: b"},
 	} {
 		t.Run(name, func(t *testing.T) {
-			assert.Equal(t, test.expected, parseFields(test.header).Subject)
+			assert.Equal(t, testCase.expected, parseFields(testCase.header).Subject)
 		})
 	}
 }
@@ -123,7 +123,7 @@ func TestParseChoosesUnsubscribeLink(t *testing.T) {
 
 func TestParseOffersOneClickUnsubscribeByRFC8058(t *testing.T) {
 	const link, post = "List-Unsubscribe: <https://example.com/leave>", "List-Unsubscribe-Post: List-Unsubscribe=One-Click"
-	for name, test := range map[string]struct {
+	for name, testCase := range map[string]struct {
 		fields   []string
 		expected bool
 	}{
@@ -133,7 +133,7 @@ func TestParseOffersOneClickUnsubscribeByRFC8058(t *testing.T) {
 		"no POST field": {[]string{link}, false},
 		"no TLS":        {[]string{"List-Unsubscribe: <http://example.com/leave>", post}, false},
 	} {
-		assert.Equal(t, test.expected, parseFields(test.fields...).HasOneClickUnsubscribe, name)
+		assert.Equal(t, testCase.expected, parseFields(testCase.fields...).HasOneClickUnsubscribe, name)
 	}
 }
 

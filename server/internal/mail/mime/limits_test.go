@@ -30,7 +30,7 @@ func TestParseReadsOnlyTheHeaderOfAnOversizedMessage(t *testing.T) {
 }
 
 func TestParseSetsNoticePastALimit(t *testing.T) {
-	for name, test := range map[string]struct{ source, expected string }{
+	for name, testCase := range map[string]struct{ source, expected string }{
 		"1,000 parts":      {buildMultipart("mixed", slices.Repeat([]string{textPart}, 1_000)...), ""},
 		"10,000 parts":     {buildMultipart("mixed", slices.Repeat([]string{textPart}, 10_000)...), mime.NoticeTooComplex},
 		"30 levels":        {nestMultipart(30), ""},
@@ -40,9 +40,9 @@ func TestParseSetsNoticePastALimit(t *testing.T) {
 		"missing boundary": {"Content-Type: multipart/mixed; boundary=b\n\nno part follows", mime.NoticeUnparsable},
 	} {
 		t.Run(name, func(t *testing.T) {
-			message := parseSource("Subject: Kept\n" + test.source)
+			message := parseSource("Subject: Kept\n" + testCase.source)
 
-			assert.Equal(t, test.expected, message.Notice)
+			assert.Equal(t, testCase.expected, message.Notice)
 			assert.Equal(t, "Kept", message.Subject)
 		})
 	}

@@ -21,7 +21,7 @@ func getCollapsedText(body sanitize.Body) string {
 }
 
 func TestSanitizeMarksQuotedHistory(t *testing.T) {
-	for name, test := range map[string]struct{ html, expected string }{
+	for name, testCase := range map[string]struct{ html, expected string }{
 		"Gmail":      {`<div>Yes.</div><br>` + gmailHistory, "Yes."},
 		"Apple Mail": {`Yes.<div><br><blockquote type="cite">` + attribution + `<br>Lunch?</blockquote></div>`, "Yes."},
 		"Outlook": {
@@ -32,10 +32,10 @@ func TestSanitizeMarksQuotedHistory(t *testing.T) {
 		"an image as the reply": {`<img src="https://example.com/a.png">` + gmailHistory, "\ufffc"},
 	} {
 		t.Run(name, func(t *testing.T) {
-			body := sanitizeSource(sanitize.Source{HTML: test.html, IsReply: true})
+			body := sanitizeSource(sanitize.Source{HTML: testCase.html, IsReply: true})
 
 			assert.True(t, body.HasQuotedHistory)
-			assert.Equal(t, test.expected, getCollapsedText(body))
+			assert.Equal(t, testCase.expected, getCollapsedText(body))
 		})
 	}
 }

@@ -16,6 +16,7 @@ import (
 	"dunlin/server/dev/mailserver"
 	"dunlin/server/internal/mail"
 	"dunlin/server/internal/mail/smtp"
+	"dunlin/server/test/testinfra"
 )
 
 const validAccessToken = "valid-token"
@@ -27,11 +28,9 @@ type provider struct {
 
 func startProvider(t *testing.T) provider {
 	t.Helper()
-	server, err := mailserver.Start(mailserver.Config{
+	server := testinfra.StartMailServer(t, mailserver.Config{
 		CheckAccessToken: func(_, accessToken string) bool { return accessToken == validAccessToken },
 	})
-	require.NoError(t, err)
-	t.Cleanup(func() { _ = server.Close() })
 	return provider{Server: server, account: server.AddAccount("mara@studio.example", "password")}
 }
 

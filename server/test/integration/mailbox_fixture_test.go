@@ -17,25 +17,26 @@ import (
 	"dunlin/server/test/testinfra"
 )
 
-// senderFixture is a signed-in user with one synced mailbox.
-type senderFixture struct {
+// mailboxFixture is a signed-in user with one synced mailbox.
+type mailboxFixture struct {
 	*harness.Harness
-	mara    *apiclient.Client
+	client  *apiclient.Client
 	mailbox harness.Mailbox
 }
 
-func startSender(t *testing.T) senderFixture {
-	h := harness.Start(t)
-	mara := h.SignIn("mara@studio.example")
-	return senderFixture{h, mara, h.ConnectMailbox(mara, "mara@studio.example")}
+func newMailboxFixture(t *testing.T, options ...harness.Option) mailboxFixture {
+	t.Helper()
+	h := harness.Start(t, options...)
+	reader := h.CreateReader()
+	return mailboxFixture{h, reader.Client, reader.Mailbox}
 }
 
-func (f senderFixture) getMailboxPath() string { return "/mailboxes/" + f.mailbox.ID.String() }
+func (f mailboxFixture) getMailboxPath() string { return "/mailboxes/" + f.mailbox.ID.String() }
 
-func (f senderFixture) newInput() api.DraftInput { return apiclient.NewDraftInput(f.mailbox.ID) }
+func (f mailboxFixture) newInput() api.DraftInput { return apiclient.NewDraftInput(f.mailbox.ID) }
 
 // advanceClockUntil lets the delays between attempts pass.
-func (f senderFixture) advanceClockUntil(description string, condition func() bool) {
+func (f mailboxFixture) advanceClockUntil(description string, condition func() bool) {
 	f.T.Helper()
 	testinfra.WaitUntil(f.T, description, func() bool {
 		f.Clock.Advance(5 * time.Second)
@@ -44,38 +45,38 @@ func (f senderFixture) advanceClockUntil(description string, condition func() bo
 }
 
 // loadDelivery reads the part of a draft's progress that the API does not show.
-func (f senderFixture) loadDelivery(sent apiclient.Draft) draft.Delivery {
+func (f mailboxFixture) loadDelivery(sent apiclient.Draft) draft.Delivery {
 	var stored draft.Draft
 	require.NoError(f.T, f.DB.Take(&stored, "id = ?", sent.ID).Error)
 	return stored.Delivery
 }
 
-func (f senderFixture) waitForSentCopy(sent apiclient.Draft) {
+func (f mailboxFixture) waitForSentCopy(sent apiclient.Draft) {
 	f.T.Helper()
 	f.advanceClockUntil("the Sent copy job has finished", func() bool { return f.loadDelivery(sent).NextAttemptAt == nil })
 }
 
-func (f senderFixture) requireOneSubmission() mime.Message {
+func (f mailboxFixture) requireOneSubmission() mime.Message {
 	f.T.Helper()
 	submissions := f.mailbox.Account.ListSubmissions()
 	require.Len(f.T, submissions, 1)
 	return mime.Parse(submissions[0].Raw)
 }
 
-func (f senderFixture) countProviderMessages(imapMailbox string) int {
+func (f mailboxFixture) countProviderMessages(imapMailbox string) int {
 	messages, err := f.mailbox.Account.ListMessages(imapMailbox)
 	require.NoError(f.T, err)
 	return len(messages)
 }
 
-func (f senderFixture) listStorageKeys(prefix string) []string {
+func (f mailboxFixture) listStorageKeys(prefix string) []string {
 	keys, err := f.Storage.ListKeys(f.T.Context(), prefix)
 	require.NoError(f.T, err)
 	return keys
 }
 
 // receiveEmailWithFiles delivers an HTML email with an inline logo, contract.pdf and terms.pdf.
-func (f senderFixture) receiveEmailWithFiles() api.Thread {
+func (f mailboxFixture) receiveEmailWithFiles() api.Thread {
 	raw, err := smtp.Message{
 		MessageID: "contract@client.example",
 		Date:      f.Clock.Now(),
@@ -92,7 +93,7 @@ func (f senderFixture) receiveEmailWithFiles() api.Thread {
 	}.Encode()
 	require.NoError(f.T, err)
 	require.NoError(f.T, f.mailbox.Account.Append(mailserver.Inbox, raw, f.Clock.Now()))
-	return f.mara.WaitForThread("Contract")
+	return f.client.WaitForThread("Contract")
 }
 
 func listAttachmentNames(message mime.Message) []string {
