@@ -7,12 +7,13 @@ import (
 	"dunlin/server/internal/mail/imap"
 	"dunlin/server/internal/model"
 	"dunlin/server/internal/platform/queue"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 // handleNewMessages reopens, notifies and schedules triage. threads are newest first, which is the
 // order in which they use up the backfill limit.
 func (update *mailboxUpdate) handleNewMessages(threads []*threadUpdate) error {
-	threads = filterSlice(threads, func(thread *threadUpdate) bool {
+	threads = sliceutil.Filter(threads, func(thread *threadUpdate) bool {
 		return len(thread.newMessages) > 0 && !thread.newMessages[0].role.IsDiscarded()
 	})
 	if len(threads) == 0 {

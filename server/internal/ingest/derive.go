@@ -6,6 +6,7 @@ import (
 
 	"dunlin/server/internal/mail/imap"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 const (
@@ -73,7 +74,7 @@ func (message messageSummary) impliesStatus(status model.ThreadStatus) bool {
 // selectListedMessages returns the messages that give a thread its status. A thread with none, such as
 // one that is only in Sent, is represented by one message.
 func selectListedMessages(messages []messageSummary, status model.ThreadStatus) []messageSummary {
-	if listed := filterSlice(messages, func(message messageSummary) bool { return message.impliesStatus(status) }); listed != nil {
+	if listed := sliceutil.Filter(messages, func(message messageSummary) bool { return message.impliesStatus(status) }); listed != nil {
 		return listed
 	}
 	return []messageSummary{findRepresentative(messages)}
@@ -147,4 +148,12 @@ func deriveParticipants(mailbox model.Mailbox, messages []messageSummary) []*mod
 		}
 	}
 	return participants
+}
+
+// filterOrKeepAll is sliceutil.Filter, except that it returns all items when it would return none.
+func filterOrKeepAll[Item any](items []Item, isKept func(Item) bool) []Item {
+	if kept := sliceutil.Filter(items, isKept); kept != nil {
+		return kept
+	}
+	return items
 }

@@ -13,6 +13,7 @@ import (
 
 	"dunlin/server/internal/mail/imap"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 	"dunlin/server/internal/platform/storage"
 	"dunlin/server/test/testinfra"
 )
@@ -94,7 +95,7 @@ func (f *fixture) buildHeader(message email) imap.Message {
 }
 
 func (f *fixture) storeEmails(role imap.Role, isBacklog bool, emails ...email) error {
-	fetched := mapSlice(emails, func(message email) FetchedMessage {
+	fetched := sliceutil.Map(emails, func(message email) FetchedMessage {
 		if role.IsDiscarded() {
 			return FetchedMessage{Message: f.buildHeader(message), Notice: NoticeHeadersOnly}
 		}

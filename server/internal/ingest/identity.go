@@ -12,6 +12,7 @@ import (
 
 	"dunlin/server/internal/mail/imap"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 // MaxHeaderSize is the number of bytes of a header that identify its message.
@@ -53,7 +54,7 @@ func (service *Service) LinkMovedMessages(ctx context.Context, source IMAPMailbo
 }
 
 func (update *mailboxUpdate) linkByHeader(source IMAPMailbox, headers []imap.Message) ([]imap.Message, error) {
-	headerHashes := mapSlice(headers, func(header imap.Message) []byte { return hashHeader(source.MailboxID, header.Content) })
+	headerHashes := sliceutil.Map(headers, func(header imap.Message) []byte { return hashHeader(source.MailboxID, header.Content) })
 	var candidates []model.Message
 	// A second copy in the same IMAP mailbox is no move, and only its body can tell whether it differs.
 	err := update.tx.Scopes(selectIdentity).
@@ -85,8 +86,8 @@ func (update *mailboxUpdate) linkByHeader(source IMAPMailbox, headers []imap.Mes
 
 // loadCandidates returns the stored messages of which one of messages may be a copy.
 func (update *mailboxUpdate) loadCandidates(messages []*preparedMessage) ([]*model.Message, error) {
-	contentHashes := mapSlice(messages, func(message *preparedMessage) []byte { return message.ContentHash })
-	headerHashes := mapSlice(messages, func(message *preparedMessage) []byte { return message.HeaderHash })
+	contentHashes := sliceutil.Map(messages, func(message *preparedMessage) []byte { return message.ContentHash })
+	headerHashes := sliceutil.Map(messages, func(message *preparedMessage) []byte { return message.HeaderHash })
 	var candidates []*model.Message
 	err := update.tx.Scopes(selectIdentity).Find(&candidates, "content_hash IN ? OR header_hash IN ?", contentHashes, headerHashes).Error
 	if err != nil {

@@ -10,6 +10,7 @@ import (
 
 	"dunlin/server/internal/mail/imap"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 // maxLocationsPerUpdate bounds how long one transaction holds the mailbox's lock.
@@ -47,7 +48,7 @@ func newLocation(source IMAPMailbox, message imap.Message) Location {
 
 // ListMessageIDs returns the MessageID of each location.
 func ListMessageIDs(locations []Location) []uuid.UUID {
-	return mapSlice(locations, func(location Location) uuid.UUID { return location.MessageID })
+	return sliceutil.Map(locations, func(location Location) uuid.UUID { return location.MessageID })
 }
 
 // UpdateLocations stores locations of stored messages. Each IsSeen becomes its message's read state,
@@ -82,7 +83,7 @@ func (update *mailboxUpdate) saveLocations(locations []Location) error {
 	if err := update.tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&locations).Error; err != nil {
 		return fmt.Errorf("save %d locations: %w", len(locations), err)
 	}
-	for isSeen, group := range GroupBy(locations, func(location Location) bool { return location.IsSeen }) {
+	for isSeen, group := range sliceutil.GroupBy(locations, func(location Location) bool { return location.IsSeen }) {
 		err := update.tx.Model(&model.Message{}).
 			Where("id IN ? AND is_read <> ?", ListMessageIDs(group), isSeen).
 			Where("NOT EXISTS (SELECT FROM pending_flags WHERE message_id = messages.id)").

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 // tablesWithThreadID are moved to the surviving thread of a merge. thread_participants is derived anew.
@@ -20,7 +21,7 @@ var tablesWithThreadID = []string{
 // mergeThreads keeps the locked thread with the newest message, whose triage and follow-up are the
 // current ones, and returns its ID.
 func (update *mailboxUpdate) mergeThreads(threadIDs []uuid.UUID) (uuid.UUID, error) {
-	threads := mapSlice(threadIDs, func(id uuid.UUID) *threadUpdate { return update.threads[id] })
+	threads := sliceutil.Map(threadIDs, func(id uuid.UUID) *threadUpdate { return update.threads[id] })
 	slices.SortFunc(threads, compareNewestFirst)
 	survivor := threads[0]
 	for _, absorbed := range threads[1:] {

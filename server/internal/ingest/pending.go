@@ -10,6 +10,7 @@ import (
 
 	"dunlin/server/internal/mail/imap"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 // PendingMove is a user's move that the provider has not made yet. It overrides the message's locations.
@@ -41,7 +42,7 @@ func RecordStatusChange(tx *gorm.DB, thread model.Thread, status model.ThreadSta
 	if err != nil {
 		return err
 	}
-	moves := mapSlice(selectMessagesToMove(messages, thread.Status, status), func(message messageSummary) PendingMove {
+	moves := sliceutil.Map(selectMessagesToMove(messages, thread.Status, status), func(message messageSummary) PendingMove {
 		role := rolesByStatus[status]
 		if role == imap.RoleArchive && !message.isIncoming() && !message.hasRole(imap.RoleInbox) {
 			role = imap.RoleSent
@@ -71,7 +72,7 @@ func selectMessagesToMove(messages []messageSummary, oldStatus, newStatus model.
 		isUnfiled := func(message messageSummary) bool {
 			return oldStatus != model.ThreadStatusArchived || !message.hasRole(imap.RoleCustom)
 		}
-		if unfiled := filterSlice(listed, isUnfiled); unfiled != nil {
+		if unfiled := sliceutil.Filter(listed, isUnfiled); unfiled != nil {
 			return unfiled
 		}
 		return []messageSummary{findRepresentative(listed)}
@@ -92,14 +93,14 @@ func RecordReadChange(tx *gorm.DB, thread model.Thread, isRead bool) error {
 	if !isRead && len(messages) > 0 {
 		messages = []messageSummary{findRepresentative(selectListedMessages(messages, thread.Status))}
 	}
-	messages = filterSlice(messages, func(message messageSummary) bool { return message.IsRead != isRead })
-	flags := mapSlice(messages, func(message messageSummary) PendingFlag {
+	messages = sliceutil.Filter(messages, func(message messageSummary) bool { return message.IsRead != isRead })
+	flags := sliceutil.Map(messages, func(message messageSummary) PendingFlag {
 		return PendingFlag{MessageID: message.ID, MailboxID: thread.MailboxID, IsSeen: isRead}
 	})
 	if err := insertRows(tx.Clauses(clause.OnConflict{UpdateAll: true}), flags); err != nil {
 		return err
 	}
-	messageIDs := mapSlice(flags, func(flag PendingFlag) uuid.UUID { return flag.MessageID })
+	messageIDs := sliceutil.Map(flags, func(flag PendingFlag) uuid.UUID { return flag.MessageID })
 	if err := tx.Model(&model.Message{}).Where("id IN ?", messageIDs).Update("is_read", isRead).Error; err != nil {
 		return fmt.Errorf("set is_read of the messages of thread %s: %w", thread.ID, err)
 	}

@@ -9,6 +9,7 @@ import (
 
 	"dunlin/server/internal/mail/imap"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 func (f *fixture) changeStatus(status model.ThreadStatus) {
@@ -35,7 +36,7 @@ func TestDeriveStatus(t *testing.T) {
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
-			messages := mapSlice(testCase.rolesByMessage, func(roles []imap.Role) messageSummary { return messageSummary{Roles: roles} })
+			messages := sliceutil.Map(testCase.rolesByMessage, func(roles []imap.Role) messageSummary { return messageSummary{Roles: roles} })
 			assert.Equal(t, testCase.expected, deriveStatus(messages, model.ThreadStatusOpen))
 		})
 	}

@@ -16,6 +16,7 @@ import (
 	"dunlin/server/internal/mail/imap"
 	"dunlin/server/internal/mail/mime"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 	"dunlin/server/internal/platform/storage"
 	"dunlin/server/internal/search"
 )
@@ -115,9 +116,9 @@ func convertMessage(parsed mime.Message) model.Message {
 		AlternateMessageIDs:    parsed.AlternateMessageIDs,
 		ReferencedMessageIDs:   parsed.ReferencedMessageIDs,
 		Sender:                 convertAddress(parsed.From),
-		ToRecipients:           mapSlice(parsed.To, convertAddress),
-		CcRecipients:           mapSlice(parsed.Cc, convertAddress),
-		ReplyTo:                mapSlice(parsed.ReplyTo, convertAddress),
+		ToRecipients:           sliceutil.Map(parsed.To, convertAddress),
+		CcRecipients:           sliceutil.Map(parsed.Cc, convertAddress),
+		ReplyTo:                sliceutil.Map(parsed.ReplyTo, convertAddress),
 		Subject:                parsed.Subject,
 		Snippet:                parsed.Snippet,
 		BodyText:               parsed.BodyText,

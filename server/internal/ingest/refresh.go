@@ -13,6 +13,7 @@ import (
 
 	"dunlin/server/internal/mail/imap"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 // messageSummary holds what a thread's fields are derived from.
@@ -67,7 +68,7 @@ func (update *mailboxUpdate) refreshThreads() error {
 	if err != nil {
 		return err
 	}
-	messagesByThreadID := GroupBy(summaries, func(message messageSummary) uuid.UUID { return message.ThreadID })
+	messagesByThreadID := sliceutil.GroupBy(summaries, func(message messageSummary) uuid.UUID { return message.ThreadID })
 	for _, thread := range update.threads {
 		deriveThreadFields(&thread.Thread, messagesByThreadID[thread.ID])
 	}

@@ -12,6 +12,7 @@ import (
 
 	"dunlin/server/internal/mail/imap"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 // SentMessage is a message that the SMTP server has accepted.
@@ -76,7 +77,7 @@ func (update *mailboxUpdate) loadOutgoingMessages(messages []*preparedMessage, c
 	if len(messages) == 0 {
 		return outgoing, nil
 	}
-	keyIDs := slices.Concat(mapSlice(messages, listThreadKeyIDs)...)
+	keyIDs := slices.Concat(sliceutil.Map(messages, listThreadKeyIDs)...)
 	err := update.tx.Scopes(selectIdentity).Where(condition).
 		Find(&outgoing, "thread_id = ANY(ARRAY(SELECT thread_id FROM thread_keys WHERE id IN ?))", keyIDs).Error
 	if err != nil {

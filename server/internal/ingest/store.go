@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 // StoreBatch commits the batch. A message that is already stored only gains a location.
@@ -56,7 +57,7 @@ func (update *mailboxUpdate) matchMessages(messages []*preparedMessage) (message
 	if err != nil {
 		return matches, err
 	}
-	submitted, err := update.loadOutgoingMessages(filterSlice(messages, (*preparedMessage).mayBeSentCopy), "draft_id IS NOT NULL")
+	submitted, err := update.loadOutgoingMessages(sliceutil.Filter(messages, (*preparedMessage).mayBeSentCopy), "draft_id IS NOT NULL")
 	if err != nil {
 		return matches, err
 	}
@@ -123,7 +124,7 @@ func (update *mailboxUpdate) writeMessages(matches messageMatches) error {
 			return fmt.Errorf("record the Sent copy of message %s: %w", message.ID, err)
 		}
 	}
-	rows := mapSlice(matches.unknown, func(message *preparedMessage) *model.Message { return &message.Message })
+	rows := sliceutil.Map(matches.unknown, func(message *preparedMessage) *model.Message { return &message.Message })
 	return insertRows(update.tx.Omit(clause.Associations), rows)
 }
 

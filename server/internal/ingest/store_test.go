@@ -99,7 +99,8 @@ func TestThreadFieldsAreDerivedFromAllMessages(t *testing.T) {
 	assert.Equal(t, priya, thread.Correspondent)
 	assert.Equal(t, model.List[model.Address]{priya, {Address: ownAddress}}, thread.Participants)
 	assert.Equal(t, f.Clock.Now(), thread.LastMessageAt.UTC())
-	assert.True(t, thread.HasAttachments && thread.HasOutgoing)
+	assert.True(t, thread.HasAttachments)
+	assert.True(t, thread.HasOutgoing)
 }
 
 func TestSpamThatCitesAThreadIsNotItsNewestMessage(t *testing.T) {

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 // threadKey assigns a Message-ID to a thread, whether or not the message with that ID has arrived.
@@ -18,7 +19,7 @@ type threadKey struct {
 
 func listThreadKeyIDs(message *preparedMessage) []uuid.UUID {
 	messageIDs := slices.Concat(listOwnMessageIDs(&message.Message), message.ReferencedMessageIDs)
-	return mapSlice(messageIDs, func(messageID string) uuid.UUID { return uuid.NewSHA1(message.MailboxID, []byte(messageID)) })
+	return sliceutil.Map(messageIDs, func(messageID string) uuid.UUID { return uuid.NewSHA1(message.MailboxID, []byte(messageID)) })
 }
 
 // disjointSets maps each element to its parent. An absent element is the root of its set.
@@ -77,7 +78,7 @@ func (update *mailboxUpdate) assignThreads(messages []*preparedMessage) error {
 		}
 		message.ThreadID = threadIDsByRoot[root]
 	}
-	return insertRows(update.tx, mapSlice(slices.Collect(maps.Keys(newKeyIDs)), func(keyID uuid.UUID) threadKey {
+	return insertRows(update.tx, sliceutil.Map(slices.Collect(maps.Keys(newKeyIDs)), func(keyID uuid.UUID) threadKey {
 		return threadKey{ID: keyID, ThreadID: threadIDsByRoot[components.findRoot(keyID)]}
 	}))
 }
@@ -88,7 +89,7 @@ func (update *mailboxUpdate) mergeConnectedThreads(components disjointSets, thre
 		return nil, err
 	}
 	threadIDsByRoot := map[uuid.UUID]uuid.UUID{}
-	for root, connectedIDs := range GroupBy(threadIDs, components.findRoot) {
+	for root, connectedIDs := range sliceutil.GroupBy(threadIDs, components.findRoot) {
 		survivorID, err := update.mergeThreads(connectedIDs)
 		if err != nil {
 			return nil, err

@@ -14,6 +14,7 @@ import (
 
 	"dunlin/server/internal/mail/imap"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 // generateConversation returns a reply tree whose IDs start with name. Each reply cites its parent and
@@ -24,7 +25,7 @@ func generateConversation(random *rand.Rand, name string) []email {
 		parent := ancestries[random.IntN(len(ancestries))]
 		ancestries = append(ancestries, append(slices.Clone(parent), fmt.Sprintf("%s.%d", name, index+1)))
 	}
-	return mapSlice(ancestries[random.IntN(2):], func(ancestry []string) email {
+	return sliceutil.Map(ancestries[random.IntN(2):], func(ancestry []string) email {
 		lastIndex := len(ancestry) - 1
 		references := ancestry[max(0, lastIndex-1-random.IntN(2)):lastIndex]
 		return email{id: ancestry[lastIndex], references: references, age: time.Duration(random.IntN(100)) * time.Hour}
@@ -43,12 +44,12 @@ func TestThreadsDoNotDependOnArrivalOrderOrBatching(t *testing.T) {
 			f.importEmails(imap.RoleArchive, batch...)
 		}
 
-		threads := GroupBy(f.loadMessages(), func(message model.Message) uuid.UUID { return message.ThreadID })
+		threads := sliceutil.GroupBy(f.loadMessages(), func(message model.Message) uuid.UUID { return message.ThreadID })
 		require.Len(t, threads, 3, "seed %d", seed)
 		for _, messages := range threads {
-			expected := filterSlice(emails, func(other email) bool { return strings.HasPrefix(other.id, messages[0].Subject[:1]) })
-			expectedIDs := mapSlice(expected, func(other email) string { return other.id })
-			require.ElementsMatch(t, expectedIDs, mapSlice(messages, func(message model.Message) string { return message.Subject }), "seed %d", seed)
+			expected := sliceutil.Filter(emails, func(other email) bool { return strings.HasPrefix(other.id, messages[0].Subject[:1]) })
+			expectedIDs := sliceutil.Map(expected, func(other email) string { return other.id })
+			require.ElementsMatch(t, expectedIDs, sliceutil.Map(messages, func(message model.Message) string { return message.Subject }), "seed %d", seed)
 			require.Equal(t, len(expected), f.loadThread(expectedIDs[0]).MessageCount, "seed %d", seed)
 		}
 	}
@@ -113,7 +114,8 @@ func TestMergeKeepsManualOverrides(t *testing.T) {
 
 	assert.Equal(t, model.CategoryFinance, merged.Category)
 	assert.Equal(t, model.PriorityLow, merged.Priority)
-	assert.True(t, merged.IsCategoryManual && merged.IsPriorityManual)
+	assert.True(t, merged.IsCategoryManual)
+	assert.True(t, merged.IsPriorityManual)
 }
 
 func TestMergeKeepsTheAssignee(t *testing.T) {

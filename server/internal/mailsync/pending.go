@@ -9,6 +9,7 @@ import (
 
 	"dunlin/server/internal/ingest"
 	"dunlin/server/internal/mail/imap"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 // applyPendingChanges sends the user's changes to the provider. A change stays pending, and keeps
@@ -21,7 +22,7 @@ func (session *session) applyPendingChanges(ctx context.Context) (hadChanges boo
 	if err != nil {
 		return false, fmt.Errorf("load pending flags: %w", err)
 	}
-	for isSeen, locations := range ingest.GroupBy(flagged, func(location ingest.Location) bool { return location.IsSeen }) {
+	for isSeen, locations := range sliceutil.GroupBy(flagged, func(location ingest.Location) bool { return location.IsSeen }) {
 		if err := session.applyFlag(ctx, locations, isSeen); err != nil {
 			return false, err
 		}
@@ -60,7 +61,7 @@ func (session *session) applyFlag(ctx context.Context, locations []ingest.Locati
 // applyToLocations runs command on those of locations that still exist, and returns the ones for which
 // it succeeded. It skips a location whose UID is from an earlier UIDVALIDITY.
 func (session *session) applyToLocations(ctx context.Context, locations []ingest.Location, command func([]imap.UID) error) ([]ingest.Location, error) {
-	groups := ingest.GroupBy(locations, func(location ingest.Location) uuid.UUID { return location.IMAPMailboxID })
+	groups := sliceutil.GroupBy(locations, func(location ingest.Location) uuid.UUID { return location.IMAPMailboxID })
 	var applied []ingest.Location
 	for _, source := range session.imapMailboxes {
 		for page := range slices.Chunk(groups[source.ID], pageSize) {

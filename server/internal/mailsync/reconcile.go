@@ -8,6 +8,7 @@ import (
 
 	"dunlin/server/internal/ingest"
 	"dunlin/server/internal/mail/imap"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 // syncIMAPMailbox stores the new mail and flag changes of source. It returns the locations that are
@@ -108,7 +109,7 @@ func (session *session) compareUIDs(ctx context.Context, source *imapMailbox) (v
 	}
 	source.syncedGapCount = gapCount
 	unknownUIDs = slices.DeleteFunc(unknownUIDs, func(uid imap.UID) bool { return uid >= source.NextUID })
-	for _, group := range ingest.GroupBy(unknownUIDs, func(uid imap.UID) bool { return uid < source.BacklogUID }) {
+	for _, group := range sliceutil.GroupBy(unknownUIDs, func(uid imap.UID) bool { return uid < source.BacklogUID }) {
 		if err := session.newDownload(source).run(ctx, group); err != nil {
 			return nil, err
 		}
@@ -148,11 +149,7 @@ func (session *session) filterPresent(locations []ingest.Location) ([]ingest.Loc
 }
 
 func listUIDs(locations []ingest.Location) []imap.UID {
-	uids := make([]imap.UID, len(locations))
-	for index, location := range locations {
-		uids[index] = location.UID
-	}
-	return uids
+	return sliceutil.Map(locations, func(location ingest.Location) imap.UID { return location.UID })
 }
 
 func containsUID(sortedUIDs []imap.UID, uid imap.UID) bool {

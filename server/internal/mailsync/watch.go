@@ -10,6 +10,7 @@ import (
 	"dunlin/server/internal/ingest"
 	"dunlin/server/internal/mail/imap"
 	"dunlin/server/internal/platform/queue"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 // WatchMailbox syncs in both directions until ctx ends, the connection fails or the task's time is up.
@@ -119,10 +120,7 @@ func (session *session) syncOtherIMAPMailboxes(ctx context.Context, vanished []i
 		return err
 	}
 	others := session.imapMailboxes[1:]
-	names := make([]string, len(others))
-	for index, source := range others {
-		names[index] = source.Name
-	}
+	names := sliceutil.Map(others, func(source *imapMailbox) string { return source.Name })
 	statuses, err := session.client.GetStatuses(names)
 	if err != nil {
 		return err

@@ -61,14 +61,14 @@ func matchInPostgreSQL(t *testing.T, db *gorm.DB, vector, query string) bool {
 
 func TestQueryMatchesVector(t *testing.T) {
 	db := testinfra.New(t).DB
-	for _, test := range matchCases {
-		assert.Equal(t, test.expected, matchInPostgreSQL(t, db, search.BuildVector(test.text), test.query), "%q in %q", test.query, test.text)
+	for _, testCase := range matchCases {
+		assert.Equal(t, testCase.expected, matchInPostgreSQL(t, db, search.BuildVector(testCase.text), testCase.query), "%q in %q", testCase.query, testCase.text)
 	}
 }
 
 func TestMatcherAppliesTheSameRulesInMemory(t *testing.T) {
-	for _, test := range matchCases {
-		assert.Equal(t, test.expected, search.NewMatcher(test.query)(test.text), "%q in %q", test.query, test.text)
+	for _, testCase := range matchCases {
+		assert.Equal(t, testCase.expected, search.NewMatcher(testCase.query)(testCase.text), "%q in %q", testCase.query, testCase.text)
 	}
 }
 
@@ -106,8 +106,8 @@ func TestBuildDocumentKeepsTheSubjectOfAnOversizedBody(t *testing.T) {
 }
 
 func FuzzQueryIsAlwaysWellFormed(f *testing.F) {
-	for _, test := range matchCases {
-		f.Add(test.query)
+	for _, testCase := range matchCases {
+		f.Add(testCase.query)
 	}
 	f.Fuzz(func(t *testing.T, query string) {
 		for _, literal := range search.ParseQuery(query) {

@@ -35,7 +35,7 @@ func (service *Service) OpenAttachment(ctx context.Context, userID, attachmentID
 	}
 	content, err := service.Storage.OpenObject(ctx, attachment.StorageKey)
 	if err != nil {
-		return model.Attachment{}, nil, fmt.Errorf("%w: %w", apperror.New(api.ErrorCodeUnavailable, "the attachment store is unavailable"), err)
+		return model.Attachment{}, nil, apperror.New(api.ErrorCodeUnavailable, "the attachment store is unavailable").WithCause(err)
 	}
 	return attachment, content, nil
 }

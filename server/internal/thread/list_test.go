@@ -39,7 +39,7 @@ func TestListThreadsAppliesFilter(t *testing.T) {
 	fixture.createThreadOfEachKind()
 
 	type params = api.ListThreadsParams
-	for name, test := range map[string]struct {
+	for name, testCase := range map[string]struct {
 		params   params
 		expected []string
 	}{
@@ -60,7 +60,7 @@ func TestListThreadsAppliesFilter(t *testing.T) {
 		"foreign mailbox":    {params{MailboxID: &fixture.strangerMailboxID}, nil},
 		"foreign match":      {params{Query: new("foreign")}, nil},
 	} {
-		assert.Equal(t, test.expected, fixture.listSubjects(test.params), name)
+		assert.Equal(t, testCase.expected, fixture.listSubjects(testCase.params), name)
 	}
 }
 

@@ -28,5 +28,5 @@ func NewService(infrastructure platform.Infrastructure, unsubscribeTransport htt
 
 // ListJobs returns the package's background work.
 func (service *Service) ListJobs() []queue.Job {
-	return []queue.Job{{Type: queue.UnsnoozeThread, Handle: service.unsnoozeThread, FindDue: service.findEndedSnoozes}}
+	return []queue.Job{{Type: queue.UnsnoozeThread, Handle: service.unsnoozeThread, FindDue: service.findThreadIDsToUnsnooze}}
 }

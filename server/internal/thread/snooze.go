@@ -12,6 +12,7 @@ import (
 	"dunlin/server/api"
 	"dunlin/server/internal/model"
 	"dunlin/server/internal/platform/apperror"
+	"dunlin/server/internal/platform/database"
 )
 
 const (
@@ -45,12 +46,8 @@ func (service *Service) queryEndedSnoozes(ctx context.Context) *gorm.DB {
 	return service.DB.WithContext(ctx).Where("status = ? AND snooze_until <= ?", model.ThreadStatusSnoozed, service.Clock.Now())
 }
 
-func (service *Service) findEndedSnoozes(ctx context.Context) ([]uuid.UUID, error) {
-	var threadIDs []uuid.UUID
-	if err := service.queryEndedSnoozes(ctx).Model(&model.Thread{}).Limit(maxDueThreadCount).Pluck("id", &threadIDs).Error; err != nil {
-		return nil, fmt.Errorf("find threads whose snooze has ended: %w", err)
-	}
-	return threadIDs, nil
+func (service *Service) findThreadIDsToUnsnooze(ctx context.Context) ([]uuid.UUID, error) {
+	return database.PluckIDs(service.queryEndedSnoozes(ctx).Model(&model.Thread{}).Limit(maxDueThreadCount))
 }
 
 // unsnoozeThread changes nothing at the provider, where a snoozed thread stays in INBOX.

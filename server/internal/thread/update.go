@@ -40,7 +40,7 @@ func (service *Service) UpdateThread(ctx context.Context, userID, threadID uuid.
 	if err != nil {
 		return model.Thread{}, fmt.Errorf("update thread %s: %w", threadID, err)
 	}
-	service.announceChange(ctx, change)
+	service.publishChange(ctx, change)
 	return change.after, nil
 }
 
@@ -61,14 +61,14 @@ type threadChange struct {
 	before, after model.Thread
 }
 
-func (service *Service) announceChange(ctx context.Context, change threadChange) {
+func (service *Service) publishChange(ctx context.Context, change threadChange) {
 	thread := change.after
 	service.Events.PublishThreadsChanged(ctx, thread.MailboxID, thread.ID)
 	if thread.Status != change.before.Status || thread.IsRead != change.before.IsRead {
 		service.Queue.Enqueue(ctx, queue.SyncMailbox, thread.MailboxID)
 	}
 	if change.hasNewAssignee() {
-		service.Events.PublishToMailboxUsers(ctx, thread.MailboxID, api.ServerEvent{Type: api.ServerEventTypeCommentsChanged, ThreadID: &thread.ID})
+		service.Events.PublishCommentsChanged(ctx, thread)
 		service.Queue.Enqueue(ctx, queue.DeliverNotifications, change.id)
 	}
 }

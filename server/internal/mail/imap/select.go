@@ -23,7 +23,7 @@ type Status struct {
 	highestModSeq uint64
 }
 
-// Select makes mailbox the subject of the commands that follow, and resets Changes.
+// Select makes mailbox the subject of the commands that follow, and discards the change that Idle would signal.
 func (client *Client) Select(mailbox Mailbox) (Selection, error) {
 	client.discardChange()
 	// The role stands for the name, which is the user's content and must stay out of logs.
