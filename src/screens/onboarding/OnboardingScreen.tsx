@@ -77,7 +77,12 @@ export function OnboardingScreen({ onFinish }: { onFinish: () => void }) {
                 <Illustration />
               </View>
               <Divider style={styles.divider} />
-              <Text role="heading" variant="display" maxFontSizeMultiplier={maxFontScales.header}>
+              <Text
+                role="heading"
+                variant="display"
+                maxFontSizeMultiplier={maxFontScales.header}
+                style={styles.title}
+              >
                 {t(`onboarding.title.${name}`)}
               </Text>
               <Text tone="secondary">{t(`onboarding.message.${name}`)}</Text>
@@ -95,5 +100,7 @@ const styles = StyleSheet.create({
   pager: { flexGrow: 1, justifyContent: 'center' },
   card: { gap: spacing.sm, padding: spacing.xl },
   illustration: { gap: spacing.sm },
+  // Narrower than the card, so that the second line is more than one word.
+  title: { maxWidth: 256 },
   divider: { marginVertical: spacing.md },
 });

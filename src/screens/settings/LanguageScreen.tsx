@@ -47,7 +47,12 @@ export function LanguageScreen({ navigation }: RootScreenProps<'Language'>) {
         />
       }
     >
-      {locales.length === 0 && <EmptyState icon="globe" title={t('settings.language.noMatch')} />}
+      {locales.length === 0 && (
+        // The wrapper does not grow, so the keyboard does not cover the message.
+        <View>
+          <EmptyState icon="globe" title={t('settings.language.noMatch')} />
+        </View>
+      )}
       <View role="radiogroup" aria-label={t('settings.language.title')} style={styles.list}>
         {locales.map(({ tag, nativeName, englishName }) => (
           <ListRow

@@ -86,8 +86,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.row,
   },
-  // The action wraps onto its own line when it does not fit beside the unwrapped text.
-  summary: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  labels: { flexGrow: 1, flexShrink: 1, paddingVertical: 6 },
+  // The text wraps beside the action, which gets its own line only when it leaves less than this.
+  summary: { flexBasis: '55%', flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  labels: { flex: 1, paddingVertical: 6 },
   dismiss: { alignSelf: 'flex-start', marginEnd: -spacing.md },
 });

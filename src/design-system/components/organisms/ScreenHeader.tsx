@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   titles: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
   largeTitles: { paddingHorizontal: spacing.md },
   titleControl: { paddingEnd: spacing.sm, paddingVertical: spacing.xs },
-  trailing: { maxWidth: '50%', paddingEnd: spacing.md },
+  trailing: { maxWidth: '55%', paddingEnd: spacing.md },
   // A large title is often one long word, so the control beside it shrinks first.
   rigidTitles: { flexShrink: 0, maxWidth: '65%' },
   shrinkingTrailing: { flexShrink: 1, maxWidth: '100%', marginStart: 'auto' },
