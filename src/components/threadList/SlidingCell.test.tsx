@@ -1,8 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import Animated from 'react-native-reanimated';
 
-import { durations } from '@/design-system';
-
 import { SlidingCell } from './SlidingCell';
 
 function buildCell(index: number) {
@@ -39,7 +37,7 @@ test.each([
 test('a finished animation is removed', () => {
   moveCell(1, 0);
 
-  act(() => jest.advanceTimersByTime(durations.pop));
+  act(() => jest.runOnlyPendingTimers());
 
   expect(getAnimation()).toBe(false);
 });

@@ -4,6 +4,9 @@ import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-n
 
 import { durations } from '@/design-system';
 
+// Longer than the animation, which starts some frames after the render on a busy device.
+const RESET_DELAY_MS = 1.5 * durations.pop;
+
 function createSlideAnimation(rowOffset: number): CSSAnimationProperties {
   return {
     animationName: { from: { transform: [{ translateY: `${rowOffset * 100}%` }] } },
@@ -31,7 +34,7 @@ export function SlidingCell({
   useEffect(() => {
     if (!isSliding) return;
     // The same animation runs again only after it was removed.
-    const timeoutId = setTimeout(() => setMove({ from: index, to: index }), durations.pop);
+    const timeoutId = setTimeout(() => setMove({ from: index, to: index }), RESET_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [index, isSliding]);
 
