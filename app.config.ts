@@ -46,6 +46,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A restored backup would hold cached mail, and an outbox that another phone has sent since.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#E6F3FF' },
