@@ -109,7 +109,7 @@ export const RecipientField = memo(function RecipientField(props: RecipientField
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   input: { flexGrow: 1, width: spacing.xxl, minHeight: sizes.touchTarget },
   activeInput: { width: 140 },

@@ -58,6 +58,7 @@ export function MemberRow({ member, canManage }: { member: Membership; canManage
     <>
       <ListRow
         title={name}
+        numberOfLines={1}
         subtitle={member.displayName ? member.email : t(`team.roles.${member.role}`)}
         leading={<Avatar address={member.email} name={member.displayName} size={32} />}
         trailing={
