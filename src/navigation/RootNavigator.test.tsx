@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeEventSocket } from '@test/apiServer/eventSocket';
 import { buildThread, buildUser } from '@test/builders';
-import { pressButton } from '@test/controls';
+import { pressButton, selectOption } from '@test/controls';
 import { emitServerEvent } from '@test/events';
 import { createFakeDevice } from '@test/fakeDevice';
 import { getCurrentRoute, renderInApp } from '@test/render';
@@ -54,6 +54,17 @@ describe('a session', () => {
     await renderInApp(<RootNavigator />, { data: { mailboxes: [] } });
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Accounts'));
+  });
+
+  test('returns from Archive when the selected Inbox tab is pressed', async () => {
+    await renderInbox();
+    await pressButton(/^Views and filters/);
+    await selectOption('Archive');
+    await screen.findByText('No conversations here');
+
+    await fireEventAsync.press(screen.getByRole('tab', { name: 'Inbox' }));
+
+    expect(await screen.findByText('Revised scope')).toBeOnTheScreen();
   });
 
   test('opens the thread whose link launched the app', async () => {
