@@ -50,6 +50,8 @@ type preparedMessage struct {
 	model.Message
 	searchDocument string
 	role           imap.Role
+	// receivedAt is when the provider received the message.
+	receivedAt time.Time
 	// location is nil for our own message, of which the provider has no copy yet.
 	location *Location
 }
@@ -97,7 +99,7 @@ func (service *Service) prepareMessage(ctx context.Context, mailboxID, messageID
 			Name: attachment.Name, Mime: attachment.Mime, ContentID: attachment.ContentID, IsInline: attachment.IsInline,
 		})
 	}
-	return preparedMessage{Message: message, searchDocument: search.BuildDocument(parsed)}, nil
+	return preparedMessage{Message: message, searchDocument: search.BuildDocument(parsed), receivedAt: fetched.ReceivedAt}, nil
 }
 
 func parseMessage(fetched FetchedMessage) mime.Message {

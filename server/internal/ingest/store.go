@@ -90,6 +90,9 @@ func (update *mailboxUpdate) storeMessages(matches messageMatches) error {
 	if err := update.assignThreads(slices.Concat(messages, matches.sentCopies)); err != nil {
 		return err
 	}
+	if !update.isBacklog {
+		update.redateDelayedMessages(matches.unknown)
+	}
 	if err := update.writeMessages(matches); err != nil {
 		return err
 	}

@@ -7,6 +7,7 @@ import (
 
 	"github.com/oapi-codegen/nullable"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"dunlin/server/api"
 	"dunlin/server/dev/mailserver"
@@ -75,6 +76,19 @@ func TestThreadUpdateLeavesUnseenMailOpenAndUnread(t *testing.T) {
 
 	assert.Equal(t, api.ThreadStatusOpen, thread.Status)
 	assert.False(t, thread.IsRead)
+}
+
+func TestThreadUpdateLeavesDelayedUnseenMailOpen(t *testing.T) {
+	t.Parallel()
+	fixture := newThreadUpdateFixture(t)
+	seenMessage := fixture.reader.GetThread(fixture.thread.ID).Messages[0]
+	delayed := harness.Email{Subject: "Lunch", InReplyTo: *seenMessage.ProviderMessageID, Date: fixture.thread.LastMessageAt.Add(-time.Hour)}
+	require.NoError(t, fixture.reader.Mailbox.Account.Append(mailserver.Inbox, delayed.BuildRaw(), fixture.Clock.Now()))
+	fixture.reader.WaitForThread("Lunch", func(thread api.Thread) bool { return thread.MessageCount == 2 })
+
+	thread := fixture.updateThread(api.ThreadUpdate{Status: new(api.ThreadStatusArchived), LastSeenMessageID: &seenMessage.ID})
+
+	assert.Equal(t, api.ThreadStatusOpen, thread.Status)
 }
 
 func TestThreadUpdateArchivesAfterTheUsersOwnReply(t *testing.T) {
