@@ -22,12 +22,17 @@ var loadRouter = sync.OnceValues(func() (routers.Router, error) {
 	return gorillamux.NewRouter(spec)
 })
 
-func validateResponse(request *http.Request, response Response) error {
+// FindRoute returns the operation of the OpenAPI file that request calls.
+func FindRoute(request *http.Request) (route *routers.Route, pathParameters map[string]string, err error) {
 	router, err := loadRouter()
 	if err != nil {
-		return err
+		return nil, nil, err
 	}
-	route, pathParameters, err := router.FindRoute(request)
+	return router.FindRoute(request)
+}
+
+func validateResponse(request *http.Request, response Response) error {
+	route, pathParameters, err := FindRoute(request)
 	if err != nil {
 		return err
 	}
