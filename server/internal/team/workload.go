@@ -48,6 +48,7 @@ func (service *Service) GetWorkload(ctx context.Context, userID, teamID uuid.UUI
 	workload := Workload{UnassignedCount: openCounts[uuid.Nil]}
 	for _, member := range members {
 		workload.Members = append(workload.Members, MemberWorkload{UserID: *member.UserID, OpenCount: openCounts[*member.UserID]})
+		workload.UnassignedCount -= openCounts[*member.UserID]
 	}
 	if len(unansweredThreads) > 0 {
 		workload.OldestUnansweredThread = &unansweredThreads[0]
@@ -55,10 +56,15 @@ func (service *Service) GetWorkload(ctx context.Context, userID, teamID uuid.UUI
 	return workload, nil
 }
 
-// countOpenThreads maps assignee IDs to counts; uuid.Nil stands for unassigned.
+// countOpenThreads maps assignee IDs to counts; uuid.Nil stands for all open threads. Grouping all of
+// them by assignee would read the table, where these counts read only indexes.
 func countOpenThreads(db *gorm.DB, teamID uuid.UUID) (map[uuid.UUID]int, error) {
 	var rows []MemberWorkload
-	err := queryOpenThreads(db, teamID).Select("assignee_user_id AS user_id, count(*) AS open_count").Group("assignee_user_id").Scan(&rows).Error
+	err := db.Raw("? UNION ALL ?",
+		queryOpenThreads(db, teamID).Select("assignee_user_id AS user_id, count(*) AS open_count").
+			Where("assignee_user_id IS NOT NULL").Group("assignee_user_id"),
+		queryOpenThreads(db, teamID).Select("NULL, count(*)"),
+	).Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("count open threads of team %s: %w", teamID, err)
 	}
@@ -70,5 +76,5 @@ func countOpenThreads(db *gorm.DB, teamID uuid.UUID) (map[uuid.UUID]int, error) 
 }
 
 func queryOpenThreads(db *gorm.DB, teamID uuid.UUID) *gorm.DB {
-	return db.Model(&model.Thread{}).Where("status = ? AND mailbox_id IN (?)", model.ThreadStatusOpen, selectMailboxIDs(db, teamID))
+	return db.Model(&model.Thread{}).Where("status = ? AND mailbox_id = ANY(ARRAY(?))", model.ThreadStatusOpen, selectMailboxIDs(db, teamID))
 }

@@ -3,6 +3,7 @@ package thread
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -10,6 +11,15 @@ import (
 	"dunlin/server/api"
 	"dunlin/server/internal/model"
 )
+
+// countsQuery gets the two large tabs by subtraction, so that it reads their threads once and
+// tests none of them.
+const countsQuery = `
+	WITH counts AS MATERIALIZED (
+		SELECT (?) AS personal, (?) AS shared, (?) AS with_assignee, (?) AS priority, (?) AS assigned, (?) AS follow_ups
+	)
+	SELECT priority, personal + shared - priority AS other, assigned, shared - with_assignee AS unassigned, follow_ups
+	FROM counts`
 
 // CountThreads returns the number of unread threads in each tab, and of open follow-ups.
 func (service *Service) CountThreads(ctx context.Context, userID uuid.UUID, params api.GetThreadCountsParams) (api.ThreadCounts, error) {
@@ -21,19 +31,21 @@ func (service *Service) CountThreads(ctx context.Context, userID uuid.UUID, para
 	if err != nil {
 		return api.ThreadCounts{}, err
 	}
+	personalMailboxIDs := slices.DeleteFunc(slices.Clone(selection.mailboxIDs), func(id uuid.UUID) bool { return slices.Contains(teamMailboxIDs, id) })
 	queryCount := func(mailboxIDs []uuid.UUID) *gorm.DB {
 		return selection.filtered.Select("count(*)").Where("mailbox_id IN ?", mailboxIDs)
 	}
-	queryUnreadCount := func(tab api.ThreadTab, mailboxIDs []uuid.UUID) *gorm.DB {
-		return whereInTab(queryCount(mailboxIDs), tab, userID).Where("NOT is_read")
+	queryUnreadCount := func(mailboxIDs []uuid.UUID) *gorm.DB {
+		return queryCount(mailboxIDs).Where("status = ? AND NOT is_read", model.ThreadStatusOpen)
 	}
 
 	var counts api.ThreadCounts
-	err = selection.db.Raw("SELECT (?) AS priority, (?) AS other, (?) AS assigned, (?) AS unassigned, (?) AS follow_ups",
-		queryUnreadCount(api.ThreadTabPriority, selection.mailboxIDs),
-		queryUnreadCount(api.ThreadTabOther, selection.mailboxIDs),
-		queryUnreadCount(api.ThreadTabAssigned, teamMailboxIDs),
-		queryUnreadCount(api.ThreadTabUnassigned, teamMailboxIDs),
+	err = selection.db.Raw(countsQuery,
+		queryUnreadCount(personalMailboxIDs),
+		queryUnreadCount(teamMailboxIDs),
+		queryUnreadCount(teamMailboxIDs).Where("assignee_user_id IS NOT NULL"),
+		whereInTab(queryUnreadCount(selection.mailboxIDs), api.ThreadTabPriority, userID),
+		whereInTab(queryUnreadCount(teamMailboxIDs), api.ThreadTabAssigned, userID),
 		model.WithOpenFollowUp(service.Clock.Now())(queryCount(selection.mailboxIDs)),
 	).Scan(&counts).Error
 	if err != nil {
