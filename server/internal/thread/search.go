@@ -10,10 +10,13 @@ import (
 )
 
 const (
-	// scanWindowSize is how many of the newest threads are tested one by one before the index is used.
-	scanWindowSize = 1_000
-	// frequencySampleSize is how many threads the frequency of a word is estimated from.
+	// frequencySampleSize is how many of the newest threads the frequency of words is estimated from.
 	frequencySampleSize = 200
+	// minCommonMatchCount is the number of matches in the sample from which testing more threads is
+	// faster than the index.
+	minCommonMatchCount = 8
+	// scanWindowSize is how many of the newest threads are then tested before the index is used.
+	scanWindowSize = 2_000
 	// indexSpeedRatio is how many index matches can be read in the time that testing one thread takes.
 	indexSpeedRatio = 8
 )
@@ -26,7 +29,10 @@ func (selection selection) searchThreads(words []string, limit int) ([]model.Thr
 	if len(words) == 0 {
 		return nil, nil
 	}
-	threads, err := selection.findMatches(selection.queryNewest(scanWindowSize), words, limit)
+	threads, err := selection.findMatches(selection.queryNewest(frequencySampleSize), words, limit)
+	if minCommonMatchCount <= len(threads) && len(threads) < limit {
+		threads, err = selection.findMatches(selection.queryNewest(scanWindowSize), words, limit)
+	}
 	if err != nil || len(threads) == limit {
 		return threads, err
 	}

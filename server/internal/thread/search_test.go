@@ -15,13 +15,13 @@ import (
 func TestSearchFindsCommonAndRareWordsAtAnyAge(t *testing.T) {
 	t.Parallel()
 	fixture := newListFixture(t)
-	threads := make([]model.Thread, 1_300)
+	threads := make([]model.Thread, 2_300)
 	for index := range threads {
 		threads[index].Subject = fmt.Sprintf("common%d rare%03d unique%04d", index%3, index%100, index)
 	}
 	fixture.createThreads(threads...)
 
-	for _, query := range []string{"common1", "rare007", "unique1299", "common1 rare007", "c unique12", "common1 common2"} {
+	for _, query := range []string{"common1", "rare007", "unique2299", "common1 rare007", "c unique12", "common1 common2"} {
 		isMatch := search.NewMatcher(query)
 		expected := getSubjects(slices.DeleteFunc(slices.Clone(threads), func(row model.Thread) bool { return !isMatch(row.Subject) }))
 
