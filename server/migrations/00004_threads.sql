@@ -100,14 +100,17 @@ CREATE INDEX attachments_message_id ON attachments (message_id);
 CREATE TABLE thread_participants (
     thread_id     uuid NOT NULL REFERENCES threads ON DELETE CASCADE,
     mailbox_id    uuid NOT NULL,
-    address       text NOT NULL,
-    name          text NOT NULL,
+    address       text COLLATE "C" NOT NULL,
+    name          text COLLATE "C" NOT NULL,
     is_written_to boolean NOT NULL,
     first_seen_at timestamptz NOT NULL,
     last_seen_at  timestamptz NOT NULL,
     PRIMARY KEY (thread_id, address)
 );
-CREATE INDEX thread_participants_address ON thread_participants (mailbox_id, address);
+-- The rows of one address are spread over the whole table, so this index holds every column.
+CREATE INDEX thread_participants_address
+    ON thread_participants (mailbox_id, address, name, is_written_to DESC, last_seen_at DESC)
+    INCLUDE (thread_id, first_seen_at);
 
 CREATE TABLE search_documents (
     message_id uuid PRIMARY KEY REFERENCES messages ON DELETE CASCADE,

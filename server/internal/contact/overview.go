@@ -16,6 +16,10 @@ import (
 // maxListedThreadCount applies to each list of an Overview.
 const maxListedThreadCount = 20
 
+// inBothLists selects the threads whose IDs two subqueries share. Given a join or a filter, PostgreSQL
+// reads threads by date until it has enough matches, which is usually the whole mailbox.
+const inBothLists = "id = ANY(ARRAY(? INTERSECT ?))"
+
 // Overview is a contact with the mail that its owner has exchanged with them.
 type Overview struct {
 	Contact         Contact
@@ -46,30 +50,35 @@ func (service *Service) GetOverview(ctx context.Context, userID, mailboxID uuid.
 	if err != nil {
 		return Overview{}, err
 	}
-	return service.buildOverview(db, userID, contact)
+	return service.buildOverview(db, userID, mailboxID, contact)
 }
 
-func (service *Service) buildOverview(db *gorm.DB, userID uuid.UUID, contact Contact) (Overview, error) {
+func (service *Service) buildOverview(db *gorm.DB, userID, mailboxID uuid.UUID, contact Contact) (Overview, error) {
 	var mailboxIDs []uuid.UUID
 	if err := model.QueryAccessibleMailboxes(db, userID).Scopes(model.OwnedBy(contact.Owner)).Pluck("id", &mailboxIDs).Error; err != nil {
 		return Overview{}, fmt.Errorf("list mailboxes of owner %s: %w", contact.ScopeID(), err)
 	}
+	assigneeIDs, err := model.ListMailboxUserIDs(db, mailboxID)
+	if err != nil {
+		return Overview{}, err
+	}
 	participations := db.Model(&model.ThreadParticipant{}).
 		Where("mailbox_id IN ? AND address IN ?", mailboxIDs, []string(contact.Emails)).Session(&gorm.Session{})
 	newestThreads := db.Order("last_message_at DESC, id DESC").Limit(maxListedThreadCount).Session(&gorm.Session{})
-	// IS TRUE makes the subquery a hash lookup, where a join can be planned as a quadratic loop.
-	threads := newestThreads.Where("mailbox_id IN ? AND (id IN (?)) IS TRUE", mailboxIDs, participations.Select("thread_id")).Session(&gorm.Session{})
+	threadIDs := db.Model(&model.Thread{}).Select("id").Where("mailbox_id IN ?", mailboxIDs).Session(&gorm.Session{})
+	followUpThreadIDs := model.WithOpenFollowUp(service.Clock.Now())(threadIDs)
+	assignedThreadIDs := threadIDs.Where("status = ? AND assignee_user_id IN ?", model.ThreadStatusOpen, assigneeIDs)
 	// The higher limit allows for threads that are discarded, or that two of the addresses share.
 	recentThreadIDs := participations.Select("thread_id").Order("last_seen_at DESC").Limit(5 * maxListedThreadCount)
 	latestName := participations.Select("name").Where("name <> ''").Order("last_seen_at DESC").Limit(1)
 
 	overview := Overview{Contact: contact}
-	err := errors.Join(
+	err = errors.Join(
 		participations.Select(`count(DISTINCT thread_id) AS thread_count, min(first_seen_at) AS first_seen_at,
 			max(last_seen_at) AS last_seen_at, (?) AS latest_name`, latestName).Scan(&overview.History).Error,
 		newestThreads.Where("id = ANY(ARRAY(?))", recentThreadIDs).Scopes(model.NotDiscarded).Find(&overview.RecentThreads).Error,
-		threads.Scopes(model.WithOpenFollowUp(service.Clock.Now())).Find(&overview.FollowUpThreads).Error,
-		threads.Where("status = ? AND assignee_user_id IS NOT NULL", model.ThreadStatusOpen).Find(&overview.AssignedThreads).Error,
+		newestThreads.Where(inBothLists, followUpThreadIDs, participations.Select("thread_id")).Find(&overview.FollowUpThreads).Error,
+		newestThreads.Where(inBothLists, assignedThreadIDs, participations.Select("thread_id")).Find(&overview.AssignedThreads).Error,
 	)
 	if err != nil {
 		return Overview{}, fmt.Errorf("load threads of contact %s: %w", contact.ID, err)

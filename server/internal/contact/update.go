@@ -32,7 +32,7 @@ func (service *Service) UpdateContact(ctx context.Context, userID, mailboxID uui
 	if err != nil {
 		return Overview{}, fmt.Errorf("update contact of owner %s: %w", mailbox.ScopeID(), err)
 	}
-	return service.buildOverview(db, userID, contact)
+	return service.buildOverview(db, userID, mailboxID, contact)
 }
 
 func storeUpdate(tx *gorm.DB, owner model.Owner, address string, update api.ContactUpdate) (Contact, error) {
