@@ -14,7 +14,11 @@ import (
 	"dunlin/server/internal/platform/queue"
 )
 
-const progressInterval = time.Second
+const (
+	progressInterval = time.Second
+	// minVacuumMessageCount is the size of import from which stale statistics slow a mailbox's queries.
+	minVacuumMessageCount = 1_000
+)
 
 // ImportMailbox downloads the mail that is not stored yet, newest first. It keeps no cursor: what
 // remains is whatever the provider lists and no location records.
@@ -53,7 +57,21 @@ func (session *session) importBacklog(ctx context.Context) error {
 	}
 	// Changes made during the import may concern messages that had no location yet.
 	session.wakeWatcher(ctx, session.mailbox.ID)
-	return session.ingest.FlushSearchIndex(ctx)
+	return session.optimizeImportedRows(ctx)
+}
+
+func (session *session) optimizeImportedRows(ctx context.Context) error {
+	if err := session.ingest.FlushSearchIndex(ctx); err != nil {
+		return err
+	}
+	messageCount := 0
+	for _, source := range session.imapMailboxes {
+		messageCount += source.BacklogCount
+	}
+	if messageCount < minVacuumMessageCount {
+		return nil
+	}
+	return session.ingest.VacuumThreadTables(ctx)
 }
 
 func (session *session) importIMAPMailbox(ctx context.Context, source *imapMailbox) error {
