@@ -6,6 +6,7 @@ package ingest
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"fmt"
 	"time"
@@ -42,6 +43,7 @@ func NewService(infrastructure platform.Infrastructure, config Config) *Service 
 // mailboxUpdate is one transaction on a locked mailbox.
 type mailboxUpdate struct {
 	tx            *gorm.DB
+	connection    *sql.Conn
 	mailbox       model.Mailbox
 	now           time.Time
 	backfillLimit int
@@ -69,8 +71,8 @@ func (service *Service) updateMailbox(ctx context.Context, mailboxID uuid.UUID, 
 		threads:       map[uuid.UUID]*threadUpdate{},
 		tasks:         map[queue.TaskType][]uuid.UUID{},
 	}
-	err := service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		update.tx = tx
+	err := runTransaction(ctx, service.DB, func(tx *gorm.DB, connection *sql.Conn) error {
+		update.tx, update.connection = tx, connection
 		if err := tx.Exec(transactionSettings).Error; err != nil {
 			return err
 		}

@@ -128,7 +128,7 @@ func (update *mailboxUpdate) writeMessages(matches messageMatches) error {
 		}
 	}
 	rows := sliceutil.Map(matches.unknown, func(message *preparedMessage) *model.Message { return &message.Message })
-	return insertRows(update.tx.Omit(clause.Associations), rows)
+	return copyRows(update, rows)
 }
 
 func listLocations(messages []*preparedMessage) []Location {
