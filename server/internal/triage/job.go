@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -24,29 +23,31 @@ type snapshot struct {
 	humanMessage *model.Message
 }
 
-// TriageThread makes one attempt at a thread that is due, and otherwise does nothing.
+// TriageThread makes one attempt at a thread that is due, and otherwise does nothing. Its lease names
+// the newest message and not the thread, so that new mail does not wait for a slow call.
 func (service *Service) TriageThread(ctx context.Context, threadID uuid.UUID) error {
-	unleased, err := service.loadSnapshot(ctx, threadID)
-	if err != nil {
-		return ignoreNotFound(err)
+	var unleased model.Thread
+	if err := service.queryDueThread(ctx, threadID).Select("last_message_id").Take(&unleased).Error; err != nil {
+		return ignoreNotFound(fmt.Errorf("find last message of due thread %s: %w", threadID, err))
 	}
-	return service.runWithLeases(ctx, unleased.listLeaseIDs(), func(ctx context.Context) error {
+	return queue.RunWithLease(ctx, service.DB, queue.TriageThread, unleased.LastMessageID, func(ctx context.Context) error {
 		// The previous holder may have finished this work, or new mail may have arrived, since the first read.
-		leased, err := service.loadSnapshot(ctx, threadID)
-		if err != nil || !slices.Equal(leased.listLeaseIDs(), unleased.listLeaseIDs()) {
+		input, err := service.loadSnapshot(ctx, threadID)
+		if err != nil || input.thread.LastMessageID != unleased.LastMessageID {
 			return ignoreNotFound(err)
 		}
-		return service.runAttempt(ctx, leased)
+		if input.humanMessage == nil || input.humanMessage.ID == input.thread.LastMessageID {
+			return service.runAttempt(ctx, input)
+		}
+		// An automatic reply waits for the call on the message before it, whose questions it reuses.
+		return queue.RunWithLease(ctx, service.DB, queue.TriageThread, input.humanMessage.ID, func(ctx context.Context) error {
+			return service.runAttempt(ctx, input)
+		})
 	})
 }
 
-func (service *Service) runWithLeases(ctx context.Context, messageIDs []uuid.UUID, work func(context.Context) error) error {
-	if len(messageIDs) == 0 {
-		return work(ctx)
-	}
-	return queue.RunWithLease(ctx, service.DB, queue.TriageThread, messageIDs[0], func(ctx context.Context) error {
-		return service.runWithLeases(ctx, messageIDs[1:], work)
-	})
+func (service *Service) queryDueThread(ctx context.Context, threadID uuid.UUID) *gorm.DB {
+	return service.DB.WithContext(ctx).Scopes(model.WithThreadID(threadID)).Where("triage_due_at <= ?", service.Clock.Now())
 }
 
 func (service *Service) runAttempt(ctx context.Context, input snapshot) error {
@@ -71,7 +72,7 @@ func (service *Service) runAttempt(ctx context.Context, input snapshot) error {
 func (service *Service) loadSnapshot(ctx context.Context, threadID uuid.UUID) (snapshot, error) {
 	db := service.DB.WithContext(ctx)
 	var loaded snapshot
-	err := db.Scopes(model.WithThreadID(threadID)).Take(&loaded.thread, "triage_due_at <= ?", service.Clock.Now()).Error
+	err := service.queryDueThread(ctx, threadID).Take(&loaded.thread).Error
 	if err != nil {
 		return snapshot{}, fmt.Errorf("load due thread %s: %w", threadID, err)
 	}
@@ -88,15 +89,6 @@ func (service *Service) loadSnapshot(ctx context.Context, threadID uuid.UUID) (s
 		loaded.humanMessage = &message
 	}
 	return loaded, nil
-}
-
-// listLeaseIDs names the work by its messages and not its thread, so that new mail does not wait for
-// a slow call. An automatic reply does wait, because it reuses the questions that the call finds.
-func (input snapshot) listLeaseIDs() []uuid.UUID {
-	if input.humanMessage == nil || input.humanMessage.ID == input.thread.LastMessageID {
-		return []uuid.UUID{input.thread.LastMessageID}
-	}
-	return []uuid.UUID{input.thread.LastMessageID, input.humanMessage.ID}
 }
 
 func (input snapshot) getNewestMessage() model.Message { return input.messages[len(input.messages)-1] }

@@ -59,12 +59,19 @@ type lease struct {
 }
 
 func (l lease) acquire(ctx context.Context) (bool, error) {
+	if isAcquired, err := l.insertRow(ctx); err != nil || isAcquired {
+		return isAcquired, err
+	}
 	// Deleting every expired lease also removes those of rows that no longer exist.
 	if err := l.db.WithContext(ctx).Exec(`
 		DELETE FROM leases WHERE name IN (SELECT name FROM leases WHERE expires_at <= now() FOR UPDATE SKIP LOCKED)`,
 	).Error; err != nil {
 		return false, fmt.Errorf("delete expired leases: %w", err)
 	}
+	return l.insertRow(ctx)
+}
+
+func (l lease) insertRow(ctx context.Context) (isInserted bool, err error) {
 	result := l.db.WithContext(ctx).Exec(
 		"INSERT INTO leases VALUES (?, ?, now() + make_interval(secs => ?)) ON CONFLICT DO NOTHING",
 		l.name, l.holderID, leaseDuration.Seconds(),
