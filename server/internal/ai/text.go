@@ -62,9 +62,11 @@ func KeepPrefix(text string, maxLength int) string {
 		return text
 	}
 	length := 0
-	for graphemes := uniseg.NewGraphemes(text); graphemes.Next(); {
-		if length += utf8.RuneCountInString(graphemes.Str()); length > maxLength {
-			startIndex, _ := graphemes.Positions()
+	for rest, state := text, -1; rest != ""; {
+		startIndex := len(text) - len(rest)
+		var grapheme string
+		grapheme, rest, _, state = uniseg.FirstGraphemeClusterInString(rest, state)
+		if length += utf8.RuneCountInString(grapheme); length > maxLength {
 			return text[:startIndex]
 		}
 	}
@@ -105,6 +107,9 @@ func limitWords(text string, maxWordCount int) string {
 // characters, and NUL, which PostgreSQL rejects. Joiners stay, because Persian and emoji need them.
 func removeControlCharacters(text string) string {
 	return strings.Map(func(character rune) rune {
+		if ' ' <= character && character <= '~' {
+			return character
+		}
 		isNeeded := character == '\n' || character == '\t' || unicode.Is(unicode.Join_Control, character)
 		if !isNeeded && unicode.In(character, unicode.Cc, unicode.Cf, unicode.Other_Default_Ignorable_Code_Point) {
 			return -1

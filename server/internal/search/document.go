@@ -15,6 +15,8 @@ const (
 	maxIndexedTextSize = 500_000
 	// maxDocumentSize keeps a literal well below PostgreSQL's limit of 1 MB for a tsvector.
 	maxDocumentSize = 100_000
+	// textSizePerTerm is the typical number of bytes of prose for each distinct term.
+	textSizePerTerm = 10
 )
 
 // BuildDocument returns the tsvector literal of a message's people, subject, attachment names and body.
@@ -40,8 +42,13 @@ func BuildDocument(message mime.Message) string {
 // BuildVector returns the distinct terms of texts as a tsvector literal. When they do not all fit,
 // the earlier ones are kept. A term never contains a quote or a backslash.
 func BuildVector(texts ...string) string {
+	textSize := 0
+	for _, text := range texts {
+		textSize = min(textSize+len(text), maxDocumentSize)
+	}
 	var vector strings.Builder
-	isIncluded := make(map[string]bool, 256)
+	vector.Grow(textSize)
+	isIncluded := make(map[string]bool, textSize/textSizePerTerm)
 	for _, text := range texts {
 		for word := range splitWords(text[:min(len(text), maxIndexedTextSize)]) {
 			for term := range word.splitTerms() {
@@ -52,7 +59,9 @@ func BuildVector(texts ...string) string {
 					return vector.String()
 				}
 				isIncluded[term] = true
-				vector.WriteString("'" + term + "' ")
+				vector.WriteByte('\'')
+				vector.WriteString(term)
+				vector.WriteString("' ")
 			}
 		}
 	}

@@ -69,8 +69,10 @@ func SplitSections(text string) []Section {
 
 // splitLines keeps the line breaks, and also splits before an attribution that follows new text on its line.
 func splitLines(text string) []string {
-	var lines []string
-	for _, line := range strings.SplitAfterN(text, "\n", maxLineCount) {
+	// SplitAfterN allocates for as many lines as its limit allows.
+	lineCount := min(strings.Count(text, "\n")+1, maxLineCount)
+	lines := make([]string, 0, lineCount)
+	for _, line := range strings.SplitAfterN(text, "\n", lineCount) {
 		if offset := findInlineAttribution(line); offset > 0 {
 			lines, line = append(lines, line[:offset]), line[offset:]
 		}
