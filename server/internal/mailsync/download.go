@@ -9,6 +9,7 @@ import (
 
 	"dunlin/server/internal/ingest"
 	"dunlin/server/internal/mail/imap"
+	"dunlin/server/internal/platform/queue"
 )
 
 const (
@@ -20,7 +21,7 @@ const (
 	// maxBytesInFlight admits a larger message only when it is alone.
 	maxBytesInFlight = maxBatchesInFlight * maxBatchSize
 	// batchesPerIndexFlush is large, because a term costs one index update per flush however often it occurs.
-	batchesPerIndexFlush = 50
+	batchesPerIndexFlush = 100
 )
 
 // download is a pipeline whose three stages overlap: fetch, prepare (parse and upload) and store.
@@ -62,7 +63,7 @@ func (session *session) newDownload(source *imapMailbox) *download {
 func (download *download) run(ctx context.Context, uids []imap.UID) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return download.prepareBatches(ctx) })
-	group.Go(func() error { return download.storeBatches(ctx, group) })
+	group.Go(func() error { return download.storeBatches(ctx) })
 
 	var fetchErr error
 	for page := range slices.Chunk(uids, pageSize) {
@@ -93,15 +94,13 @@ func (download *download) prepareBatches(ctx context.Context) error {
 	return nil
 }
 
-func (download *download) storeBatches(ctx context.Context, group *errgroup.Group) error {
+func (download *download) storeBatches(ctx context.Context) error {
 	for prepared := range download.prepared {
 		if err := download.ingest.StoreBatch(ctx, prepared.Batch); err != nil {
 			return err
 		}
 		download.bytesInFlight.Release(prepared.reservedSize)
-		download.indexFlushLimiter.Do(func() {
-			group.Go(func() error { return download.ingest.FlushSearchIndex(ctx) })
-		})
+		download.indexFlushLimiter.Do(func() { download.Queue.Enqueue(ctx, queue.FlushSearchIndex, download.mailbox.ID) })
 		if err := download.afterBatch(); err != nil {
 			return err
 		}

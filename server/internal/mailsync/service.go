@@ -66,6 +66,7 @@ func (service *Service) ListJobs() []queue.Job {
 		{Type: queue.SyncMailbox, Handle: service.SyncMailbox},
 		{Type: queue.WatchMailbox, Handle: service.WatchMailbox, FindDue: findDue(queue.WatchMailbox)},
 		{Type: queue.ImportMailbox, Handle: service.ImportMailbox, FindDue: findDue(queue.ImportMailbox)},
+		{Type: queue.FlushSearchIndex, Handle: func(ctx context.Context, _ uuid.UUID) error { return service.ingest.FlushSearchIndex(ctx) }},
 	}
 }
 

@@ -39,6 +39,8 @@ var (
 	WatchMailbox = TaskType{"mailbox:watch", queueWatch, 30 * time.Minute}
 	// SyncMailbox (mailbox) requests a prompt sync in both directions, whatever the mailbox's state.
 	SyncMailbox = TaskType{"mailbox:sync", queueSync, 10 * time.Minute}
+	// FlushSearchIndex (the mailbox that triggered it) merges all recently stored terms into the search index.
+	FlushSearchIndex = TaskType{"search:flush_index", queueDefault, 10 * time.Minute}
 	// PurgeMailbox (mailbox) deletes a removed mailbox's rows and objects.
 	PurgeMailbox = TaskType{"mailbox:purge", queueDefault, 30 * time.Minute}
 	// RotateCredentials (mailbox) encrypts credentials again with the first key.
