@@ -7,14 +7,14 @@ function getAiButton() {
   return screen.getByRole('button', { name: 'AI draft' });
 }
 
-async function setAiButtonWidth(width: number) {
-  await fireEvent(getAiButton(), 'layout', { nativeEvent: { layout: { width } } });
+function setAiButtonWidth(width: number) {
+  fireEvent(getAiButton(), 'layout', { nativeEvent: { layout: { width } } });
 }
 
 test('the AI button keeps a label that fits', async () => {
   await renderComposer({ mode: 'new' });
 
-  await setAiButtonWidth(100);
+  setAiButtonWidth(100);
 
   expect(getAiButton()).toHaveTextContent(/AI draft/);
 });
@@ -22,7 +22,7 @@ test('the AI button keeps a label that fits', async () => {
 test('the AI button drops a label that does not fit', async () => {
   await renderComposer({ mode: 'new' });
 
-  await setAiButtonWidth(Dimensions.get('window').width);
+  setAiButtonWidth(Dimensions.get('window').width);
 
   expect(getAiButton()).not.toHaveTextContent(/AI draft/);
 });
