@@ -10,12 +10,10 @@ jest.mock('expo-web-browser', () => ({
 const CONSENT_URL = 'https://provider.example/consent';
 
 test('returns the redirect to the app', async () => {
-  jest
-    .mocked(openAuthSessionAsync)
-    .mockImplementation(async (_url, redirectUrl) => ({
-      type: 'success',
-      url: `${redirectUrl}?code=1`,
-    }));
+  jest.mocked(openAuthSessionAsync).mockImplementation(async (_url, redirectUrl) => ({
+    type: 'success',
+    url: `${redirectUrl}?code=1`,
+  }));
 
   expect(await expoBrowser.openAuthSession(CONSENT_URL)).toBe('dunlin://oauth?code=1');
 });
