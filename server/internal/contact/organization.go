@@ -4,10 +4,10 @@ import (
 	"slices"
 	"strings"
 
-	"golang.org/x/net/idna"
-	"golang.org/x/net/publicsuffix"
 	"golang.org/x/text/cases"
 	"golang.org/x/text/language"
+
+	"dunlin/server/internal/mail"
 )
 
 // mailProviderNames are the domains, without their public suffix, that say nothing about an employer.
@@ -18,13 +18,8 @@ var mailProviderNames = strings.Fields(`126 163 aol att bluewin bol btinternet c
 // guessOrganization returns "Acme Labs" for ana@mail.acme-labs.co.uk, and "" for a mail provider's address.
 func guessOrganization(address string) string {
 	_, domain, _ := strings.Cut(address, "@")
-	registeredDomain, err := publicsuffix.EffectiveTLDPlusOne(domain)
-	if err != nil {
-		return ""
-	}
-	label, _, _ := strings.Cut(registeredDomain, ".")
-	name, err := idna.ToUnicode(label)
-	if err != nil || slices.Contains(mailProviderNames, name) {
+	name := mail.GetRegisteredName(domain)
+	if slices.Contains(mailProviderNames, name) {
 		return ""
 	}
 	return cases.Title(language.Und).String(strings.ReplaceAll(name, "-", " "))

@@ -1,14 +1,13 @@
 package mailbox
 
 import (
+	"cmp"
 	"slices"
 	"strconv"
 	"strings"
 	"unicode"
 
-	"golang.org/x/net/idna"
-	"golang.org/x/net/publicsuffix"
-
+	"dunlin/server/internal/mail"
 	"dunlin/server/internal/model"
 )
 
@@ -45,17 +44,8 @@ func chooseLabel(mailbox model.Mailbox, usedLabels []string) string {
 }
 
 func getDomainLabel(domain string) string {
-	if registeredDomain, err := publicsuffix.EffectiveTLDPlusOne(domain); err == nil {
-		domain = registeredDomain
-	}
-	name, _, _ := strings.Cut(domain, ".")
-	if brand, isBrand := brandLabels[name]; isBrand {
-		return brand
-	}
-	if unicodeName, err := idna.Display.ToUnicode(name); err == nil {
-		name = unicodeName
-	}
-	return formatLabel(name)
+	name := cmp.Or(mail.GetRegisteredName(domain), domain)
+	return cmp.Or(brandLabels[name], formatLabel(name))
 }
 
 func formatLabel(name string) string {

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Membership, Thread } from '@/services/api/endpoints/api.schemas';
+import { getSummaryOrSnippet } from '@/utils/getSummaryOrSnippet';
 import { getMemberName } from '@/utils/memberNames';
 
 export interface ThreadRowData {
@@ -22,8 +23,7 @@ export function isSummarizing({ thread, summariesEnabled }: ThreadRowData): bool
 
 export function getPreviewText(t: TFunction, row: ThreadRowData): string {
   if (isSummarizing(row)) return t('inbox.row.summarizing');
-  const { summary, snippet, triageState } = row.thread;
-  return row.summariesEnabled && triageState === 'done' && summary ? summary : snippet;
+  return getSummaryOrSnippet(row.thread, row.summariesEnabled);
 }
 
 /** False while `category` and `priority` hold the defaults of a thread that was never triaged. */

@@ -8,6 +8,7 @@ import { useMailbox } from '@/hooks/useMailboxes';
 import { useTeam } from '@/hooks/useTeams';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { ContactOverview, Thread } from '@/services/api/endpoints/api.schemas';
+import { getSummaryOrSnippet } from '@/utils/getSummaryOrSnippet';
 import { getWaitingSince } from '@/utils/getWaitingSince';
 import { getFirstName } from '@/utils/memberNames';
 
@@ -75,13 +76,13 @@ function AssignedRow({ thread }: { thread: Thread }) {
 
 function RecentRow({ thread }: { thread: Thread }) {
   const { formatListTime } = useFormatters();
-  const summariesEnabled = useCurrentUser().data?.summariesEnabled;
+  const summariesEnabled = useCurrentUser().data?.summariesEnabled ?? true;
 
   return (
     <ThreadLinkRow
       thread={thread}
       icon="mail"
-      subtitle={(summariesEnabled && thread.summary) || thread.snippet}
+      subtitle={getSummaryOrSnippet(thread, summariesEnabled)}
       value={formatListTime(thread.lastMessageAt)}
       trailing={null}
     />
