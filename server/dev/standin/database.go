@@ -49,9 +49,25 @@ func CreateDatabase(ctx context.Context, databaseURL string) error {
 	return executeMaintenanceStatement(ctx, databaseURL, "CREATE DATABASE %s ENCODING 'UTF8' TEMPLATE template0")
 }
 
-// DropDatabase drops the database that databaseURL names, closing its connections.
+// DropDatabase drops the database that databaseURL names, closing its connections. It avoids
+// WITH (FORCE), which fails for a role that is not a superuser while autovacuum is connected.
 func DropDatabase(ctx context.Context, databaseURL string) error {
-	return executeMaintenanceStatement(ctx, databaseURL, "DROP DATABASE %s WITH (FORCE)")
+	if err := terminateOwnConnections(ctx, databaseURL); err != nil {
+		return fmt.Errorf("close connections before DROP DATABASE: %w", err)
+	}
+	return executeMaintenanceStatement(ctx, databaseURL, "DROP DATABASE %s")
+}
+
+func terminateOwnConnections(ctx context.Context, databaseURL string) error {
+	connection, err := pgx.Connect(ctx, databaseURL)
+	if err != nil {
+		return err
+	}
+	defer connection.Close(ctx)
+	_, err = connection.Exec(ctx, `
+		SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+		WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`)
+	return err
 }
 
 func executeMaintenanceStatement(ctx context.Context, databaseURL, statementFormat string) error {
