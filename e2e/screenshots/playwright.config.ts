@@ -14,7 +14,6 @@ export default defineConfig<VariantOptions>({
   use: {
     ...baseConfig.use,
     deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 2),
-    contextOptions: { reducedMotion: 'reduce' },
     // Hinting snaps glyphs to whole pixels, which a phone does not do.
     launchOptions: { ...baseConfig.use?.launchOptions, args: ['--font-render-hinting=none'] },
   },
