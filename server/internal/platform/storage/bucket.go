@@ -3,6 +3,7 @@ package storage
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"io"
 	"net/http"
@@ -11,6 +12,7 @@ import (
 	"github.com/aws/aws-sdk-go-v2/aws"
 	awshttp "github.com/aws/aws-sdk-go-v2/aws/transport/http"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
+	"github.com/aws/smithy-go"
 	"github.com/google/uuid"
 	"golang.org/x/sync/errgroup"
 )
@@ -51,6 +53,7 @@ func NewBucket(config Config) *Bucket {
 			return aws.Credentials{AccessKeyID: config.AccessKeyID, SecretAccessKey: config.SecretAccessKey}, nil
 		}),
 		UsePathStyle: true,
+		HTTPSignerV4: newRequestSigner(),
 		// Many S3-compatible stores reject the SDK's default checksum headers.
 		RequestChecksumCalculation: aws.RequestChecksumCalculationWhenRequired,
 		ResponseChecksumValidation: aws.ResponseChecksumValidationWhenRequired,
@@ -96,7 +99,12 @@ func (bucket *Bucket) ReadObject(ctx context.Context, key string) ([]byte, error
 
 // DeleteObject succeeds when the object does not exist.
 func (bucket *Bucket) DeleteObject(ctx context.Context, key string) error {
-	if _, err := bucket.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: &bucket.name, Key: &key}); err != nil {
+	_, err := bucket.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: &bucket.name, Key: &key})
+	// Amazon S3 answers 204 for a missing object, whereas Google Cloud Storage answers 404.
+	if apiError, ok := errors.AsType[smithy.APIError](err); ok && apiError.ErrorCode() == "NoSuchKey" {
+		return nil
+	}
+	if err != nil {
 		return fmt.Errorf("delete object %q: %w", key, err)
 	}
 	return nil
