@@ -32,8 +32,9 @@ type fixture struct {
 	clock   *clockwork.FakeClock
 	mailbox model.Mailbox
 	// tokenError, when set, is the error code with which each refresh fails.
-	tokenError   atomic.Pointer[string]
-	refreshCount atomic.Int32
+	tokenError    atomic.Pointer[string]
+	isRateLimited atomic.Bool
+	refreshCount  atomic.Int32
 }
 
 func newFixture(t *testing.T) *fixture {
@@ -66,6 +67,10 @@ func newKeyring(t *testing.T, keys ...encryption.Key) *encryption.Keyring {
 
 func (f *fixture) refreshTokens(writer http.ResponseWriter, request *http.Request) {
 	writer.Header().Set("Content-Type", "application/json")
+	if f.isRateLimited.Load() {
+		writer.WriteHeader(http.StatusTooManyRequests)
+		return
+	}
 	if code := f.tokenError.Load(); code != nil {
 		writer.WriteHeader(http.StatusBadRequest)
 		_, _ = fmt.Fprintf(writer, `{"error": %q}`, *code)
@@ -121,6 +126,9 @@ func TestOnlyARevokedGrantIsAnAuthenticationFailure(t *testing.T) {
 
 	for code, expected := range map[string]mail.Cause{
 		"invalid_grant":           mail.CauseAuthentication,
+		"interaction_required":    mail.CauseAuthentication,
+		"consent_required":        mail.CauseAuthentication,
+		"access_denied":           mail.CauseAuthentication,
 		"invalid_client":          mail.CauseUnreachable,
 		"temporarily_unavailable": mail.CauseUnreachable,
 	} {
@@ -130,6 +138,17 @@ func TestOnlyARevokedGrantIsAnAuthenticationFailure(t *testing.T) {
 		require.Error(t, err)
 		assert.Equal(t, expected, mail.GetCause(err), code)
 	}
+}
+
+func TestRateLimitedRefreshIsThrottling(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.clock.Advance(time.Hour)
+	f.isRateLimited.Store(true)
+
+	_, err := f.GetIMAPEndpoint(t.Context(), f.mailbox)
+
+	assert.Equal(t, mail.CauseThrottled, mail.GetCause(err))
 }
 
 func TestRefreshDoesNotRestoreErasedCredentials(t *testing.T) {

@@ -36,8 +36,11 @@ func (store *Store) refreshSecret(ctx context.Context, mailbox model.Mailbox, re
 	if errors.Is(err, oauth.ErrGrantInvalid) || errors.Is(err, oauth.ErrAdminApprovalRequired) {
 		return Secret{}, &mail.ConnectionError{Cause: mail.CauseAuthentication, Err: err}
 	}
+	if errors.Is(err, oauth.ErrRateLimited) {
+		return Secret{}, &mail.ConnectionError{Cause: mail.CauseThrottled, Err: err}
+	}
 	if errors.Is(err, oauth.ErrClientInvalid) {
-		store.Logger.ErrorContext(ctx, "the OAuth client secret is wrong or expired", "provider", mailbox.Provider)
+		store.Logger.ErrorContext(ctx, "the provider rejects the OAuth client ID or secret", "provider", mailbox.Provider)
 	}
 	if err != nil {
 		return Secret{}, err

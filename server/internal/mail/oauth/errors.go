@@ -3,6 +3,7 @@ package oauth
 import (
 	"errors"
 	"fmt"
+	"net/http"
 	"regexp"
 
 	"golang.org/x/oauth2"
@@ -15,8 +16,9 @@ var (
 	ErrScopeMissing          = errors.New("a required scope was not granted")
 	// ErrGrantInvalid reports an expired or revoked authorization code or refresh token.
 	ErrGrantInvalid = errors.New("the grant is expired or revoked")
-	// ErrClientInvalid reports a wrong or expired client secret, which only the deployer can fix.
+	// ErrClientInvalid reports a wrong or expired client secret or a deleted client, which only the deployer can fix.
 	ErrClientInvalid = errors.New("the provider rejects the client ID or secret")
+	ErrRateLimited   = errors.New("the token endpoint limits the request rate")
 )
 
 // adminApprovalPattern matches Microsoft's codes for consent that only an administrator can give.
@@ -32,7 +34,7 @@ func ClassifyError(code, description string) error {
 		return ErrCancelled
 	case code == "invalid_grant", code == "interaction_required":
 		return ErrGrantInvalid
-	case code == "invalid_client", code == "unauthorized_client":
+	case code == "invalid_client", code == "unauthorized_client", code == "deleted_client", code == "disabled_client":
 		return ErrClientInvalid
 	default:
 		return fmt.Errorf("the provider answered with error %q", code)
@@ -40,9 +42,19 @@ func ClassifyError(code, description string) error {
 }
 
 func classifyTokenError(err error) error {
-	if retrieveError, ok := errors.AsType[*oauth2.RetrieveError](err); ok {
-		classified := ClassifyError(retrieveError.ErrorCode, retrieveError.ErrorDescription)
-		return fmt.Errorf("HTTP status %d: %w", retrieveError.Response.StatusCode, classified)
+	retrieveError, isResponse := errors.AsType[*oauth2.RetrieveError](err)
+	if !isResponse {
+		return err
 	}
-	return err
+	status := retrieveError.Response.StatusCode
+	classified := ClassifyError(retrieveError.ErrorCode, retrieveError.ErrorDescription)
+	switch {
+	case status == http.StatusTooManyRequests:
+		classified = ErrRateLimited
+	case errors.Is(classified, ErrCancelled):
+		// No user takes part in a token request. Google answers access_denied for a restricted account,
+		// and Microsoft consent_required when the grant no longer covers the scopes.
+		classified = ErrGrantInvalid
+	}
+	return fmt.Errorf("HTTP status %d: %w", status, classified)
 }

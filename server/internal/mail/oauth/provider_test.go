@@ -164,6 +164,8 @@ func TestClassifyError(t *testing.T) {
 		{"admin_policy_enforced", "", oauth.ErrAdminApprovalRequired},
 		{"invalid_grant", "Token has been expired or revoked.", oauth.ErrGrantInvalid},
 		{"invalid_client", "AADSTS7000222: The provided client secret keys are expired.", oauth.ErrClientInvalid},
+		{"deleted_client", "The OAuth client was deleted.", oauth.ErrClientInvalid},
+		{"disabled_client", "The OAuth client was disabled.", oauth.ErrClientInvalid},
 	} {
 		assert.Equal(t, testCase.expected, oauth.ClassifyError(testCase.code, testCase.description), testCase)
 	}
