@@ -30,19 +30,6 @@ func (update *mailboxUpdate) handleNewMessages(threads []*threadUpdate) error {
 	return nil
 }
 
-// redateDelayedMessages dates a new message by its arrival when its Date header would sort it before
-// mail that was there first. It thus becomes the thread's LastMessageID, by which clients, thread
-// updates and triage detect new mail.
-func (update *mailboxUpdate) redateDelayedMessages(messages []*preparedMessage) {
-	for _, message := range messages {
-		lastMessageAt := update.threads[message.ThreadID].LastMessageAt
-		isDelayed := message.SentAt.Before(lastMessageAt) && !message.receivedAt.Before(lastMessageAt)
-		if isDelayed && message.isIncoming() && message.role == imap.RoleInbox {
-			message.SentAt = chooseSentAt(message.receivedAt, message.receivedAt, update.now)
-		}
-	}
-}
-
 func (update *mailboxUpdate) handleArrival(thread *threadUpdate) error {
 	for _, message := range thread.newMessages {
 		if message.isIncoming() && message.role == imap.RoleInbox {

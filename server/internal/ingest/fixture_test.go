@@ -28,7 +28,9 @@ type email struct {
 	id         string
 	references []string
 	age        time.Duration
-	isOwn      bool
+	// deliveryAge is the age of the INTERNALDATE, whereas age is that of the Date header.
+	deliveryAge time.Duration
+	isOwn       bool
 	// content replaces the body. It starts with further header lines or with the blank line.
 	content string
 }
@@ -85,7 +87,7 @@ func (f *fixture) buildRaw(message email) []byte {
 func (f *fixture) buildFetched(message email) imap.Message {
 	f.lastUID++
 	raw := f.buildRaw(message)
-	return imap.Message{UID: f.lastUID, Content: raw, Size: int64(len(raw)), ReceivedAt: f.Clock.Now()}
+	return imap.Message{UID: f.lastUID, Content: raw, Size: int64(len(raw)), ReceivedAt: f.Clock.Now().Add(-message.deliveryAge)}
 }
 
 func (f *fixture) buildHeader(message email) imap.Message {

@@ -91,7 +91,9 @@ func (update *mailboxUpdate) storeMessages(matches messageMatches) error {
 		return err
 	}
 	if !update.isBacklog {
-		update.redateDelayedMessages(matches.unknown)
+		if err := update.redateMessages(matches.unknown); err != nil {
+			return err
+		}
 	}
 	if err := update.writeMessages(matches); err != nil {
 		return err
