@@ -20,6 +20,11 @@ func (session *session) syncIMAPMailbox(ctx context.Context, source *imapMailbox
 	if vanished, err = session.compareUIDs(ctx, source); err != nil {
 		return nil, err
 	}
+	if source.Role == imap.RoleSent {
+		if err := session.ignoreRejection(ctx, session.deleteRedundantSentCopies(ctx, source)); err != nil {
+			return nil, err
+		}
+	}
 	return vanished, session.syncFlags(ctx, source)
 }
 

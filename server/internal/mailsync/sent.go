@@ -41,7 +41,7 @@ func (service *Service) AppendSentMessage(ctx context.Context, mailboxID uuid.UU
 		if isInSent, err := session.hasMessage(sent, messageID); err != nil || isInSent {
 			return err
 		}
-		return session.client.Append(sent.Mailbox, raw, session.Clock.Now())
+		return session.client.Append(sent.Mailbox, addSentCopyMarker(raw), session.Clock.Now())
 	})
 }
 

@@ -6,6 +6,7 @@ import (
 
 	"github.com/emersion/go-imap/v2"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"dunlin/server/api"
 	"dunlin/server/test/apiclient"
@@ -93,6 +94,48 @@ var outboundTests = map[string]func(*testing.T, *Fixture){
 		f.WaitForFullSync()
 		assert.Len(t, f.GetThread(thread.ID).Messages, 2)
 	},
+
+	"a late Sent copy of the provider replaces ours": func(t *testing.T, f *Fixture) {
+		providerCopy := f.sendAndWaitForSentCopy()
+
+		f.OtherClient.AppendRaw(f.Sent, providerCopy, f.Harness.Clock.Now(), imap.FlagSeen)
+		f.WaitForFullSync()
+
+		messages := f.OtherClient.ListMessages(f.Sent)
+		require.Len(t, messages, 1)
+		assert.Equal(t, providerCopy, messages[0].Raw)
+	},
+
+	"only our own Sent copy is deleted": func(t *testing.T, f *Fixture) {
+		providerCopy := f.sendAndWaitForSentCopy()
+
+		for range 2 {
+			f.OtherClient.AppendRaw(f.Sent, providerCopy, f.Harness.Clock.Now(), imap.FlagSeen)
+		}
+		f.WaitForFullSync()
+
+		assert.Len(t, f.OtherClient.ListMessages(f.Sent), 2)
+	},
+
+	"our Sent copy stays when another client duplicates it": func(t *testing.T, f *Fixture) {
+		f.sendAndWaitForSentCopy()
+
+		f.OtherClient.AppendRaw(f.Sent, f.OtherClient.ListMessages(f.Sent)[0].Raw, f.Harness.Clock.Now(), imap.FlagSeen)
+		f.WaitForFullSync()
+
+		assert.Len(t, f.OtherClient.ListMessages(f.Sent), 2)
+	},
+}
+
+// sendAndWaitForSentCopy returns the bytes that the SMTP server received.
+func (f *Fixture) sendAndWaitForSentCopy() []byte {
+	f.T.Helper()
+	f.Connect()
+	f.SendDraft(apiclient.NewDraftInput(f.MailboxID))
+	f.Harness.Clock.Advance(time.Minute)
+	f.OtherClient.WaitForMessageCount(f.Sent, 1)
+	smtpAccount, _ := f.Harness.MailServer.FindAccount(f.Address)
+	return smtpAccount.ListSubmissions()[0].Raw
 }
 
 // AssertMoved checks that the one email went from source to destination, and that a later sync keeps its status.
