@@ -5,7 +5,19 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+
+	"dunlin/server/internal/mail/mime"
 )
+
+func TestParseReadsAMessageWithCRLineEndings(t *testing.T) {
+	source := "Subject: Offer\n" + buildMultipart("mixed", "\none\ntwo", buildAttachmentPart("filename=offer.pdf"))
+
+	expected := parseSource(source)
+	actual := mime.Parse([]byte(strings.ReplaceAll(source, "\n", "\r") + "\r\n"))
+
+	assert.Equal(t, "Offer", actual.Subject)
+	assert.Equal(t, expected, actual)
+}
 
 func TestParseDecodesBodyText(t *testing.T) {
 	const base64Header, quotedHeader = "Content-Transfer-Encoding: base64\n\n", "Content-Transfer-Encoding: Quoted-Printable\n\n"

@@ -23,6 +23,10 @@ var essentialFields = []string{
 
 // splitHeader returns the header, of bounded size and with its closing blank line, and the body.
 func splitHeader(raw []byte) (header, body []byte) {
+	// Classic Mac OS ends lines with CR alone. An IMAP server may add one final CRLF to such a message.
+	if !bytes.Contains(bytes.TrimSuffix(raw, []byte("\r\n")), []byte("\n")) {
+		raw = bytes.ReplaceAll(raw, []byte("\r"), []byte("\n"))
+	}
 	headerSize := 0
 	for line := range bytes.Lines(raw) {
 		headerSize += len(line)
