@@ -943,6 +943,7 @@ components:
         - imapTlsFailed
         - imapAuthFailed
         - imapDisabled
+        - imapFolderNameInvalid
         - smtpHostNotAllowed
         - smtpUnreachable
         - smtpTlsFailed

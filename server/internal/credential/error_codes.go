@@ -6,12 +6,13 @@ import (
 )
 
 var errorCodes = map[mail.Cause]struct{ imap, smtp api.ErrorCode }{
-	mail.CauseHostNotAllowed:   {api.ErrorCodeIMAPHostNotAllowed, api.ErrorCodeSMTPHostNotAllowed},
-	mail.CauseUnreachable:      {api.ErrorCodeIMAPUnreachable, api.ErrorCodeSMTPUnreachable},
-	mail.CauseTLS:              {api.ErrorCodeIMAPTLSFailed, api.ErrorCodeSMTPTLSFailed},
-	mail.CauseAuthentication:   {api.ErrorCodeIMAPAuthFailed, api.ErrorCodeSMTPAuthFailed},
-	mail.CauseProtocolDisabled: {api.ErrorCodeIMAPDisabled, api.ErrorCodeSMTPDisabled},
-	mail.CauseThrottled:        {api.ErrorCodeProviderThrottled, api.ErrorCodeProviderThrottled},
+	mail.CauseHostNotAllowed:     {api.ErrorCodeIMAPHostNotAllowed, api.ErrorCodeSMTPHostNotAllowed},
+	mail.CauseUnreachable:        {api.ErrorCodeIMAPUnreachable, api.ErrorCodeSMTPUnreachable},
+	mail.CauseTLS:                {api.ErrorCodeIMAPTLSFailed, api.ErrorCodeSMTPTLSFailed},
+	mail.CauseAuthentication:     {api.ErrorCodeIMAPAuthFailed, api.ErrorCodeSMTPAuthFailed},
+	mail.CauseProtocolDisabled:   {api.ErrorCodeIMAPDisabled, api.ErrorCodeSMTPDisabled},
+	mail.CauseThrottled:          {api.ErrorCodeProviderThrottled, api.ErrorCodeProviderThrottled},
+	mail.CauseInvalidMailboxName: {imap: api.ErrorCodeIMAPFolderNameInvalid},
 }
 
 // GetIMAPErrorCode returns the API's code for a failed IMAP login.

@@ -18,6 +18,8 @@ const (
 	// CauseProtocolDisabled means that IMAP or SMTP is switched off for the account.
 	CauseProtocolDisabled Cause = "protocol disabled"
 	CauseThrottled        Cause = "throttled"
+	// CauseInvalidMailboxName means that the name of an IMAP mailbox is not valid modified UTF-7.
+	CauseInvalidMailboxName Cause = "invalid IMAP mailbox name"
 )
 
 // ConnectionError is a failure to connect or log in to a mail server.

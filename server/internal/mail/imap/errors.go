@@ -55,6 +55,15 @@ func classifyError(err error) error {
 	return &mail.ConnectionError{Cause: cause, Err: err}
 }
 
+// classifyListError recognizes a name that is not valid modified UTF-7 (RFC 3501 section 5.1.3). go-imap
+// closes the connection on it, has no option to skip the entry, and does not export the error's type.
+func classifyListError(err error) error {
+	if err != nil && strings.Contains(err.Error(), "imapwire: invalid mailbox name") {
+		return &mail.ConnectionError{Cause: mail.CauseInvalidMailboxName, Err: err}
+	}
+	return err
+}
+
 // classifyLoginError blames the credentials only for a refusal that names no other cause.
 func classifyLoginError(err error, endpoint mail.Endpoint) error {
 	response, isResponse := errors.AsType[*goimap.Error](err)

@@ -35,7 +35,7 @@ func (client *Client) ListMailboxes() ([]Mailbox, error) {
 	var entries []*goimap.ListData
 	err := client.run("list IMAP mailboxes", func() (err error) {
 		entries, err = client.protocol.List("", "*", nil).Collect()
-		return err
+		return classifyListError(err)
 	})
 	if err != nil {
 		return nil, err

@@ -6,6 +6,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"dunlin/server/internal/mail"
 )
 
 const fetchPrefix = `* 1 FETCH (UID 1 INTERNALDATE "10-Jan-2027 12:00:00 +0000" BODY[] {10}` + "\r\n"
@@ -131,6 +133,16 @@ func TestListMailboxesAssignsRoles(t *testing.T) {
 			require.NoError(t, err)
 			assert.Equal(t, testCase.expected, actual)
 		})
+	}
+}
+
+func TestUndecodableMailboxNameIsNamedAsTheCause(t *testing.T) {
+	for _, name := range []string{"R&D", "&BBAEMQQyACYEMwQ0BDU-", "Entw\xfcrfe"} {
+		server := &scriptedServer{responses: newListResponses(`() "/" INBOX`, `() "/" "`+name+`"`)}
+
+		_, err := server.connect(t).ListMailboxes()
+
+		assert.Equal(t, mail.CauseInvalidMailboxName, mail.GetCause(err), name)
 	}
 }
 
