@@ -55,6 +55,33 @@ test('a suggestion replies to the newest message, not to the stored copy’s', a
   expect(await screen.findByLabelText('Subject')).toHaveDisplayValue('Re: New dates');
 });
 
+describe('a reply that leaves a recipient out', () => {
+  const createData = () => {
+    const message = buildMessage({ cc: [{ name: 'Dev Shah', address: 'dev@example.org' }] });
+    return { threads: [buildThread({ messages: [message] })] };
+  };
+
+  test('adds that recipient on Reply all', async () => {
+    await renderComposer({ ...REPLY, suggestion: buildSuggestion() }, { data: createData() });
+
+    await pressButton('Reply all: Dev Shah');
+    await pressButton('Close');
+
+    expect(await readStoredDrafts()).toMatchObject([
+      { content: { cc: [{ address: 'dev@example.org' }] } },
+    ]);
+  });
+
+  test('shows the added recipient in place of the offer', async () => {
+    await renderComposer(REPLY, { data: createData() });
+
+    await pressButton(/Reply all/);
+
+    expect(screen.getByText('Dev Shah')).toBeOnTheScreen();
+    expect(screen.queryByText('Reply all')).not.toBeOnTheScreen();
+  });
+});
+
 describe('open questions', () => {
   const createData = () => ({ threads: [buildThread({ openQuestions: QUESTIONS })] });
 

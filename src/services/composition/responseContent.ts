@@ -1,9 +1,9 @@
 import { listMailboxAddresses } from '@/utils/mailboxRules';
 
 import type { Mailbox, Message, ThreadDetail } from '../api/endpoints/api.schemas';
-import type { DraftContent } from '../outbox';
+import type { DraftContent, LocalDraft } from '../outbox';
 import { createNewContent } from './newContent';
-import { excludeAddresses, mergeRecipients } from './parseRecipients';
+import { addOtherRecipients, getReplyTargets, includesOtherRecipient } from './replyRecipients';
 
 export type ResponseMode = 'reply' | 'replyAll' | 'forward';
 
@@ -24,16 +24,35 @@ export function createResponseContent(source: ResponseSource): DraftContent {
     thread.messages.find(({ id }) => id === messageId) ?? findLatestWrittenMessage(thread.messages);
   if (!message) throw new Error(`thread ${thread.id} has no messages`);
 
-  const ownAddresses = listMailboxAddresses(mailbox);
   return createNewContent(mailbox, {
     threadId: thread.id,
     sourceMessageId: message.id,
     lastSeenMessageId: thread.lastMessageId,
-    fromAddress: findUsedAddress(message, ownAddresses) ?? mailbox.address,
+    fromAddress: findUsedAddress(message, listMailboxAddresses(mailbox)) ?? mailbox.address,
     ...(mode === 'forward'
       ? getForwardFields(message)
-      : getReplyFields(message, ownAddresses, mode === 'replyAll')),
+      : getReplyFields(message, mailbox, mode === 'replyAll')),
   });
+}
+
+/** Returns the unsent draft that responds to `message` in `mode`, if the user has started one. */
+export function findResponseDraft(
+  drafts: readonly LocalDraft[],
+  mode: ResponseMode,
+  message: Message,
+  mailbox: Mailbox,
+): LocalDraft | undefined {
+  function getResponseMode(content: DraftContent): ResponseMode {
+    if (content.kind === 'forward') return 'forward';
+    return includesOtherRecipient(content, message, mailbox) ? 'replyAll' : 'reply';
+  }
+
+  return drafts.find(
+    ({ state, content }) =>
+      state === 'editing' &&
+      content.sourceMessageId === message.id &&
+      getResponseMode(content) === mode,
+  );
 }
 
 /** The last message that a person wrote or, when there is none, the last one. */
@@ -49,23 +68,13 @@ function findUsedAddress(message: Message, ownAddresses: string[]): string | und
     .find(Boolean);
 }
 
-function getReplyFields(message: Message, ownAddresses: string[], includesAll: boolean) {
-  const selectOthers = (recipients: Message['to']) =>
-    includesAll ? excludeAddresses(recipients, ownAddresses) : [];
-  const to = mergeRecipients(getReplyTargets(message), selectOthers(message.to));
-  const toAddresses = to.map(({ address }) => address);
+function getReplyFields(message: Message, mailbox: Mailbox, includesAll: boolean) {
+  const recipients = { to: getReplyTargets(message), cc: [] };
   return {
     kind: 'reply',
     subject: prefixSubject('Re:', message.subject, /^(re|aw|sv):/i),
-    to,
-    cc: excludeAddresses(mergeRecipients(selectOthers(message.cc)), toAddresses),
+    ...(includesAll ? addOtherRecipients(recipients, message, mailbox) : recipients),
   } satisfies Partial<DraftContent>;
-}
-
-/** A reply to one's own message goes to that message's recipients again. */
-function getReplyTargets({ direction, to, replyTo, from }: Message) {
-  if (direction === 'out') return to;
-  return (replyTo.length > 0 ? replyTo : [from]).filter(({ address }) => address);
 }
 
 function getForwardFields(message: Message) {

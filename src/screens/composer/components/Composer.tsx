@@ -87,7 +87,12 @@ export function Composer({ draftId, initialContent, onClose }: ComposerProps) {
         </>
       }
     >
-      <HeaderFields form={form} autoFocus={initialContent.to.length === 0} onNext={focusBody} />
+      <HeaderFields
+        form={form}
+        repliedMessage={repliedThread && sourceMessage}
+        autoFocus={initialContent.to.length === 0}
+        onNext={focusBody}
+      />
       <BodyInput
         ref={bodyRef}
         value={content.body}

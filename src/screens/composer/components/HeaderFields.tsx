@@ -3,22 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, TextInput, type TextInputHandle } from '@/design-system';
+import type { Message } from '@/services/api/endpoints/api.schemas';
 import { MAX_SUBJECT_LENGTH } from '@/services/composition/responseContent';
 
 import { RECIPIENT_FIELD_NAMES, type ComposerForm } from '../hooks/useComposerForm';
 import { FieldRow } from './FieldRow';
 import { FromField } from './FromField';
 import { RecipientField } from './RecipientField';
+import { ReplyAllOffer } from './ReplyAllOffer';
 
 interface HeaderFieldsProps {
   form: ComposerForm;
+  repliedMessage: Message | undefined;
   autoFocus: boolean;
   /** Called by the return key in the subject. */
   onNext: () => void;
 }
 
 /** From, To, Cc, Bcc and Subject. The callbacks are stable, so typing the body skips the chips. */
-export function HeaderFields({ form, autoFocus, onNext }: HeaderFieldsProps) {
+export function HeaderFields({ form, repliedMessage, autoFocus, onNext }: HeaderFieldsProps) {
   const { fields, recipientTexts, updateFields, updateRecipients, commitRecipientTexts } = form;
   const { t } = useTranslation();
   const subjectRef = useRef<TextInputHandle>(null);
@@ -48,6 +51,16 @@ export function HeaderFields({ form, autoFocus, onNext }: HeaderFieldsProps) {
           onNext={focusSubject}
         />
       ))}
+      {repliedMessage && (
+        <ReplyAllOffer
+          content={fields}
+          repliedMessage={repliedMessage}
+          onAccept={(recipients) => {
+            updateFields(recipients);
+            if (recipients.cc.length > 0) showCopyFields();
+          }}
+        />
+      )}
       <FieldRow label={t('composer.subject')}>
         <TextInput
           ref={subjectRef}

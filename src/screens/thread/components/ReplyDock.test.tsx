@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMailbox, buildMessage, buildSuggestion, THREAD_ID } from '@test/builders';
 import { pressButton } from '@test/controls';
+import { buildDraftContent, DRAFT_ID, storeLocalDraft } from '@test/drafts';
 import { getCurrentRoute } from '@test/render';
 import { openMessage, openThread } from '@test/threadScreen';
 
@@ -17,6 +18,27 @@ test.each([
   await pressButton(name);
 
   expect(getCurrentRoute()).toEqual({ name: 'Composer', params: { mode, ...SOURCE } });
+});
+
+describe('with an unsent reply to the sender', () => {
+  beforeEach(async () => {
+    const source = { threadId: THREAD_ID, sourceMessageId: SOURCE.messageId };
+    await storeLocalDraft({ content: buildDraftContent({ kind: 'reply', ...source }) });
+    await openMessage({ cc: [{ address: 'dev@example.org' }] });
+  });
+
+  test('Reply continues it', async () => {
+    await pressButton('Reply');
+
+    const expected = { mode: 'draft', draftId: DRAFT_ID };
+    await waitFor(() => expect(getCurrentRoute().params).toEqual(expected));
+  });
+
+  test('Reply all starts another draft', async () => {
+    await pressButton('Reply all');
+
+    expect(getCurrentRoute().params).toEqual({ mode: 'replyAll', ...SOURCE });
+  });
 });
 
 test('omits Reply all when it would reach nobody else', async () => {

@@ -4,22 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SuggestionsSheet } from '@/components/SuggestionsSheet';
-import { Button, Dock, IconButton, maxFontScales, sizes, spacing } from '@/design-system';
+import { Button, Dock, IconButton, maxFontScales } from '@/design-system';
 import { useIsConnected } from '@/hooks/useConnectionStatus';
 import type { Mailbox, Message, Suggestion, Thread } from '@/services/api/endpoints/api.schemas';
 import { findLatestWrittenMessage } from '@/services/composition/responseContent';
 
 import { useReplyActions } from '../hooks/useReplyActions';
+import { getDockLayout } from '../utils/dockLayout';
 
 interface ReplyDockProps {
   thread: Thread;
   messages: Message[];
   mailbox: Mailbox | undefined;
 }
-
-/** The width of a dock with two labelled buttons and one icon button, without the labels. */
-const BASE_WIDTH = 208;
-const LABEL_CHARACTER_WIDTH = 8.2;
 
 export function ReplyDock({ thread, messages, mailbox }: ReplyDockProps) {
   const { t } = useTranslation();
@@ -30,10 +27,15 @@ export function ReplyDock({ thread, messages, mailbox }: ReplyDockProps) {
 
   const sourceMessage = findLatestWrittenMessage(messages);
   const { reply, replyAll, forward } = useReplyActions(thread.id, sourceMessage, mailbox);
-  const availableWidth = width - (replyAll ? sizes.touchTarget + spacing.sm : 0);
   const aiLabel = isConnected ? t('suggestions.title.reply') : t('thread.aiUnavailable');
-  const labelsWidth = (aiLabel.length + reply.label.length) * LABEL_CHARACTER_WIDTH * fontScale;
-  const ReplyButton = BASE_WIDTH + labelsWidth > availableWidth ? IconButton : Button;
+  const { showsReplyLabel, showsReplyAll } = getDockLayout({
+    width,
+    fontScale,
+    aiLabel: mailbox?.aiEnabled ? aiLabel : undefined,
+    replyLabel: reply.label,
+    canReplyAll: !!replyAll,
+  });
+  const ReplyButton = showsReplyLabel ? Button : IconButton;
 
   function openSuggestion(suggestion: Suggestion) {
     const messageId = sourceMessage?.id;
@@ -56,9 +58,13 @@ export function ReplyDock({ thread, messages, mailbox }: ReplyDockProps) {
           <ReplyButton variant="secondary" {...reply} />
         </>
       ) : (
-        <Button {...reply} style={styles.primaryAction} />
+        <Button
+          {...reply}
+          maxFontSizeMultiplier={maxFontScales.header}
+          style={styles.primaryAction}
+        />
       )}
-      {replyAll && <IconButton variant="secondary" {...replyAll} />}
+      {replyAll && showsReplyAll && <IconButton variant="secondary" {...replyAll} />}
       <IconButton variant="secondary" {...forward} />
       <SuggestionsSheet
         visible={showsSuggestions}

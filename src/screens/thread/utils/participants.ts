@@ -28,11 +28,3 @@ export function describeRecipients(t: TFunction, message: Message, mailbox: Mail
   );
   return t('thread.message.recipients', { names: names.join(', ') });
 }
-
-/** Reports whether "Reply all" reaches more people than "Reply". */
-export function canReplyAll(message: Message, mailbox: Mailbox | undefined): boolean {
-  const otherAddresses = [message.from, ...message.to, ...message.cc]
-    .filter((participant) => !isMailboxAddress(mailbox, participant))
-    .map(({ address }) => address.toLowerCase());
-  return new Set(otherAddresses).size > 1;
-}
