@@ -11,10 +11,11 @@ import { formatUpcomingTime } from '@/utils/formatUpcomingTime';
 import type { ThreadRowData } from './threadRowText';
 
 /** Subscribes to the shared queries once for a list, so that its rows need not. */
-export function useRowDataBuilder(): (thread: Thread) => ThreadRowData {
+export function useRowDataBuilder(isSentList: boolean): (thread: Thread) => ThreadRowData {
   const formatters = useFormatters();
   const now = useCurrentTime();
-  const summariesEnabled = useCurrentUser().data?.summariesEnabled ?? true;
+  // A summary describes the mail received, so Sent shows each thread's latest line instead.
+  const summariesEnabled = (useCurrentUser().data?.summariesEnabled ?? true) && !isSentList;
   const mailboxes = useMailboxes().data;
   const teams = useTeams().data;
 

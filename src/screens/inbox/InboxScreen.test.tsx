@@ -76,6 +76,14 @@ describe('the filter sheet', () => {
     await expectOnlyMatchingThread();
   });
 
+  test('Sent shows the latest line in place of the summary', async () => {
+    await renderInbox({ threads: [buildThread({ hasOutgoing: true, snippet: 'Here it is.' })] });
+
+    await selectFilter('Sent');
+
+    expect(await screen.findByText('Here it is.')).toBeOnTheScreen();
+  });
+
   test('opens Drafts and Outbox', async () => {
     await renderInbox();
 
