@@ -5,7 +5,7 @@ import { navigationRef } from '@/navigation/navigationRef';
 import type { ThreadDetail } from '@/services/api/endpoints/api.schemas';
 import { queryKeys } from '@/services/query/queryKeys';
 
-import { buildSuggestion, buildThread, THREAD_ID } from '@test/builders';
+import { buildMailbox, buildSuggestion, buildThread, THREAD_ID } from '@test/builders';
 import { pressButton } from '@test/controls';
 import { getCurrentRoute, renderScreen } from '@test/render';
 import { FollowUpsScreen } from './FollowUpsScreen';
@@ -143,4 +143,14 @@ test('Snooze hides the follow-up and leaves the thread in the inbox', async () =
       { followUpSnoozeUntil: expect.any(String), lastSeenMessageId: expect.any(String) },
     ]),
   );
+});
+
+test('a mailbox with AI off offers a plain reply', async () => {
+  const data = { threads: [buildFollowUp()], mailboxes: [buildMailbox({ aiEnabled: false })] };
+  await renderScreen('FollowUps', FollowUpsScreen, { data });
+
+  await pressButton('Reply');
+
+  const expected = { name: 'Composer', params: { mode: 'reply', threadId: THREAD_ID } };
+  expect(getCurrentRoute()).toEqual(expected);
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -15,6 +16,7 @@ import {
   spacing,
   Text,
 } from '@/design-system';
+import { useMailbox } from '@/hooks/useMailboxes';
 import type { Thread } from '@/services/api/endpoints/api.schemas';
 import type { AwaitingState } from '@/services/threads/threadCounts';
 import { getWaitingSince } from '@/utils/getWaitingSince';
@@ -27,7 +29,7 @@ export interface FollowUpSheet {
 interface FollowUpCardProps {
   thread: Thread;
   state: AwaitingState;
-  isAiAvailable: boolean;
+  isConnected: boolean;
   onOpen: (thread: Thread) => void;
   onOpenSheet: (sheet: FollowUpSheet) => void;
   onComplete: (thread: Thread) => void;
@@ -40,14 +42,28 @@ const MIN_INDENTED_WIDTH = 390;
 export const FollowUpCard = memo(function FollowUpCard({
   thread,
   state,
-  isAiAvailable,
+  isConnected,
   onOpen,
   onOpenSheet,
   onComplete,
 }: FollowUpCardProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const subject = thread.subject || t('common.noSubject');
+  const isAiEnabled = useMailbox(thread.mailboxId)?.aiEnabled !== false;
+  const replyAction = isAiEnabled
+    ? ({
+        icon: isConnected ? 'zap' : 'zap-off',
+        label: t(`followUps.draft.${state}`),
+        disabled: !isConnected,
+        onPress: () => onOpenSheet({ kind: 'draft', thread }),
+      } as const)
+    : ({
+        icon: 'corner-up-left',
+        label: t('thread.reply'),
+        onPress: () => navigation.navigate('Composer', { mode: 'reply', threadId: thread.id }),
+      } as const);
 
   return (
     <Card role="group" aria-label={subject} style={styles.card}>
@@ -70,15 +86,7 @@ export const FollowUpCard = memo(function FollowUpCard({
         </View>
       </PressableScale>
       <View style={[styles.actions, width / fontScale >= MIN_INDENTED_WIDTH && styles.indented]}>
-        <Button
-          compact
-          variant="secondary"
-          icon={isAiAvailable ? 'zap' : 'zap-off'}
-          label={t(`followUps.draft.${state}`)}
-          disabled={!isAiAvailable}
-          onPress={() => onOpenSheet({ kind: 'draft', thread })}
-          style={styles.draftButton}
-        />
+        <Button compact variant="secondary" {...replyAction} style={styles.draftButton} />
         <IconButton
           compact
           variant="secondary"

@@ -59,7 +59,7 @@ export const FollowUpList = memo(function FollowUpList({
           <FollowUpCard
             thread={item.thread}
             state={item.state}
-            isAiAvailable={isConnected}
+            isConnected={isConnected}
             onOpen={openThread}
             onOpenSheet={onOpenSheet}
             onComplete={onComplete}
