@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildTeam, TEAM_ID } from '@test/builders';
 import { fillField, pressButton, selectOption } from '@test/controls';
@@ -47,4 +47,13 @@ test('says when the person is already on the team', async () => {
   await sendInvitation('theo@example.com');
 
   expect(await screen.findByText(/already invited or on the team/)).toBeOnTheScreen();
+});
+
+test('the return key sends the invitation', async () => {
+  await renderForm();
+  await fillField('Email address', 'noor@example.com');
+
+  fireEvent(screen.getByLabelText('Email address'), 'submitEditing');
+
+  expect(await screen.findByText('Invitation sent')).toBeOnTheScreen();
 });

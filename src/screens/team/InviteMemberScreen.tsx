@@ -64,7 +64,8 @@ export function InviteMemberScreen({ route }: RootScreenProps<'InviteMember'>) {
         control={control}
         name="email"
         label={t('common.emailAddress')}
-        returnKeyType="done"
+        returnKeyType="send"
+        onSubmitEditing={submitForm}
       />
       <SectionHeader title={t('team.role')} />
       {ROLES.map((role) => (
