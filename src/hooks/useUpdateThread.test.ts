@@ -9,7 +9,8 @@ import { renderAppHook, type RenderOptions } from '@test/render';
 import { useOptimisticThread } from './usePendingThreadChanges';
 import { useThreadCounts } from './useThreadCounts';
 import { useThreadList } from './useThreadList';
-import { useThreadUpdateErrorToast, useUpdateThread } from './useUpdateThread';
+import { useThreadUpdateErrorToast } from './useThreadUpdateErrorToast';
+import { useUpdateThread } from './useUpdateThread';
 
 const UPDATE_ROUTE = 'PATCH /threads/:id';
 const PRIORITY_TAB = { tab: 'priority' } as const;

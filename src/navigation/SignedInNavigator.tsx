@@ -6,7 +6,7 @@ import { useMailboxEviction } from '@/hooks/useMailboxEviction';
 import { useNotifications } from '@/hooks/useNotifications';
 import { useSendOutcomeToasts } from '@/hooks/useSendOutcomeToasts';
 import { useShareOpener } from '@/hooks/useShareOpener';
-import { useThreadUpdateErrorToast } from '@/hooks/useUpdateThread';
+import { useThreadUpdateErrorToast } from '@/hooks/useThreadUpdateErrorToast';
 import { AccountsScreen } from '@/screens/accounts/AccountsScreen';
 import { ImapFormScreen } from '@/screens/accounts/ImapFormScreen';
 import { MailboxSettingsScreen } from '@/screens/accounts/MailboxSettingsScreen';
