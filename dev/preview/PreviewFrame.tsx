@@ -7,11 +7,13 @@ import { getLocale } from '@/i18n/localeTable';
 import { resolveLocaleTag } from '@/i18n/resolveLocale';
 
 import { addTextStyles, defineMissingFunctions, mirrorTextAlignment } from './nativeBehavior';
+import { applyFontScale } from './textScale';
 
 const INSETS = { top: 54, bottom: 34, left: 0, right: 0 };
 const MAX_WIDTH = 430;
 
 addTextStyles();
+applyFontScale();
 defineMissingFunctions();
 
 function subscribeToLanguage(listener: () => void) {

@@ -1,5 +1,6 @@
 import type { DeviceServices } from '@/services/device';
 
+import { setFontScale } from '../preview/textScale';
 import { browserConnectivity } from './browserConnectivity';
 import { browserFilePicker } from './browserFilePicker';
 import { browserFileStore } from './browserFileStore';
@@ -24,6 +25,7 @@ export function createBrowserDeviceServices(): DeviceServices {
     openUrl: links.openUrl,
     fireAssigned,
     setPermission: setPreviewPermission,
+    setFontScale,
     pushRegistrationLog: registrationLog,
   } satisfies PreviewControls;
 

@@ -11,6 +11,8 @@ export interface PreviewControls {
   /** Delivers an "assigned" push for a thread. */
   fireAssigned: (threadId: string) => Promise<void>;
   setPermission: (name: PermissionName, state: PermissionState) => void;
+  /** Reloads the app with this text size; 1 is the default. */
+  setFontScale: (fontScale: number) => void;
   /** Each call of PushGateway's `register` and `unregister`, oldest first. */
   pushRegistrationLog: readonly string[];
 }

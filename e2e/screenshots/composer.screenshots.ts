@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { Draft, Suggestion } from '@/services/api/endpoints/api.schemas';
-import { buildDraft } from '@test/builders';
+import { buildDraft, buildMessage } from '@test/builders';
 
 import {
   callApi,
@@ -15,6 +15,7 @@ import {
 } from '../support';
 import { attachPdf, getField, sharePhoto } from '../support/composer';
 import { getButton } from '../support/threadScreen';
+import { openDemoThread, overrideThreads } from './demoThread';
 import { openDemoApp, scenario, stubApiPath } from './scenario';
 
 const SUBJECT = 'Brand refresh: revised scope';
@@ -105,6 +106,21 @@ scenario('composer: forward', async ({ page, t, captureScreen }) => {
   );
   await getButton(page, t('composer.showCopyFields')).tap();
   await captureScreen('composer-forward');
+});
+
+scenario('composer: reply to one of several', async ({ page, t, captureScreen }) => {
+  const cc = [
+    { name: 'Dev Shah', address: 'dev@harbor.example' },
+    { name: 'Ada Okafor', address: 'ada@fernway.example' },
+  ];
+  await overrideThreads(page, { messages: [buildMessage({ cc, to: [] })] });
+  await openDemoThread(page, t);
+  await getButton(page, t('thread.reply')).tap();
+  await expect(getField(page, t('composer.body'))).toBeVisible();
+  await captureScreen('composer-reply-all-offer');
+
+  await page.getByRole('button', { name: t('thread.replyAll') }).tap();
+  await captureScreen('composer-reply-all');
 });
 
 scenario('composer: new email', async ({ page, t, captureScreen }) => {

@@ -50,7 +50,7 @@ function openFilterSheet(page: Page, t: TFunction) {
     .getByRole('button', {
       name: t('inbox.filter.button', { selection: t('inbox.filter.allMailboxes') }),
     })
-    .click();
+    .tap();
 }
 
 scenario('inbox', async ({ page, context, t, captureScreen }) => {
@@ -60,11 +60,11 @@ scenario('inbox', async ({ page, context, t, captureScreen }) => {
 
   await openFilterSheet(page, t);
   await captureScreen('inbox-filter');
-  await page.getByRole('radio', { name: t('inbox.views.snoozed') }).click();
+  await page.getByRole('radio', { name: t('inbox.views.snoozed') }).tap();
   await captureScreen('inbox-snoozed-empty');
-  await page.getByRole('button', { name: t('inbox.goToInbox') }).click();
+  await page.getByRole('button', { name: t('inbox.goToInbox') }).tap();
 
-  await page.getByRole('tab', { name: t('inbox.tabs.other') }).click();
+  await page.getByRole('tab', { name: t('inbox.tabs.other') }).tap();
   await context.setOffline(true);
   await captureScreen('inbox-offline');
 });
@@ -74,14 +74,14 @@ scenario('inbox actions', async ({ page, t, captureScreen }) => {
   await stubApiPath(page, /^\/threads\/./, 'loading');
   await openDemoApp(page);
   await longPressRow(getFirstRow(page));
-  await page.getByRole('checkbox').nth(1).click();
+  await page.getByRole('checkbox').nth(1).tap();
   await captureScreen('inbox-selection');
 
-  await page.getByRole('button', { name: t('inbox.moveTo.snoozed') }).click();
+  await page.getByRole('button', { name: t('inbox.moveTo.snoozed') }).tap();
   await captureScreen('inbox-snooze');
-  await page.getByRole('button', { name: t('snooze.custom') }).click();
+  await page.getByRole('button', { name: t('snooze.custom') }).tap();
   await captureScreen('inbox-snooze-custom');
-  await page.getByRole('button', { name: t('common.done'), exact: true }).click();
+  await page.getByRole('button', { name: t('common.done'), exact: true }).tap();
 
   await dragRow(getFirstRow(page), -130);
   await captureScreen('inbox-swipe-undo');
@@ -116,7 +116,7 @@ scenario('inbox with mailbox banners', async ({ page, captureScreen }) => {
 
 scenario('search', async ({ page, context, t, captureScreen }) => {
   await openDemoApp(page);
-  await page.getByRole('button', { name: t('search.title'), exact: true }).click();
+  await page.getByRole('button', { name: t('search.title'), exact: true }).tap();
   await captureScreen('search');
   await page.getByRole('textbox').fill('zeppelin');
   await page.getByText(t('search.noResults')).waitFor();
@@ -130,7 +130,7 @@ scenario('search', async ({ page, context, t, captureScreen }) => {
 
 scenario('follow-ups', async ({ page, context, t, captureScreen }) => {
   await openDemoApp(page);
-  await page.getByRole('tab', { name: t('common.tabs.followUps') }).click();
+  await page.getByRole('tab', { name: t('common.tabs.followUps') }).tap();
   await page.getByRole('group').first().waitFor();
   await captureScreen('follow-ups');
   await context.setOffline(true);
@@ -145,7 +145,17 @@ for (const [state, response] of Object.entries(LIST_RESPONSES)) {
     await openDemoApp(page);
     await page.getByRole('tab', { name: t('inbox.tabs.unassigned') }).waitFor();
     await captureScreen(`inbox-${state}`);
-    await page.getByRole('tab', { name: t('common.tabs.followUps') }).click();
+    await page.getByRole('tab', { name: t('common.tabs.followUps') }).tap();
     await captureScreen(`follow-ups-${state}`);
   });
 }
+
+scenario('crash', async ({ page, t, consoleErrors, captureScreen }) => {
+  // A row cannot render without its correspondent.
+  await stubApiPath(page, '/threads', { items: [buildThread({ correspondent: undefined })] });
+  await openDemoApp(page);
+  await page.getByText(t('common.crash.message')).waitFor();
+  await captureScreen('crash');
+  // React logs the render error that this scenario provokes.
+  consoleErrors.length = 0;
+});

@@ -8,7 +8,7 @@ import { loadTranslation } from '@/i18n/translations';
 import type { ErrorCode } from '@/services/api/endpoints/api.schemas';
 
 import { API_URL, createSession, openApp, test } from '../support';
-import { scaleText } from './scaleText';
+import { PREVIEW_URL } from '../support/environment';
 
 const OUTPUT_DIRECTORY = path.resolve(process.env.SCREENSHOT_DIRECTORY ?? 'screenshots');
 /** The page counts as settled after this long without a DOM change. */
@@ -29,6 +29,11 @@ interface ScenarioFixtures {
 export const scenario = test.extend<VariantOptions & ScenarioFixtures>({
   fontScale: [1, { option: true }],
 
+  storageState: async ({ fontScale }, runScenario) => {
+    const localStorage = [{ name: 'preview.fontScale', value: `${fontScale}` }];
+    await runScenario({ cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] });
+  },
+
   context: async ({ context, locale }, runScenario) => {
     // Variants share the demo users, so the locale changes in the response and not in the account.
     await context.route(`${API_URL}/me`, async (route) => {
@@ -47,13 +52,9 @@ export const scenario = test.extend<VariantOptions & ScenarioFixtures>({
     );
   },
 
-  captureScreen: async ({ page, fontScale }, runScenario, { project }) => {
+  captureScreen: async ({ page }, runScenario, { project }) => {
     await runScenario(async (name) => {
       await waitUntilSettled(page);
-      if (fontScale !== 1) {
-        await scaleText(page, fontScale);
-        await waitUntilSettled(page);
-      }
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
     });
   },
