@@ -11,7 +11,7 @@ test.beforeEach(async ({ page }) => {
     ],
   });
   await openApp(page, user);
-  await page.getByRole('tab', { name: 'Follow-ups' }).click();
+  await page.getByRole('tab', { name: 'Follow-ups' }).tap();
 });
 
 test('acceptance check 7: follow-up', async ({ page }) => {
@@ -25,21 +25,21 @@ test('acceptance check 7: follow-up', async ({ page }) => {
 });
 
 test('a nudge opens in the Composer, unsent', async ({ page }) => {
-  await page.getByRole('button', { name: 'Draft a nudge' }).click();
+  await page.getByRole('button', { name: 'Draft a nudge' }).tap();
 
-  await page.getByRole('dialog').getByRole('button', { name: /Priya/ }).first().click();
+  await page.getByRole('dialog').getByRole('button', { name: /Priya/ }).first().tap();
 
   await expect(page.getByRole('textbox', { name: 'Subject' })).toHaveValue(`Re: ${SUBJECT}`);
   await expect(page.getByRole('button', { name: 'Send', exact: true })).toBeEnabled();
 });
 
 test('Undo reopens a follow-up on the server', async ({ page }) => {
-  await page.getByRole('button', { name: 'Mark done' }).click();
+  await page.getByRole('button', { name: 'Mark done' }).tap();
   const undoResponse = page.waitForResponse(
     (response) => !!response.request().postData()?.includes('awaitingThem'),
   );
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await page.getByRole('button', { name: 'Undo' }).tap();
 
   expect(await (await undoResponse).json()).toMatchObject({ followUpState: 'awaitingThem' });
   await expect(page.getByRole('group', { name: SUBJECT })).toContainText('3 days');

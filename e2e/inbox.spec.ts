@@ -22,13 +22,13 @@ async function openInbox(page: Page, subjects: string[]) {
   const mailbox = await connectMailbox(user, { emails: subjects.map((subject) => ({ subject })) });
   const threads = await Promise.all(subjects.map((subject) => waitForThread(user, subject)));
   await openApp(page, user);
-  await page.getByRole('tab', { name: 'Other' }).click();
+  await page.getByRole('tab', { name: 'Other' }).tap();
   return { user, mailbox, threads };
 }
 
 async function selectView(page: Page, name: string) {
-  await page.getByRole('button', { name: 'Views and filters' }).click();
-  await page.getByRole('radio', { name }).click();
+  await page.getByRole('button', { name: 'Views and filters' }).tap();
+  await page.getByRole('radio', { name }).tap();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
@@ -63,7 +63,7 @@ test('Undo returns an archived conversation', async ({ page }) => {
   await openInbox(page, ['Site photos']);
   await swipeRow(getThreadRow(page, 'Site photos'), 'left');
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await page.getByRole('button', { name: 'Undo' }).tap();
 
   await expect(getThreadRow(page, 'Site photos')).toBeInViewport({ ratio: 1 });
 });
@@ -72,7 +72,7 @@ test('a swipe to the right moves a conversation to Snoozed', async ({ page }) =>
   await openInbox(page, ['Site photos']);
 
   await swipeRow(getThreadRow(page, 'Site photos'), 'right');
-  await page.getByRole('button', { name: 'Tomorrow' }).click();
+  await page.getByRole('button', { name: 'Tomorrow' }).tap();
 
   await selectView(page, 'Snoozed');
   await expect(getThreadRow(page, 'Site photos')).toContainText('8:00');
@@ -100,9 +100,9 @@ test('a long press selects several conversations for one action', async ({ page 
   await openInbox(page, ['Site photos', 'Paper samples', 'Font licence']);
 
   await longPressRow(getThreadRow(page, 'Site photos'));
-  await page.getByRole('checkbox', { name: 'Paper samples' }).click();
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('button', { name: 'Move to Trash' }).click();
+  await page.getByRole('checkbox', { name: 'Paper samples' }).tap();
+  await page.getByRole('button', { name: 'More actions' }).tap();
+  await page.getByRole('button', { name: 'Move to Trash' }).tap();
 
   await selectView(page, 'Trash');
   await expect(getThreadRow(page, 'Priya Nair')).toHaveCount(2);
@@ -130,7 +130,7 @@ test('a conversation that was never opened is readable offline', async ({ page, 
   await (await prefetchResponse).finished();
   await context.setOffline(true);
 
-  await getThreadRow(page, 'Site photos').click();
+  await getThreadRow(page, 'Site photos').tap();
 
   await expect(page.getByText('to me')).toBeVisible();
 });
@@ -144,7 +144,7 @@ test('the Inbox has no serious accessibility violation', async ({ page }) => {
 
 test('the filter sheet has no serious accessibility violation', async ({ page }) => {
   await openInbox(page, []);
-  await page.getByRole('button', { name: 'Views and filters' }).click();
+  await page.getByRole('button', { name: 'Views and filters' }).tap();
   await expect(page.getByRole('radio', { name: 'Finance' })).toBeInViewport();
 
   await expectAccessible(page);

@@ -58,7 +58,7 @@ test('"Load images" requests the images but not the tracker', async ({ page }) =
   await openHtmlEmail(page, ACTIVE_HTML + TRACKER_HTML);
   await expect(page.getByText('1 tracker blocked')).toBeVisible();
 
-  await getButton(page, 'Load images').click();
+  await getButton(page, 'Load images').tap();
 
   await expect(getMessageFrame(page).getByAltText('Photo')).toBeVisible();
   await waitUntilMessageLoaded(page);
@@ -107,7 +107,7 @@ test('black text is readable in dark mode', async ({ page }) => {
 test('a mailto link opens the Composer', async ({ page }) => {
   await openHtmlEmail(page, '<a href="mailto:orders@client.example?subject=Order">Order now</a>');
 
-  await getMessageFrame(page).getByRole('link', { name: 'Order now' }).click();
+  await getMessageFrame(page).getByRole('link', { name: 'Order now' }).tap();
 
   await expect(page.getByRole('textbox', { name: 'Subject' })).toHaveValue('Order');
 });
@@ -121,7 +121,7 @@ test('an attachment downloads intact', async ({ page }) => {
   });
   const download = page.waitForEvent('download');
 
-  await page.getByRole('button', { name: 'prices.csv' }).click();
+  await page.getByRole('button', { name: 'prices.csv' }).tap();
 
   expect(await readFile(await (await download).path(), 'utf8')).toBe('poster,12');
 });
@@ -138,8 +138,8 @@ test('a prefetched thread opens after a restart without the server', async ({ pa
 
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.reload();
-  await page.getByRole('tab', { name: 'Other' }).click();
-  await getThreadRow(page, email.subject).click();
+  await page.getByRole('tab', { name: 'Other' }).tap();
+  await getThreadRow(page, email.subject).tap();
 
   await expect(getButton(page, 'About Priya Nair')).toBeVisible();
   await expect(page.getByText('Hello.', { exact: true })).toBeVisible();

@@ -10,9 +10,9 @@ test.beforeEach(async ({ page }) => {
   await connectMailbox(user, { emails });
   await Promise.all(emails.map(({ subject }) => waitForThread(user, subject)));
   await openApp(page, user);
-  await page.getByRole('tab', { name: 'Other' }).click();
+  await page.getByRole('tab', { name: 'Other' }).tap();
   await expect(getThreadRow(page, 'Lunch')).toBeVisible();
-  await page.getByRole('button', { name: 'Search' }).click();
+  await page.getByRole('button', { name: 'Search' }).tap();
 });
 
 test('a word prefix without its accent finds text in a body', async ({ page }) => {

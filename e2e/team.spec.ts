@@ -23,26 +23,26 @@ async function createCustomerThread() {
 }
 
 async function writeReply(page: Page, text: string) {
-  await getButton(page, 'Reply').click();
+  await getButton(page, 'Reply').tap();
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
 }
 
 async function postComment(page: Page, text: string) {
-  await page.getByRole('button', { name: 'Comments' }).click();
+  await page.getByRole('button', { name: 'Comments' }).tap();
   await page.getByRole('textbox', { name: 'Comment for your team' }).fill(text);
-  await getButton(page, 'Post comment').click();
+  await getButton(page, 'Post comment').tap();
   await expect(page.getByRole('textbox', { name: 'Comment for your team' })).toBeEmpty();
 }
 
 test('acceptance check 9: assignment', async ({ page: adminPage, secondPage: memberPage }) => {
   const { admin, member, thread } = await createCustomerThread();
   await openApp(memberPage, member);
-  await memberPage.getByRole('tab', { name: 'Assigned to me' }).click();
+  await memberPage.getByRole('tab', { name: 'Assigned to me' }).tap();
   await expect(memberPage.getByText('Nothing is assigned to you.')).toBeVisible();
   await openThread(adminPage, admin, thread);
 
-  await getButton(adminPage, 'Assign').click();
-  await adminPage.getByRole('radio', { name: 'Theo Olsen' }).click();
+  await getButton(adminPage, 'Assign').tap();
+  await adminPage.getByRole('radio', { name: 'Theo Olsen' }).tap();
 
   await expect(
     memberPage.getByRole('button', { name: /^Notification: .*assigned/i }),
@@ -56,15 +56,15 @@ test('acceptance check 10: comment privacy', async ({
 }) => {
   const { admin, member, thread, listCustomerEmails } = await createCustomerThread();
   await openThread(memberPage, member, thread);
-  await getButton(memberPage, 'Comments').click();
+  await getButton(memberPage, 'Comments').tap();
   await openThread(adminPage, admin, thread);
 
   await postComment(adminPage, 'Confidential: our billing job ran twice.');
   await expect(memberPage.getByText('Confidential: our billing job ran twice.')).toBeVisible();
   await expectAccessible(memberPage);
-  await getButton(adminPage, 'Dismiss').click({ position: { x: 20, y: 20 } });
+  await getButton(adminPage, 'Dismiss').tap({ position: { x: 20, y: 20 } });
   await writeReply(adminPage, 'The refund is on its way.');
-  await getButton(adminPage, 'Send').click();
+  await getButton(adminPage, 'Send').tap();
 
   await expect.poll(listCustomerEmails).toHaveLength(1);
   const [reply] = await listCustomerEmails();
@@ -81,7 +81,7 @@ test('the alert for a mention opens the comments', async ({
   await openThread(adminPage, admin, thread);
 
   await postComment(adminPage, '@Theo can you check?');
-  await memberPage.getByRole('button', { name: /^Notification: .*mentioned/i }).click();
+  await memberPage.getByRole('button', { name: /^Notification: .*mentioned/i }).tap();
 
   await expect(memberPage.getByRole('dialog', { name: 'Comments' })).toContainText(
     'can you check?',
@@ -109,18 +109,18 @@ test('a reply queued offline is held when a teammate has answered', async ({
   await openThread(memberPage, member, thread);
   await memberPage.context().setOffline(true);
   await writeReply(memberPage, 'Answer from Theo.');
-  await getButton(memberPage, 'Send').click();
+  await getButton(memberPage, 'Send').tap();
 
   await openThread(adminPage, admin, thread);
   await writeReply(adminPage, 'Answer from Mara.');
-  await getButton(adminPage, 'Send').click();
+  await getButton(adminPage, 'Send').tap();
   await expect.poll(listCustomerEmails).toHaveLength(1);
 
   await memberPage.context().setOffline(false);
   await expect(memberPage.getByText('Someone else has already replied.')).toBeVisible();
   expect(await listCustomerEmails()).toHaveLength(1);
 
-  await getButton(memberPage, 'Send anyway').click();
+  await getButton(memberPage, 'Send anyway').tap();
   await expect.poll(listCustomerEmails).toHaveLength(2);
 });
 
@@ -132,12 +132,12 @@ test('a removed member loses the open thread and its stored copy', async ({
   await openThread(memberPage, member, thread);
   await expect.poll(() => readDeviceStorage(memberPage)).toContain('bodyHtml');
   await openApp(adminPage, admin);
-  await adminPage.getByRole('tab', { name: 'Team' }).click();
-  await adminPage.getByRole('button', { name: 'Team settings' }).click();
+  await adminPage.getByRole('tab', { name: 'Team' }).tap();
+  await adminPage.getByRole('button', { name: 'Team settings' }).tap();
 
-  await adminPage.getByRole('button', { name: member.email }).click();
-  await getButton(adminPage, 'Remove from team').click();
-  await getButton(adminPage, 'Remove').click();
+  await adminPage.getByRole('button', { name: member.email }).tap();
+  await getButton(adminPage, 'Remove from team').tap();
+  await getButton(adminPage, 'Remove').tap();
 
   await expect(memberPage.getByText('This conversation is no longer available.')).toBeVisible();
   await expect.poll(() => readDeviceStorage(memberPage)).not.toContain(SUBJECT);
@@ -149,18 +149,18 @@ test('an invited user joins a new team', async ({ page: adminPage, secondPage: m
   await openApp(adminPage, await createUser('Mara Keller'));
   for (const page of [memberPage, adminPage]) {
     // A user without a mailbox starts on Accounts.
-    await getButton(page, 'Back').click();
-    await page.getByRole('tab', { name: 'Team' }).click();
+    await getButton(page, 'Back').tap();
+    await page.getByRole('tab', { name: 'Team' }).tap();
   }
 
-  await getButton(adminPage, 'Create a team').click();
+  await getButton(adminPage, 'Create a team').tap();
   await adminPage.getByRole('textbox', { name: 'Team name' }).fill('Harbor');
-  await getButton(adminPage, 'Save').click();
-  await adminPage.getByRole('button', { name: 'Team settings' }).click();
-  await getButton(adminPage, 'Invite someone').click();
+  await getButton(adminPage, 'Save').tap();
+  await adminPage.getByRole('button', { name: 'Team settings' }).tap();
+  await getButton(adminPage, 'Invite someone').tap();
   await adminPage.getByRole('textbox', { name: 'Email address' }).fill(invitee.email);
-  await getButton(adminPage, 'Send invitation').click();
-  await getButton(memberPage, 'Accept').click();
+  await getButton(adminPage, 'Send invitation').tap();
+  await getButton(memberPage, 'Accept').tap();
 
   await expect(getButton(memberPage, 'Mara Keller, open: 0')).toBeVisible();
   await expect(adminPage.getByRole('button', { name: /Theo Olsen.*Member/ })).toBeVisible();

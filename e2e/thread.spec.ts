@@ -33,8 +33,8 @@ test('acceptance check 4: manual override', async ({ page }) => {
   const { user, mailbox } = await openEmail(page, NEWSLETTER);
   const loadThread = () => waitForThread(user, NEWSLETTER.subject);
 
-  await getButton(page, 'Category: Newsletter').click();
-  await page.getByRole('radio', { name: 'Work' }).click();
+  await getButton(page, 'Category: Newsletter').tap();
+  await page.getByRole('radio', { name: 'Work' }).tap();
   await expect.poll(loadThread).toMatchObject({ category: 'work' });
 
   // New mail makes the model triage the thread again.
@@ -44,15 +44,15 @@ test('acceptance check 4: manual override', async ({ page }) => {
   await expect.poll(loadThread).toMatchObject({ messageCount: 2, category: 'work' });
 
   await page.reload();
-  await page.getByRole('tab', { name: 'Other' }).click();
+  await page.getByRole('tab', { name: 'Other' }).tap();
   await expect(getThreadRow(page, NEWSLETTER.subject).getByText('Work')).toBeVisible();
 });
 
 test('a sorting rule applies to the next email of the sender', async ({ page }) => {
   const { user, mailbox } = await openEmail(page, NEWSLETTER);
-  await getButton(page, 'Category: Newsletter').click();
-  await page.getByRole('radio', { name: 'Work' }).click();
-  await page.getByRole('button', { name: 'Always do this for this sender' }).click();
+  await getButton(page, 'Category: Newsletter').tap();
+  await page.getByRole('radio', { name: 'Work' }).tap();
+  await page.getByRole('button', { name: 'Always do this for this sender' }).tap();
   await expect(page.getByText('Rule saved')).toBeVisible();
 
   const headers = { ...NEWSLETTER.headers, 'Message-ID': '<issue-2@typeweekly.example>' };
@@ -65,7 +65,7 @@ test('acceptance check 5: AI reply', async ({ page }) => {
   const { user, mailbox } = await openEmail(page, QUESTION);
   const response = page.waitForResponse(/\/reply-suggestions$/);
 
-  await getButton(page, 'Reply with AI').click();
+  await getButton(page, 'Reply with AI').tap();
 
   const { items: suggestions } = (await (await response).json()) as SuggestionList;
   const cards = suggestions.map(({ body }) => page.getByRole('button', { name: body }));
@@ -73,7 +73,7 @@ test('acceptance check 5: AI reply', async ({ page }) => {
   for (const card of cards) await expect(card).toBeVisible();
   await expectAccessible(page);
 
-  await cards[1]?.click();
+  await cards[1]?.tap();
 
   const bodyField = page.getByRole('textbox', { name: 'Message' });
   await expect.poll(() => bodyField.inputValue()).toContain(suggestions[1]?.body);
@@ -91,7 +91,7 @@ test('opening a thread marks it read at the provider', async ({ page }) => {
 test('a thread with its recipients expanded is accessible', async ({ page }) => {
   await openEmail(page, QUESTION);
 
-  await page.getByText('to me', { exact: true }).click();
+  await page.getByText('to me', { exact: true }).tap();
 
   await expect(page.getByText('priya@client.example')).toBeVisible();
   await expectAccessible(page);
@@ -100,22 +100,22 @@ test('a thread with its recipients expanded is accessible', async ({ page }) => 
 test('an unsubscribe address opens the Composer', async ({ page }) => {
   await openEmail(page, NEWSLETTER);
 
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Unsubscribe').click();
+  await getButton(page, 'More actions').tap();
+  await getButton(page, 'Unsubscribe').tap();
 
   await expect(getButton(page, 'leave@typeweekly.example')).toBeVisible();
 });
 
 test('an edited contact keeps its details', async ({ page }) => {
   await openEmail(page, QUESTION);
-  await getButton(page, 'About Priya Nair').click();
-  await getButton(page, 'Edit contact').click();
+  await getButton(page, 'About Priya Nair').tap();
+  await getButton(page, 'Edit contact').tap();
 
   await page.getByRole('textbox', { name: 'Organization' }).fill('Fernway Hotels');
   await page.getByRole('textbox', { name: 'Private note' }).fill('Prefers calls before noon.');
-  await getButton(page, 'Add another address').click();
+  await getButton(page, 'Add another address').tap();
   await page.getByRole('textbox', { name: 'Email address' }).fill('Priya@Home.example ');
-  await getButton(page, 'Save').click();
+  await getButton(page, 'Save').tap();
 
   await expect(getButton(page, 'Prefers calls before noon.')).toBeVisible();
   await expect(page.getByText('Fernway Hotels')).toBeVisible();

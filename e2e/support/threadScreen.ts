@@ -14,12 +14,12 @@ export function getButton(scope: Page | Locator, name: string): Locator {
 /** Starts the app as `user`, on the inbox tab that lists `thread`. */
 export async function openInboxTab(page: Page, user: TestUser, thread: Thread): Promise<void> {
   await openApp(page, user);
-  await page.getByRole('tab', { name: thread.priority === 'high' ? 'Priority' : 'Other' }).click();
+  await page.getByRole('tab', { name: thread.priority === 'high' ? 'Priority' : 'Other' }).tap();
 }
 
 export async function openThread(page: Page, user: TestUser, thread: Thread): Promise<void> {
   await openInboxTab(page, user, thread);
-  await getThreadRow(page, thread.subject).click();
+  await getThreadRow(page, thread.subject).tap();
   await expect(getButton(page, 'Forward')).toBeVisible();
 }
 
