@@ -75,6 +75,7 @@ scenario('settings: dialogs', async ({ page, t, captureScreen }) => {
   await tapButton(page, t('settings.deletion.action'));
   await captureScreen('settings-deletion-first');
   await tapButton(page, t('common.continue'));
+  await expect(page.getByRole('button', { name: t('settings.deletion.confirm') })).toBeEnabled();
   await captureScreen('settings-deletion-final');
 });
 

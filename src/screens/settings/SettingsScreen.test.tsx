@@ -114,6 +114,8 @@ describe('Sign out', () => {
 });
 
 describe('Delete account', () => {
+  afterEach(() => jest.useRealTimers());
+
   async function acceptFirstConfirmation() {
     const context = await renderSettings();
     await pressButton('Delete account');
@@ -127,6 +129,16 @@ describe('Delete account', () => {
     await pressButton('Cancel');
 
     expect(api.getRequests('DELETE /me')).toEqual([]);
+  });
+
+  test('does not take a double tap as the second confirmation', async () => {
+    await renderSettings();
+    await pressButton('Delete account');
+    jest.useFakeTimers();
+
+    await pressButton('Continue');
+
+    expect(screen.getByRole('button', { name: 'Delete forever' })).toBeDisabled();
   });
 
   test('deletes the account and signs out after the second confirmation', async () => {

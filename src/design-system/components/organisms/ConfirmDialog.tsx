@@ -16,6 +16,7 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  isConfirmDisabled?: boolean;
   loading?: boolean;
   /** The dialog stays visible until the caller hides it. */
   onConfirm: () => void;
@@ -33,6 +34,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   destructive = false,
+  isConfirmDisabled,
   loading,
   onConfirm,
   onClose,
@@ -67,6 +69,7 @@ export function ConfirmDialog({
         <Button
           variant={destructive ? 'danger' : 'primary'}
           label={confirmLabel}
+          disabled={isConfirmDisabled}
           loading={loading}
           onPress={confirmAction}
         />

@@ -2,12 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, ListRow } from '@/design-system';
+import { useCountdown } from '@/hooks/useCountdown';
 
 import { useDeleteAccount } from '../hooks/useDeleteAccount';
 
+// Both confirm buttons are in the same position, so a double tap must not press the second.
+const CONFIRM_DELAY_MS = 800;
+
 export function DeleteAccountRow() {
   const { t } = useTranslation();
-  const deletion = useDeleteAccount();
   const [confirmation, setConfirmation] = useState<'first' | 'final'>();
   const closeDialog = () => setConfirmation(undefined);
 
@@ -30,17 +33,29 @@ export function DeleteAccountRow() {
         onConfirm={() => setConfirmation('final')}
         onClose={closeDialog}
       />
-      <ConfirmDialog
-        destructive
-        visible={confirmation === 'final'}
-        icon="alert-triangle"
-        title={t('settings.deletion.finalTitle')}
-        message={t('settings.deletion.finalMessage')}
-        confirmLabel={t('settings.deletion.confirm')}
-        loading={deletion.isPending}
-        onConfirm={() => deletion.mutate(undefined, { onError: closeDialog })}
-        onClose={closeDialog}
-      />
+      {confirmation === 'final' && <FinalDialog onClose={closeDialog} />}
     </>
+  );
+}
+
+function FinalDialog({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const deletion = useDeleteAccount();
+  const [enableTime] = useState(() => Date.now() + CONFIRM_DELAY_MS);
+  const remainingSeconds = useCountdown(enableTime);
+
+  return (
+    <ConfirmDialog
+      destructive
+      visible
+      icon="alert-triangle"
+      title={t('settings.deletion.finalTitle')}
+      message={t('settings.deletion.finalMessage')}
+      confirmLabel={t('settings.deletion.confirm')}
+      isConfirmDisabled={remainingSeconds > 0}
+      loading={deletion.isPending}
+      onConfirm={() => deletion.mutate(undefined, { onError: onClose })}
+      onClose={onClose}
+    />
   );
 }

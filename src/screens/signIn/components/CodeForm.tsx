@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Text, useBackHandler, useToast } from '@/design-system';
+import { useCountdown } from '@/hooks/useCountdown';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { describeError } from '@/i18n/describeError';
 import { isTemporaryError } from '@/services/api/core/apiError';
 import type { CodeRequest } from '@/services/preferences';
 
-import { useCountdown } from '../hooks/useCountdown';
 import type { SignInFlow } from '../hooks/useSignIn';
 import { CODE_LENGTH } from '../signInCode';
 import { CardHeading } from './CardHeading';
