@@ -39,7 +39,7 @@ export function AccountsScreen({ navigation }: RootScreenProps<'Accounts'>) {
         !!mailboxesQuery.data?.length && (
           <Dock>
             <Button
-              label={t('accounts.openInbox')}
+              label={t('inbox.goToInbox')}
               endIcon="arrow-right"
               onPress={() => navigation.popTo('Tabs', { screen: 'Inbox' })}
               style={styles.inboxButton}

@@ -6,6 +6,7 @@ import { QueryBoundary } from '@/components/QueryBoundary';
 import { SnoozeSheet } from '@/components/SnoozeSheet';
 import { SuggestionsSheet } from '@/components/SuggestionsSheet';
 import { EmptyState, ScreenTemplate } from '@/design-system';
+import { useGoToInboxAction } from '@/hooks/useGoToInboxAction';
 
 import type { FollowUpSheet } from './components/FollowUpCard';
 import { FollowUpList } from './components/FollowUpList';
@@ -63,18 +64,14 @@ export function FollowUpsScreen() {
 
 function NoFollowUps() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goToInboxAction = useGoToInboxAction();
 
   return (
     <EmptyState
       icon="check"
       title={t('followUps.emptyTitle')}
       message={t('followUps.emptyMessage')}
-      action={{
-        icon: 'inbox',
-        label: t('inbox.goToInbox'),
-        onPress: () => navigation.navigate('Tabs', { screen: 'Inbox' }),
-      }}
+      action={goToInboxAction}
     />
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { ConfirmDialog, EmptyState, ScrollTemplate, spacing, Text } from '@/design-system';
+import { useGoToInboxAction } from '@/hooks/useGoToInboxAction';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { SortingRule } from '@/services/api/endpoints/api.schemas';
 
@@ -12,6 +13,7 @@ import { useRemoveSortingRule, useSortingRules } from './hooks/useSortingRules';
 
 export function SortingRulesScreen({ navigation }: RootScreenProps<'SortingRules'>) {
   const { t } = useTranslation();
+  const goToInboxAction = useGoToInboxAction();
   const rulesQuery = useSortingRules();
   const removal = useRemoveSortingRule();
   const [selectedRule, setSelectedRule] = useState<SortingRule>();
@@ -26,11 +28,7 @@ export function SortingRulesScreen({ navigation }: RootScreenProps<'SortingRules
               icon="sliders"
               title={t('settings.rules.empty')}
               message={t('settings.rules.intro')}
-              action={{
-                label: t('accounts.openInbox'),
-                icon: 'inbox',
-                onPress: () => navigation.popTo('Tabs', { screen: 'Inbox' }),
-              }}
+              action={goToInboxAction}
             />
           ) : (
             <>
