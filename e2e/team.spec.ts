@@ -155,7 +155,7 @@ test('an invited user joins a new team', async ({ page: adminPage, secondPage: m
 
   await getButton(adminPage, 'Create a team').tap();
   await adminPage.getByRole('textbox', { name: 'Team name' }).fill('Harbor');
-  await getButton(adminPage, 'Save').tap();
+  await getButton(adminPage, 'Create a team').last().tap();
   await adminPage.getByRole('button', { name: 'Team settings' }).tap();
   await getButton(adminPage, 'Invite someone').tap();
   await adminPage.getByRole('textbox', { name: 'Email address' }).fill(invitee.email);

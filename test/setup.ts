@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { VirtualizedList } from 'react-native';
+import { Dimensions, VirtualizedList } from 'react-native';
 import { act, configure } from '@testing-library/react-native';
 
 import { activateLocale } from '@/i18n/i18n';
@@ -32,6 +32,9 @@ console.warn = (...values: unknown[]) => {
   if (!String(values[0]).startsWith('InteractionManager has been deprecated'))
     logWarning(...values);
 };
+
+// The preset's window is 750 pt wide, with text at twice its size.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 configure({ asyncUtilTimeout: 15_000 });
 

@@ -6,7 +6,7 @@ interface Fiber {
 }
 
 const STORAGE_KEY = 'preview.fontScale';
-const UNSCALED_TEXT_SELECTOR = ':is([dir="auto"], input, textarea):not([data-scaled])';
+const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] > span, input, textarea';
 
 export function setFontScale(fontScale: number): void {
   localStorage.setItem(STORAGE_KEY, String(fontScale));
@@ -22,10 +22,11 @@ export function applyFontScale(): void {
   Dimensions.get = (dimension) => ({ ...getDimensions(dimension), fontScale });
 
   new MutationObserver(() => {
-    for (const element of document.querySelectorAll<HTMLElement>(UNSCALED_TEXT_SELECTOR)) {
+    for (const element of document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)) {
+      if (element.dataset.scaledClass === element.className) continue;
       scaleElement(element, Math.min(fontScale, findMaxScale(element) ?? fontScale));
     }
-  }).observe(document.body, { childList: true, subtree: true });
+  }).observe(document.body, { attributeFilter: ['class'], childList: true, subtree: true });
 }
 
 /** react-native-web drops the props that limit the scale, so they are read from the React fiber. */
@@ -40,8 +41,15 @@ function findMaxScale(element: HTMLElement): number | undefined {
 }
 
 function scaleElement(element: HTMLElement, scale: number): void {
+  // Another class is another text style, whose size the previous scaling would hide.
+  if (element.dataset.scaledClass) Object.assign(element.style, { fontSize: '', lineHeight: '' });
   const { fontSize, lineHeight } = getComputedStyle(element);
+  element.dataset.scaledClass = element.className;
+  const parent = element.parentElement;
+  const inheritsSize =
+    parent?.dataset.scaledClass && getComputedStyle(parent).fontSize === fontSize;
+  if (inheritsSize) return;
+
   element.style.fontSize = `calc(${fontSize} * ${scale})`;
   if (lineHeight !== 'normal') element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
-  element.dataset.scaled = '';
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Banner, spacing } from '@/design-system';
 import { useConnectionStatus } from '@/hooks/useConnectionStatus';
@@ -8,10 +8,11 @@ import { useMailRefresh } from '@/hooks/useMailRefresh';
 interface ConnectionBannerProps {
   /** Replaces "Showing saved mail." */
   message?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Shown above cached mail while the device is offline or the server does not answer. */
-export function ConnectionBanner({ message }: ConnectionBannerProps) {
+export function ConnectionBanner({ message, style }: ConnectionBannerProps) {
   const { t } = useTranslation();
   const status = useConnectionStatus();
   const { isRefreshing, refreshMail } = useMailRefresh();
@@ -28,7 +29,7 @@ export function ConnectionBanner({ message }: ConnectionBannerProps) {
           ? undefined
           : { label: t('common.retry'), loading: isRefreshing, onPress: refreshMail }
       }
-      style={styles.banner}
+      style={[styles.banner, style]}
     />
   );
 }

@@ -8,7 +8,6 @@ import {
   ListRow,
   ProgressBar,
   radii,
-  spacing,
   Text,
   useTheme,
   type Tint,
@@ -85,7 +84,7 @@ function useSyncStatus(mailbox: Mailbox): { text: string; tint?: Tint } {
 }
 
 const styles = StyleSheet.create({
-  statusLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  statusLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 6, height: 6, borderRadius: radii.pill },
   statusText: { flexShrink: 1 },
 });

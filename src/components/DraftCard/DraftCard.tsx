@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, PressableScale, pressScales, radii, spacing, Text } from '@/design-system';
+import { Card, LineIcon, PressableScale, pressScales, radii, spacing, Text } from '@/design-system';
 import { useDraftActions } from '@/hooks/useDraftActions';
 import type { Thread } from '@/services/api/endpoints/api.schemas';
 import type { LocalDraft } from '@/services/outbox';
@@ -66,7 +66,12 @@ function DraftNote({ text, isFailure }: { text: string; isFailure: boolean }) {
   const tone = isFailure ? 'danger' : 'secondary';
   return (
     <View style={styles.row}>
-      <Icon name={isFailure ? 'alert-circle' : 'clock'} size={14} tone={tone} />
+      <LineIcon
+        name={isFailure ? 'alert-circle' : 'clock'}
+        size={14}
+        tone={tone}
+        textVariant="tab"
+      />
       <Text variant="tab" tone={tone} style={styles.labels}>
         {text}
       </Text>
@@ -77,6 +82,6 @@ function DraftNote({ text, isFailure }: { text: string; isFailure: boolean }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.row },
   summary: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
   labels: { flex: 1 },
 });

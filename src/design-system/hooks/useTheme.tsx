@@ -1,7 +1,7 @@
 import { createContext, useContext, useMemo, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 
-import { darkColors, lightColors, type Colors } from '../tokens';
+import { darkColors, lightColors, maxFontScales, type Colors } from '../tokens';
 
 export type Appearance = 'system' | 'light' | 'dark';
 
@@ -9,6 +9,8 @@ export interface Theme {
   colors: Colors;
   isDark: boolean;
   isRtl: boolean;
+  /** The system's text scale, as far as content follows it. */
+  fontScale: number;
 }
 
 interface ThemeProviderProps {
@@ -22,9 +24,15 @@ const ThemeContext = createContext<Theme | null>(null);
 export function ThemeProvider({ appearance, direction, children }: ThemeProviderProps) {
   const systemScheme = useColorScheme();
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.content);
   const theme = useMemo(
-    () => ({ colors: isDark ? darkColors : lightColors, isDark, isRtl: direction === 'rtl' }),
-    [isDark, direction],
+    () => ({
+      colors: isDark ? darkColors : lightColors,
+      isDark,
+      isRtl: direction === 'rtl',
+      fontScale,
+    }),
+    [isDark, direction, fontScale],
   );
 
   return <ThemeContext value={theme}>{children}</ThemeContext>;

@@ -264,3 +264,11 @@ describe('Send', () => {
     );
   });
 });
+
+test('a line break pasted into the subject becomes a space', async () => {
+  await renderComposer({ mode: 'new' });
+
+  await fillField('Subject', 'Quote\r\nphase 2');
+
+  expect(screen.getByLabelText('Subject')).toHaveDisplayValue('Quote phase 2');
+});

@@ -43,6 +43,7 @@ export function DraftsScreen({ navigation }: RootScreenProps<'Drafts'>) {
             title={t('drafts.emptyTitle')}
             message={t('drafts.emptyMessage')}
             action={{
+              icon: 'edit-3',
               label: t('composer.title.new'),
               onPress: () => navigation.navigate('Composer', { mode: 'new' }),
             }}

@@ -35,7 +35,7 @@ const MIN_SWIPE_DISTANCE = 24;
 
 export function OnboardingScreen({ onFinish }: { onFinish: () => void }) {
   const { t } = useTranslation();
-  const { isRtl } = useTheme();
+  const { isRtl, fontScale } = useTheme();
   const insets = useSafeAreaInsets();
   const [pageIndex, setPageIndex] = useState(0);
   const { name, Illustration } = PAGES[pageIndex] ?? PAGES[0];
@@ -73,10 +73,13 @@ export function OnboardingScreen({ onFinish }: { onFinish: () => void }) {
         <View collapsable={false} style={styles.pager}>
           <Animated.View key={name} entering={FadeIn.duration(durations.push)}>
             <Card variant="raised" style={styles.card}>
-              <View aria-hidden style={styles.illustration}>
-                <Illustration />
-              </View>
-              <Divider style={styles.divider} />
+              {/* Large text needs the whole card. */}
+              {fontScale <= maxFontScales.header && (
+                <View aria-hidden style={styles.illustration}>
+                  <Illustration />
+                  <Divider style={styles.divider} />
+                </View>
+              )}
               <Text
                 role="heading"
                 variant="display"

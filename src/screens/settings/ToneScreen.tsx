@@ -31,15 +31,18 @@ function ToneForm({ user }: { user: User }) {
   const profileLength = useWatch({ control, name: 'toneProfile' }).length;
   const [isPicking, setIsPicking] = useState(false);
   const sampleCount = samples.fields.length;
-  const submitLabel = sampleCount > 0 ? t('settings.tone.learn') : t('common.save');
+  const submitAction = {
+    label: sampleCount > 0 ? t('settings.tone.learn') : t('common.save'),
+    disabled: sampleCount > 0 && !isConnected,
+    loading: isSubmitting,
+    onPress: submitForm,
+  };
 
   return (
     <FormTemplate
       title={t('settings.tone.title')}
       isDirty={isDirty}
-      submitAction={
-        isDirty ? { label: submitLabel, loading: isSubmitting, onPress: submitForm } : undefined
-      }
+      submitAction={isDirty ? submitAction : undefined}
     >
       {isConnected ? (
         <Banner
@@ -49,7 +52,7 @@ function ToneForm({ user }: { user: User }) {
           message={t('settings.tone.intro')}
         />
       ) : (
-        <Banner icon="zap-off" title={t('errors.aiUnavailable')} />
+        <Banner icon="zap-off" title={t('suggestions.offline')} />
       )}
       {samples.fields.map(({ id }, index) => {
         const name = t('settings.tone.sample', { position: index + 1 });

@@ -8,7 +8,7 @@ import { TeamFormScreen } from './TeamFormScreen';
 
 async function saveName(name: string) {
   await fillField('Team name', name);
-  await pressButton('Save');
+  await pressButton(/^(Create a team|Save)$/);
 }
 
 test('creates a team with the trimmed name and closes', async () => {

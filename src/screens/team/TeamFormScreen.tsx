@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { FormField } from '@/components/FormField';
 import { FormTemplate } from '@/components/FormTemplate';
+import { Banner } from '@/design-system';
 import { useTeam } from '@/hooks/useTeams';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { TeamInput } from '@/services/api/endpoints/api.schemas';
@@ -35,8 +36,15 @@ export function TeamFormScreen({ route }: RootScreenProps<'TeamForm'>) {
       title={teamId ? t('team.name') : t('team.create')}
       isDirty={formState.isDirty}
       isComplete={save.isSuccess}
-      submitAction={{ label: t('common.save'), loading: save.isPending, onPress: submitForm }}
+      submitAction={{
+        label: teamId ? t('common.save') : t('team.create'),
+        loading: save.isPending,
+        onPress: submitForm,
+      }}
     >
+      {!teamId && (
+        <Banner icon="users" title={t('team.empty.title')} message={t('team.empty.message')} />
+      )}
       <FormField
         autoFocus
         control={control}

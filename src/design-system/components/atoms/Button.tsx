@@ -25,6 +25,7 @@ interface ButtonProps extends Omit<PressableScaleProps, 'children'> {
 export interface ButtonAction {
   label: string;
   icon?: IconName;
+  disabled?: boolean;
   loading?: boolean;
   onPress: () => void;
 }
@@ -78,7 +79,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
   },
   compactTarget: { paddingVertical: (sizes.touchTarget - sizes.compactControl) / 2 },
   compactSurface: { paddingHorizontal: spacing.md },

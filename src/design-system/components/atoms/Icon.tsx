@@ -2,11 +2,11 @@ import Feather from '@expo/vector-icons/Feather';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../hooks';
-import { getToneColor, type Tone } from '../../tokens';
+import { getToneColor, maxFontScales, type Tone } from '../../tokens';
 
 export type IconName = keyof typeof Feather.glyphMap;
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   tone?: Tone;
@@ -23,6 +23,8 @@ export function Icon({ name, size = 18, tone = 'default' }: IconProps) {
       aria-hidden
       name={name}
       size={size}
+      allowFontScaling
+      maxFontSizeMultiplier={size < 20 ? maxFontScales.header : maxFontScales.fixedWidth}
       color={getToneColor(colors, tone)}
       style={isRtl && DIRECTIONAL_ICON_NAME.test(name) && styles.mirrored}
     />

@@ -21,22 +21,32 @@ export function Text({
   tone = 'default',
   align = 'start',
   style,
+  children,
   ...textProps
 }: TextProps) {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
+  // Selected text would be copied with the break in it.
+  const wrapsAddresses = fontScale > 1 && !textProps.selectable && typeof children === 'string';
 
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScales.content}
       {...textProps}
       style={[
-        resolveTypography(variant, joinStrings(textProps.children)),
+        resolveTypography(variant, joinStrings(children)),
         styles[align],
         { color: getToneColor(colors, tone) },
         style,
       ]}
-    />
+    >
+      {wrapsAddresses ? addAddressBreaks(children) : children}
+    </NativeText>
   );
+}
+
+/** Lets an email address that is wider than its line wrap before the @, and not inside a word. */
+function addAddressBreaks(text: string): string {
+  return text.replace(/(\S)@/g, '$1\u200B@');
 }
 
 function joinStrings(children: ReactNode): string {

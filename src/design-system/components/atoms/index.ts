@@ -6,6 +6,7 @@ export * from './Divider';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
+export * from './LineIcon';
 export * from './PressableScale';
 export * from './PriorityDot';
 export * from './ProgressBar';

@@ -46,7 +46,6 @@ export function AttachmentTile({
     <ListRow
       title={name}
       subtitle={detail}
-      numberOfLines={1}
       onPress={onPress}
       leading={
         thumbnailUri ? (

@@ -2,8 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useTheme } from '../../hooks';
 import { radii, spacing, type Tone } from '../../tokens';
-import { Button, Card, Icon, IconButton, Text, type ButtonAction, type IconName } from '../atoms';
+import {
+  Button,
+  Card,
+  IconButton,
+  LineIcon,
+  Text,
+  type ButtonAction,
+  type IconName,
+} from '../atoms';
 
 type BannerVariant = 'default' | 'ai' | 'note' | 'danger';
 
@@ -37,6 +46,7 @@ export function Banner({
   children,
 }: BannerProps) {
   const { t } = useTranslation();
+  const { fontScale } = useTheme();
   const isDanger = variant === 'danger';
 
   return (
@@ -46,8 +56,9 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, style]}
     >
-      <View style={styles.summary}>
-        <Icon name={icon} size={16} tone={ICON_TONES[variant]} />
+      {/* The text wraps beside the action, which gets its own line when it leaves less than this. */}
+      <View style={[styles.summary, { flexBasis: `${Math.min(55 * fontScale, 100)}%` }]}>
+        <LineIcon name={icon} size={16} tone={ICON_TONES[variant]} textVariant="labelStrong" />
         <View style={styles.labels}>
           <Text variant="labelStrong" tone={isDanger ? 'danger' : 'default'}>
             {title}
@@ -86,8 +97,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.row,
   },
-  // The text wraps beside the action, which gets its own line only when it leaves less than this.
-  summary: { flexBasis: '55%', flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  labels: { flex: 1, paddingVertical: 6 },
-  dismiss: { alignSelf: 'flex-start', marginEnd: -spacing.md },
+  summary: { flexGrow: 1, flexDirection: 'row', gap: 10, paddingVertical: 6 },
+  labels: { flex: 1 },
+  dismiss: { alignSelf: 'flex-start', marginVertical: -6, marginEnd: -spacing.md },
 });

@@ -36,7 +36,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.xxxl,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xxxl,
   },
   tile: {
     width: 72,

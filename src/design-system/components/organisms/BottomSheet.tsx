@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayoutHeight, useThemedStyles, type Theme } from '../../hooks';
 import { maxFontScales, spacing } from '../../tokens';
-import { Icon, Text, type IconName } from '../atoms';
+import { LineIcon, Text, type IconName } from '../atoms';
 import { SheetModal } from './SheetModal';
 
 export type SheetScrollHandle = BottomSheetScrollViewMethods;
@@ -70,7 +70,15 @@ function SheetContent({
               </Text>
               {!!subtitle && (
                 <View style={styles.subtitle}>
-                  {subtitleIcon && <Icon name={subtitleIcon} size={13} tone="secondary" />}
+                  {subtitleIcon && (
+                    <LineIcon
+                      name={subtitleIcon}
+                      size={13}
+                      tone="secondary"
+                      textVariant="smallBody"
+                      maxFontSizeMultiplier={maxFontScales.header}
+                    />
+                  )}
                   <Text
                     variant="smallBody"
                     tone="secondary"
@@ -110,7 +118,7 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.raised,
     },
     titles: { flex: 1 },
-    subtitle: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    subtitle: { flexDirection: 'row', gap: 6 },
     headerAction: { marginEnd: -spacing.md },
     body: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
     footer: {

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { SnoozeSheet } from '@/components/SnoozeSheet';
 import { SuggestionsSheet } from '@/components/SuggestionsSheet';
-import { Button, ScrollTemplate, type TextInputHandle } from '@/design-system';
+import { Button, maxFontScales, ScrollTemplate, type TextInputHandle } from '@/design-system';
 import { useMailbox } from '@/hooks/useMailboxes';
 import { useThread } from '@/hooks/useThread';
 import type { DraftContent } from '@/services/outbox';
@@ -65,6 +65,7 @@ export function Composer({ draftId, initialContent, onClose }: ComposerProps) {
           compact
           icon="send"
           label={t('composer.send')}
+          maxFontSizeMultiplier={maxFontScales.header}
           disabled={attachments.isAttaching}
           onPress={() => sendFlow.requestSend()}
         />

@@ -2,7 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, TextInput, type TextInputHandle } from '@/design-system';
+import { sizes, spacing, TextInput, type TextInputHandle } from '@/design-system';
 import type { Message } from '@/services/api/endpoints/api.schemas';
 import { MAX_SUBJECT_LENGTH } from '@/services/composition/responseContent';
 
@@ -66,11 +66,14 @@ export function HeaderFields({ form, repliedMessage, autoFocus, onNext }: Header
           ref={subjectRef}
           aria-label={t('composer.subject')}
           variant="name"
+          multiline
+          scrollEnabled={false}
           value={fields.subject}
           maxLength={MAX_SUBJECT_LENGTH}
           returnKeyType="next"
           submitBehavior="submit"
-          onChangeText={(subject) => updateFields({ subject })}
+          // The field wraps, but a subject has no line breaks.
+          onChangeText={(text) => updateFields({ subject: text.replace(/[\r\n]+/g, ' ') })}
           onFocus={() => commitRecipientTexts()}
           onSubmitEditing={onNext}
           style={styles.subject}
@@ -81,5 +84,5 @@ export function HeaderFields({ form, repliedMessage, autoFocus, onNext }: Header
 }
 
 const styles = StyleSheet.create({
-  subject: { minHeight: sizes.touchTarget },
+  subject: { minHeight: sizes.touchTarget, paddingVertical: spacing.md },
 });

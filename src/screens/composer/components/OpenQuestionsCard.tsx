@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ContentText } from '@/components/ContentText';
-import { Card, Icon, IconButton, radii, spacing, Text } from '@/design-system';
+import { Card, IconButton, LineIcon, radii, spacing, Text } from '@/design-system';
 import type { Address } from '@/services/api/endpoints/api.schemas';
 import { getFirstName } from '@/utils/memberNames';
 
@@ -25,7 +25,7 @@ export function OpenQuestionsCard({ asker, questions, isRemainder }: OpenQuestio
   return (
     <Card variant="note" style={styles.card}>
       <View style={styles.icon}>
-        <Icon name="help-circle" size={16} tone="note" />
+        <LineIcon name="help-circle" size={16} tone="note" textVariant="labelStrong" />
       </View>
       <View style={styles.labels}>
         <Text variant="labelStrong" numberOfLines={1}>
@@ -54,10 +54,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     marginHorizontal: spacing.gutter,
+    marginTop: spacing.sm,
     marginBottom: spacing.md,
     padding: 0,
     borderRadius: radii.row,
   },
-  icon: { paddingTop: 14, paddingStart: spacing.md, paddingEnd: 10 },
+  icon: { paddingTop: spacing.md, paddingStart: spacing.md, paddingEnd: 10 },
   labels: { flex: 1, paddingVertical: spacing.md },
 });

@@ -19,6 +19,7 @@ export function SortingRuleRow({ rule, onRemove }: SortingRuleRowProps) {
   return (
     <ListRow
       title={senderAddress}
+      numberOfLines={3}
       subtitle={
         <View style={styles.chips}>
           {category && <CategoryChip category={category} />}
@@ -42,6 +43,7 @@ export function SortingRuleRow({ rule, onRemove }: SortingRuleRowProps) {
           tone="secondary"
           label={t('common.removeItem', { name: senderAddress })}
           onPress={onRemove}
+          style={styles.remove}
         />
       }
     />
@@ -49,6 +51,7 @@ export function SortingRuleRow({ rule, onRemove }: SortingRuleRowProps) {
 }
 
 const styles = StyleSheet.create({
+  remove: { marginStart: -spacing.sm, marginEnd: -spacing.md },
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   offer: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginVertical: spacing.xs,
+    marginVertical: spacing.sm,
     marginEnd: -spacing.md,
   },
   row: { flex: 1 },

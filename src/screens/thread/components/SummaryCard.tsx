@@ -4,7 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { ContentText } from '@/components/ContentText';
 import { useIsOnline } from '@/contexts/QueryProvider';
-import { Card, Icon, PressableScale, Pulse, spacing, Text, useTheme } from '@/design-system';
+import {
+  Card,
+  Icon,
+  LineIcon,
+  PressableScale,
+  Pulse,
+  spacing,
+  Text,
+  useTheme,
+} from '@/design-system';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { Thread, TriageState } from '@/services/api/endpoints/api.schemas';
 import { getTextDirection } from '@/utils/textDirection';
@@ -98,9 +107,7 @@ function QuestionList({ questions }: { questions: string[] }) {
     <View role="list" aria-label={t('thread.summary.openQuestions')} style={styles.questions}>
       {questions.map((question, index) => (
         <View key={index} role="listitem" style={[styles.question, isReversed && styles.reversed]}>
-          <View style={styles.questionIcon}>
-            <Icon name="help-circle" size={14} tone="accent" />
-          </View>
+          <LineIcon name="help-circle" size={14} tone="accent" textVariant="smallBody" />
           <ContentText variant="smallBody" text={question} style={styles.flexible} />
         </View>
       ))}
@@ -117,5 +124,4 @@ const styles = StyleSheet.create({
   questions: { gap: 2, paddingTop: spacing.xs },
   question: { flexDirection: 'row', gap: spacing.sm },
   reversed: { flexDirection: 'row-reverse' },
-  questionIcon: { paddingTop: 3 },
 });

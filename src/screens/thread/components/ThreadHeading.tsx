@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ContentText } from '@/components/ContentText';
-import { Chip, getAddressTint, Text } from '@/design-system';
+import { Chip, getAddressTint, spacing, Text } from '@/design-system';
 import { useUpdateThread } from '@/hooks/useUpdateThread';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { Mailbox, Membership, Thread } from '@/services/api/endpoints/api.schemas';
@@ -56,7 +56,7 @@ export function ThreadHeading({ thread, mailbox, assignee }: ThreadHeadingProps)
         {status !== 'open' && (
           <Chip tint="gray" label={t(`inbox.moved.${status}`, { time: snoozeTime })} />
         )}
-        <Text variant="caption" tone="secondary">
+        <Text variant="caption" tone="secondary" style={styles.mailboxLabel}>
           {mailbox?.label}
         </Text>
       </View>
@@ -73,4 +73,6 @@ export function ThreadHeading({ thread, mailbox, assignee }: ThreadHeadingProps)
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  // On a line of its own, the label has no chip's target around it.
+  mailboxLabel: { paddingVertical: spacing.xs },
 });

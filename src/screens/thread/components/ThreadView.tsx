@@ -65,7 +65,7 @@ export function ThreadView({
     <ScreenTemplate
       onBack={navigation.goBack}
       actions={actions}
-      subheader={detail && <ConnectionBanner />}
+      subheader={detail && <ConnectionBanner style={styles.banner} />}
     >
       <MessageList
         threadId={thread.id}
@@ -86,6 +86,7 @@ export function ThreadView({
 }
 
 const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.sm },
   header: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   typingNotice: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 });

@@ -1,8 +1,17 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ContentText } from '@/components/ContentText';
-import { Avatar, Icon, PressableScale, pressScales, spacing, Text } from '@/design-system';
+import {
+  Avatar,
+  Icon,
+  maxFontScales,
+  PressableScale,
+  pressScales,
+  spacing,
+  Text,
+  useTheme,
+} from '@/design-system';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { Message } from '@/services/api/endpoints/api.schemas';
 
@@ -18,6 +27,10 @@ export const CollapsedMessage = memo(function CollapsedMessage({
   onExpand,
 }: CollapsedMessageProps) {
   const { formatListTime } = useFormatters();
+  const isStacked = useTheme().fontScale > maxFontScales.fixedWidth;
+  const snippet = (
+    <ContentText variant="smallBody" tone="secondary" numberOfLines={1} text={message.snippet} />
+  );
 
   return (
     <PressableScale
@@ -27,26 +40,30 @@ export const CollapsedMessage = memo(function CollapsedMessage({
       style={styles.row}
     >
       <Avatar {...message.from} size={32} />
-      <Text variant="label" numberOfLines={1} style={styles.sender}>
-        {senderName}
-      </Text>
-      <ContentText
-        variant="smallBody"
-        tone="secondary"
-        numberOfLines={1}
-        text={message.snippet}
-        style={styles.snippet}
-      />
-      {message.attachments.length > 0 && <Icon name="paperclip" size={12} tone="secondary" />}
-      <Text variant="caption" tone="secondary">
-        {formatListTime(message.sentAt)}
-      </Text>
+      <View style={styles.flexible}>
+        <View style={styles.line}>
+          <Text
+            variant="label"
+            numberOfLines={1}
+            style={isStacked ? styles.flexible : styles.sender}
+          >
+            {senderName}
+          </Text>
+          {!isStacked && <View style={styles.flexible}>{snippet}</View>}
+          {message.attachments.length > 0 && <Icon name="paperclip" size={12} tone="secondary" />}
+          <Text variant="caption" tone="secondary" maxFontSizeMultiplier={maxFontScales.header}>
+            {formatListTime(message.sentAt)}
+          </Text>
+        </View>
+        {isStacked && snippet}
+      </View>
     </PressableScale>
   );
 });
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  sender: { maxWidth: '35%' },
-  snippet: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  sender: { maxWidth: '40%' },
+  flexible: { flex: 1 },
 });

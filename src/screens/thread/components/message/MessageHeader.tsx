@@ -3,7 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Icon, PressableScale, pressScales, spacing, Text } from '@/design-system';
+import {
+  Avatar,
+  Icon,
+  maxFontScales,
+  PressableScale,
+  pressScales,
+  spacing,
+  Text,
+} from '@/design-system';
 import { useMailbox } from '@/hooks/useMailboxes';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { Address, Message } from '@/services/api/endpoints/api.schemas';
@@ -64,7 +72,12 @@ export function MessageHeader({ message, mailboxId, onCollapse }: MessageHeaderP
           onPress={onCollapse}
           style={styles.target}
         >
-          <Text variant="caption" tone="secondary" align="end">
+          <Text
+            variant="caption"
+            tone="secondary"
+            align="end"
+            maxFontSizeMultiplier={maxFontScales.header}
+          >
             {time}
           </Text>
         </PressableScale>
