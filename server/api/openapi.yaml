@@ -300,6 +300,7 @@ paths:
       operationId: listThreads
       tags: [threads]
       summary: Lists threads, newest first. An absent filter matches everything.
+      description: A thread with returnedAt is sorted by it, and any other by lastMessageAt.
       parameters:
         - { name: tab, in: query, schema: { $ref: '#/components/schemas/ThreadTab' } }
         - { name: status, in: query, schema: { $ref: '#/components/schemas/ThreadStatus' } }
@@ -307,11 +308,15 @@ paths:
         - { name: category, in: query, schema: { $ref: '#/components/schemas/Category' } }
         - name: followUpState
           in: query
-          description: The awaiting states exclude trashed and spam threads, and snoozed follow-ups.
+          description: The awaiting states exclude snoozed, trashed and spam threads, and snoozed follow-ups.
           schema: { $ref: '#/components/schemas/FollowUpState' }
         - { name: hasOutgoing, in: query, description: True selects the Sent view., schema: { type: boolean } }
         - { name: teamId, in: query, schema: { type: string, format: uuid } }
         - { name: assigneeUserId, in: query, schema: { type: string, format: uuid } }
+        - name: excludeTeammates
+          in: query
+          description: True leaves out the threads that are assigned to somebody else.
+          schema: { type: boolean }
         - name: query
           in: query
           allowEmptyValue: true
@@ -1069,6 +1074,7 @@ components:
         id: { type: string, format: uuid }
         ownerUserId: { type: string, format: uuid }
         teamId: { type: string, format: uuid }
+        connectedByUserId: { type: string, format: uuid, description: A shared mailbox stops syncing when this user leaves its team. }
         provider: { $ref: '#/components/schemas/MailboxProvider' }
         address: { type: string }
         label: { type: string }
@@ -1201,6 +1207,7 @@ components:
         snippet: { type: string, description: The start of the newest message's own text. }
         lastMessageId: { type: string, format: uuid }
         lastMessageAt: { type: string, format: date-time }
+        isLastMessageOutgoing: { type: boolean }
         messageCount: { type: integer }
         hasAttachments: { type: boolean }
         hasOutgoing: { type: boolean }
@@ -1220,6 +1227,7 @@ components:
         triageState: { $ref: '#/components/schemas/TriageState' }
         status: { $ref: '#/components/schemas/ThreadStatus' }
         snoozeUntil: { type: string, format: date-time }
+        returnedAt: { type: string, format: date-time, description: When a snooze ended. Absent once newer mail has arrived. }
         assigneeUserId: { type: string, format: uuid }
         followUpState: { $ref: '#/components/schemas/FollowUpState' }
         followUpSince: { type: string, format: date-time }
@@ -1606,7 +1614,7 @@ components:
 
     NotificationKind:
       type: string
-      enum: [assigned, mentioned, assignedThreadMessage, priorityMail, sendFailed, reconnectRequired]
+      enum: [assigned, mentioned, assignedThreadMessage, priorityMail, snoozeEnded, sendFailed, reconnectRequired]
     UserNotification:
       type: object
       required: [id, kind, title, body, createdAt]

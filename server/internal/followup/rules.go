@@ -5,6 +5,7 @@ import (
 	"slices"
 	"time"
 
+	"dunlin/server/internal/mail/quote"
 	"dunlin/server/internal/model"
 )
 
@@ -30,6 +31,22 @@ func FindLastHumanMessage(messages []model.Message) (message model.Message, isFo
 		}
 	}
 	return model.Message{}, false
+}
+
+// IsOwnForward reports whether the user passed an email on with message, which does not answer it.
+func IsOwnForward(message model.Message) bool {
+	return message.Direction == model.DirectionOut && quote.IsForwardSubject(message.Subject)
+}
+
+// TrimForwards returns messages, which are oldest first, up to the last one that a person wrote other
+// than the user's forwards.
+func TrimForwards(messages []model.Message) []model.Message {
+	for index, message := range slices.Backward(messages) {
+		if !message.IsAutomatic && !IsOwnForward(message) {
+			return messages[:index+1]
+		}
+	}
+	return nil
 }
 
 // EvaluateMessage returns the follow-up of a thread whose last human message asks questions.

@@ -1,6 +1,8 @@
 package httpapi
 
 import (
+	"time"
+
 	"dunlin/server/api"
 	"dunlin/server/internal/model"
 	"dunlin/server/internal/platform/sliceutil"
@@ -9,35 +11,44 @@ import (
 
 func convertThread(source model.Thread) api.Thread {
 	return api.Thread{
-		ID:                  source.ID,
-		MailboxID:           source.MailboxID,
-		Subject:             source.Subject,
-		Correspondent:       convertAddress(source.Correspondent),
-		Participants:        sliceutil.Map(source.Participants, convertAddress),
-		Snippet:             source.Snippet,
-		LastMessageID:       source.LastMessageID,
-		LastMessageAt:       source.LastMessageAt,
-		MessageCount:        source.MessageCount,
-		HasAttachments:      source.HasAttachments,
-		HasOutgoing:         source.HasOutgoing,
-		IsRead:              source.IsRead,
-		Status:              api.ThreadStatus(source.Status),
-		SnoozeUntil:         source.SnoozeUntil,
-		AssigneeUserID:      source.AssigneeUserID,
-		Category:            api.Category(source.Category),
-		Priority:            api.Priority(source.Priority),
-		IsCategoryManual:    source.IsCategoryManual,
-		IsPriorityManual:    source.IsPriorityManual,
-		IsPriorityFromRule:  omitZero(source.IsPriorityFromRule),
-		PriorityReason:      omitZero(source.PriorityReason),
-		Summary:             omitZero(source.Summary),
-		SummaryLang:         omitZero(source.SummaryLang),
-		OpenQuestions:       append([]string{}, source.OpenQuestions...),
-		TriageState:         api.TriageState(source.TriageState),
-		FollowUpState:       api.FollowUpState(source.FollowUpState),
-		FollowUpSince:       source.FollowUpSince,
-		FollowUpSnoozeUntil: source.FollowUpSnoozeUntil,
+		ID:                    source.ID,
+		MailboxID:             source.MailboxID,
+		Subject:               source.Subject,
+		Correspondent:         convertAddress(source.Correspondent),
+		Participants:          sliceutil.Map(source.Participants, convertAddress),
+		Snippet:               source.Snippet,
+		LastMessageID:         source.LastMessageID,
+		LastMessageAt:         source.LastMessageAt,
+		IsLastMessageOutgoing: omitZero(source.IsLastMessageOutgoing),
+		MessageCount:          source.MessageCount,
+		HasAttachments:        source.HasAttachments,
+		HasOutgoing:           source.HasOutgoing,
+		IsRead:                source.IsRead,
+		Status:                api.ThreadStatus(source.Status),
+		SnoozeUntil:           source.SnoozeUntil,
+		ReturnedAt:            getReturnTime(source),
+		AssigneeUserID:        source.AssigneeUserID,
+		Category:              api.Category(source.Category),
+		Priority:              api.Priority(source.Priority),
+		IsCategoryManual:      source.IsCategoryManual,
+		IsPriorityManual:      source.IsPriorityManual,
+		IsPriorityFromRule:    omitZero(source.IsPriorityFromRule),
+		PriorityReason:        omitZero(source.PriorityReason),
+		Summary:               omitZero(source.Summary),
+		SummaryLang:           omitZero(source.SummaryLang),
+		OpenQuestions:         append([]string{}, source.OpenQuestions...),
+		TriageState:           api.TriageState(source.TriageState),
+		FollowUpState:         api.FollowUpState(source.FollowUpState),
+		FollowUpSince:         source.FollowUpSince,
+		FollowUpSnoozeUntil:   source.FollowUpSnoozeUntil,
 	}
+}
+
+func getReturnTime(source model.Thread) *time.Time {
+	if source.ListedAt.After(source.LastMessageAt) {
+		return source.ReturnedAt
+	}
+	return nil
 }
 
 // convertThreadDetail copies each field, because the generator flattens allOf into a new struct.
@@ -47,34 +58,36 @@ func convertThreadDetail(source thread.Detail) api.ThreadDetail {
 		Messages:       sliceutil.Map(source.Messages, convertMessage),
 		CanUnsubscribe: source.CanUnsubscribe,
 
-		ID:                  base.ID,
-		MailboxID:           base.MailboxID,
-		Subject:             base.Subject,
-		Correspondent:       base.Correspondent,
-		Participants:        base.Participants,
-		Snippet:             base.Snippet,
-		LastMessageID:       base.LastMessageID,
-		LastMessageAt:       base.LastMessageAt,
-		MessageCount:        base.MessageCount,
-		HasAttachments:      base.HasAttachments,
-		HasOutgoing:         base.HasOutgoing,
-		IsRead:              base.IsRead,
-		Status:              base.Status,
-		SnoozeUntil:         base.SnoozeUntil,
-		AssigneeUserID:      base.AssigneeUserID,
-		Category:            base.Category,
-		Priority:            base.Priority,
-		IsCategoryManual:    base.IsCategoryManual,
-		IsPriorityManual:    base.IsPriorityManual,
-		IsPriorityFromRule:  base.IsPriorityFromRule,
-		PriorityReason:      base.PriorityReason,
-		Summary:             base.Summary,
-		SummaryLang:         base.SummaryLang,
-		OpenQuestions:       base.OpenQuestions,
-		TriageState:         base.TriageState,
-		FollowUpState:       base.FollowUpState,
-		FollowUpSince:       base.FollowUpSince,
-		FollowUpSnoozeUntil: base.FollowUpSnoozeUntil,
+		ID:                    base.ID,
+		MailboxID:             base.MailboxID,
+		Subject:               base.Subject,
+		Correspondent:         base.Correspondent,
+		Participants:          base.Participants,
+		Snippet:               base.Snippet,
+		LastMessageID:         base.LastMessageID,
+		LastMessageAt:         base.LastMessageAt,
+		IsLastMessageOutgoing: base.IsLastMessageOutgoing,
+		MessageCount:          base.MessageCount,
+		HasAttachments:        base.HasAttachments,
+		HasOutgoing:           base.HasOutgoing,
+		IsRead:                base.IsRead,
+		Status:                base.Status,
+		SnoozeUntil:           base.SnoozeUntil,
+		ReturnedAt:            base.ReturnedAt,
+		AssigneeUserID:        base.AssigneeUserID,
+		Category:              base.Category,
+		Priority:              base.Priority,
+		IsCategoryManual:      base.IsCategoryManual,
+		IsPriorityManual:      base.IsPriorityManual,
+		IsPriorityFromRule:    base.IsPriorityFromRule,
+		PriorityReason:        base.PriorityReason,
+		Summary:               base.Summary,
+		SummaryLang:           base.SummaryLang,
+		OpenQuestions:         base.OpenQuestions,
+		TriageState:           base.TriageState,
+		FollowUpState:         base.FollowUpState,
+		FollowUpSince:         base.FollowUpSince,
+		FollowUpSnoozeUntil:   base.FollowUpSnoozeUntil,
 	}
 }
 

@@ -31,6 +31,7 @@ func deriveThreadFields(thread *model.Thread, messages []messageSummary) {
 	}
 	newest := messages[len(messages)-1]
 	thread.LastMessageID, thread.LastMessageAt, thread.Snippet = newest.ID, newest.SentAt, newest.Snippet
+	thread.IsLastMessageOutgoing = !newest.isIncoming()
 	thread.Correspondent = findCorrespondent(messages)
 	thread.Participants = listParticipants(messages)
 

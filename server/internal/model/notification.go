@@ -18,6 +18,7 @@ const (
 	NotificationKindMentioned             NotificationKind = "mentioned"
 	NotificationKindAssignedThreadMessage NotificationKind = "assignedThreadMessage"
 	NotificationKindPriorityMail          NotificationKind = "priorityMail"
+	NotificationKindSnoozeEnded           NotificationKind = "snoozeEnded"
 	NotificationKindSendFailed            NotificationKind = "sendFailed"
 	NotificationKindReconnectRequired     NotificationKind = "reconnectRequired"
 )
@@ -51,4 +52,17 @@ func CreateNotifications(tx *gorm.DB, template Notification, userIDs ...uuid.UUI
 		}
 	}
 	return nil
+}
+
+// CreateThreadNotifications alerts the thread's assignee alone, or everybody when it has none.
+func CreateThreadNotifications(tx *gorm.DB, thread Thread, kind NotificationKind, causeID uuid.UUID) error {
+	template := Notification{Kind: kind, CauseID: causeID, MailboxID: thread.MailboxID, ThreadID: &thread.ID}
+	if thread.AssigneeUserID != nil {
+		return CreateNotifications(tx, template, *thread.AssigneeUserID)
+	}
+	userIDs, err := ListMailboxUserIDs(tx, thread.MailboxID)
+	if err != nil {
+		return err
+	}
+	return CreateNotifications(tx, template, userIDs...)
 }

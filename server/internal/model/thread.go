@@ -74,18 +74,24 @@ type Thread struct {
 	// Package ingest derives these fields from the thread's messages.
 	Subject string
 	// Correspondent is the newest incoming message's sender, or else the first recipient.
-	Correspondent  Address
-	Participants   List[Address]
-	Snippet        string
-	LastMessageID  uuid.UUID
-	LastMessageAt  time.Time
-	MessageCount   int
-	HasAttachments bool
-	HasOutgoing    bool
-	IsRead         bool
-	Status         ThreadStatus
+	Correspondent         Address
+	Participants          List[Address]
+	Snippet               string
+	LastMessageID         uuid.UUID
+	LastMessageAt         time.Time
+	IsLastMessageOutgoing bool
+	MessageCount          int
+	HasAttachments        bool
+	HasOutgoing           bool
+	IsRead                bool
+	Status                ThreadStatus
 
-	SnoozeUntil    *time.Time
+	SnoozeUntil *time.Time
+	// ReturnedAt is when the thread's last snooze ended.
+	ReturnedAt *time.Time
+	// ListedAt is the later of LastMessageAt and ReturnedAt. PostgreSQL generates it.
+	ListedAt time.Time `gorm:"->"`
+
 	AssigneeUserID *uuid.UUID
 
 	Category           Category

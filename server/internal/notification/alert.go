@@ -46,7 +46,7 @@ func renderBody(translator i18n.Translator, row alertRow) string {
 	switch row.Kind {
 	case model.NotificationKindAssigned, model.NotificationKindMentioned:
 		return cmp.Or(row.ActorName, translator.Translate("notification.formerMember", nil)) + " · " + subject
-	case model.NotificationKindAssignedThreadMessage, model.NotificationKindPriorityMail:
+	case model.NotificationKindAssignedThreadMessage, model.NotificationKindPriorityMail, model.NotificationKindSnoozeEnded:
 		return row.SenderName + " · " + subject
 	case model.NotificationKindReconnectRequired:
 		return row.MailboxAddress

@@ -29,7 +29,7 @@ func (service *Service) ListToneSamples(ctx context.Context, userID uuid.UUID) (
 	mailboxIDs := model.QueryAccessibleMailboxes(db, userID).Where("team_id IS NULL AND ai_enabled").Select("id")
 	// Starting from the newest threads uses their index; messages have none by mailbox and time.
 	threadIDs := db.Model(&model.Thread{}).Where("mailbox_id IN (?) AND has_outgoing", mailboxIDs).
-		Order("last_message_at DESC").Limit(maxToneSampleCount).Select("id")
+		Order("listed_at DESC").Limit(maxToneSampleCount).Select("id")
 	var messages []model.Message
 	err := db.Where("thread_id IN (?) AND direction = ? AND NOT is_automatic", threadIDs, model.DirectionOut).
 		Order("sent_at DESC").Limit(maxToneSampleCount).Find(&messages).Error

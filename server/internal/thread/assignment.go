@@ -38,6 +38,14 @@ func lockAssignee(tx *gorm.DB, userID, threadID uuid.UUID, update api.ThreadUpda
 	return err
 }
 
+// isHandover reports whether update assigns thread to a teammate. The team shares the read state, so
+// the thread would otherwise reach them as read.
+func isHandover(thread model.Thread, update api.ThreadUpdate, actorUserID uuid.UUID) bool {
+	assigneeUserID := getPointer(update.AssigneeUserID)
+	return assigneeUserID != nil && *assigneeUserID != actorUserID &&
+		(thread.AssigneeUserID == nil || *thread.AssigneeUserID != *assigneeUserID)
+}
+
 func (change threadChange) hasNewAssignee() bool {
 	before, after := change.before.AssigneeUserID, change.after.AssigneeUserID
 	if before == nil || after == nil {

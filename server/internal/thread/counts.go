@@ -21,7 +21,7 @@ const countsQuery = `
 	SELECT priority, personal + shared - priority AS other, assigned, shared - with_assignee AS unassigned, follow_ups
 	FROM counts`
 
-// CountThreads returns the number of unread threads in each tab, and of open follow-ups.
+// CountThreads returns the number of unread threads in each tab, and of the user's open follow-ups.
 func (service *Service) CountThreads(ctx context.Context, userID uuid.UUID, params api.GetThreadCountsParams) (api.ThreadCounts, error) {
 	selection, err := service.selectThreads(ctx, userID, api.ListThreadsParams{MailboxID: params.MailboxID, Category: params.Category})
 	if err != nil {
@@ -46,7 +46,7 @@ func (service *Service) CountThreads(ctx context.Context, userID uuid.UUID, para
 		queryUnreadCount(teamMailboxIDs).Where("assignee_user_id IS NOT NULL"),
 		whereInTab(queryUnreadCount(selection.mailboxIDs), api.ThreadTabPriority, userID),
 		whereInTab(queryUnreadCount(teamMailboxIDs), api.ThreadTabAssigned, userID),
-		model.WithOpenFollowUp(service.Clock.Now())(queryCount(selection.mailboxIDs)),
+		model.WithOpenFollowUp(service.Clock.Now())(whereNotAssignedToTeammate(queryCount(selection.mailboxIDs), userID)),
 	).Scan(&counts).Error
 	if err != nil {
 		return api.ThreadCounts{}, fmt.Errorf("count threads of user %s: %w", userID, err)

@@ -41,6 +41,9 @@ func queryFilteredThreads(db *gorm.DB, userID uuid.UUID, filter api.ListThreadsP
 	if filter.FollowUpState != nil && isAwaiting(*filter.FollowUpState) {
 		query = model.WithOpenFollowUp(now)(query)
 	}
+	if filter.ExcludeTeammates != nil && *filter.ExcludeTeammates {
+		query = whereNotAssignedToTeammate(query, userID)
+	}
 	if filter.HasOutgoing != nil && *filter.HasOutgoing && filter.Status == nil {
 		query = model.NotDiscarded(query)
 	}
@@ -67,6 +70,10 @@ func whereInTab(query *gorm.DB, tab api.ThreadTab, userID uuid.UUID) *gorm.DB {
 	default:
 		return query.Where("priority <> ?", model.PriorityHigh)
 	}
+}
+
+func whereNotAssignedToTeammate(query *gorm.DB, userID uuid.UUID) *gorm.DB {
+	return query.Where("assignee_user_id IS NULL OR assignee_user_id = ?", userID)
 }
 
 func isAwaiting(state api.FollowUpState) bool {

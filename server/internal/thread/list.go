@@ -17,7 +17,7 @@ import (
 
 const (
 	defaultPageSize = 50
-	newestFirst     = "last_message_at DESC, id DESC"
+	newestFirst     = "listed_at DESC, id DESC"
 )
 
 // Page is one page of a list. NextCursor is empty on the last one.
@@ -65,11 +65,11 @@ func (service *Service) selectThreads(ctx context.Context, userID uuid.UUID, par
 	db := service.DB.WithContext(ctx)
 	filtered := queryFilteredThreads(db, userID, params, service.Clock.Now())
 	if params.Cursor != nil {
-		lastMessageAt, threadID, err := decodeCursor(*params.Cursor)
+		listedAt, threadID, err := decodeCursor(*params.Cursor)
 		if err != nil {
 			return selection{}, err
 		}
-		filtered = filtered.Where("(last_message_at, id) < (?, ?)", lastMessageAt, threadID).Session(&gorm.Session{})
+		filtered = filtered.Where("(listed_at, id) < (?, ?)", listedAt, threadID).Session(&gorm.Session{})
 	}
 	mailboxIDs, err := listMailboxIDs(db, userID, params)
 	return selection{db: db, mailboxIDs: mailboxIDs, filtered: filtered}, err

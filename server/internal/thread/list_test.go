@@ -52,6 +52,7 @@ func TestListThreadsAppliesFilter(t *testing.T) {
 		"tab and mailbox":    {params{Tab: new(api.ThreadTabOther), MailboxID: &fixture.personalID}, []string{"invoice", "read"}},
 		"team":               {params{TeamID: &fixture.teamID}, []string{"assigned", "unassigned"}},
 		"assignee":           {params{AssigneeUserID: &fixture.userID}, []string{"assigned"}},
+		"own and unassigned": {params{Tab: new(api.ThreadTabPriority), ExcludeTeammates: new(true)}, []string{"urgent"}},
 		"sent":               {params{HasOutgoing: new(true)}, []string{"sent"}},
 		"follow-ups":         {params{FollowUpState: new(api.FollowUpStateAwaitingMe)}, []string{"urgent", "follow-up due"}},
 		"query and status":   {params{Query: new("s"), Status: new(api.ThreadStatusArchived)}, []string{"sent"}},

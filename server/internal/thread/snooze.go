@@ -1,7 +1,9 @@
 package thread
 
 import (
+	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -10,9 +12,11 @@ import (
 	"gorm.io/gorm/clause"
 
 	"dunlin/server/api"
+	"dunlin/server/internal/ingest"
 	"dunlin/server/internal/model"
 	"dunlin/server/internal/platform/apperror"
 	"dunlin/server/internal/platform/database"
+	"dunlin/server/internal/platform/queue"
 )
 
 const (
@@ -42,24 +46,40 @@ func validateSnoozeTime(field string, value *time.Time, now time.Time) error {
 	return nil
 }
 
-func (service *Service) queryEndedSnoozes(ctx context.Context) *gorm.DB {
-	return service.DB.WithContext(ctx).Where("status = ? AND snooze_until <= ?", model.ThreadStatusSnoozed, service.Clock.Now())
+func withEndedSnooze(now time.Time) model.Scope {
+	return func(db *gorm.DB) *gorm.DB {
+		return db.Where("status = ? AND snooze_until <= ?", model.ThreadStatusSnoozed, now)
+	}
 }
 
 func (service *Service) findThreadIDsToUnsnooze(ctx context.Context) ([]uuid.UUID, error) {
-	return database.PluckIDs(service.queryEndedSnoozes(ctx).Model(&model.Thread{}).Limit(maxDueThreadCount))
+	return database.PluckIDs(service.DB.WithContext(ctx).Model(&model.Thread{}).Scopes(withEndedSnooze(service.Clock.Now())).Limit(maxDueThreadCount))
 }
 
-// unsnoozeThread changes nothing at the provider, where a snoozed thread stays in INBOX.
+// unsnoozeThread brings a thread back as new mail would: unread, first in its list, and with an
+// alert. It moves nothing at the provider, where a snoozed thread stays in INBOX.
 func (service *Service) unsnoozeThread(ctx context.Context, threadID uuid.UUID) error {
+	now, causeID := service.Clock.Now(), model.NewID()
 	thread := model.Thread{ID: threadID}
-	result := service.queryEndedSnoozes(ctx).Model(&thread).Clauses(clause.Returning{}).
-		Updates(map[string]any{"status": model.ThreadStatusOpen, "snooze_until": nil})
-	if result.Error != nil {
-		return fmt.Errorf("reopen snoozed thread %s: %w", threadID, result.Error)
+	err := service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		result := tx.Model(&thread).Scopes(withEndedSnooze(now)).Clauses(clause.Returning{}).
+			Updates(map[string]any{"status": model.ThreadStatusOpen, "snooze_until": nil, "returned_at": now})
+		if result.RowsAffected == 0 {
+			return cmp.Or(result.Error, gorm.ErrRecordNotFound)
+		}
+		if err := ingest.RecordReadChange(tx, thread, false); err != nil {
+			return err
+		}
+		return model.CreateThreadNotifications(tx, thread, model.NotificationKindSnoozeEnded, causeID)
+	})
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil
 	}
-	if result.RowsAffected > 0 {
-		service.Events.PublishThreadsChanged(ctx, thread.MailboxID, threadID)
+	if err != nil {
+		return fmt.Errorf("reopen snoozed thread %s: %w", threadID, err)
 	}
+	service.Events.PublishThreadsChanged(ctx, thread.MailboxID, threadID)
+	service.Queue.Enqueue(ctx, queue.SyncMailbox, thread.MailboxID)
+	service.Queue.Enqueue(ctx, queue.DeliverNotifications, causeID)
 	return nil
 }

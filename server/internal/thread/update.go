@@ -32,6 +32,9 @@ func (service *Service) UpdateThread(ctx context.Context, userID, threadID uuid.
 		if change.before, err = lockThread(tx, userID, threadID); err != nil {
 			return err
 		}
+		if update.IsRead == nil && isHandover(change.before, update, userID) {
+			update.IsRead = new(false)
+		}
 		if change.after, err = applyUpdate(tx, change.before, update); err != nil {
 			return err
 		}

@@ -11,6 +11,8 @@ import (
 	"gorm.io/gorm/clause"
 
 	"dunlin/server/internal/ai"
+	"dunlin/server/internal/followup"
+	"dunlin/server/internal/mail/quote"
 	"dunlin/server/internal/model"
 )
 
@@ -20,7 +22,10 @@ type analysis struct {
 	result *ai.TriageResult
 	// questions are those of the last message that a person wrote.
 	questions []string
-	hasFailed bool
+	// forwardedMessage is set when that message is a forward that asks nothing. It is the message
+	// before the forward, and questions are its own.
+	forwardedMessage *model.Message
+	hasFailed        bool
 }
 
 type messageQuestions struct {
@@ -37,13 +42,13 @@ func (service *Service) analyzeThread(ctx context.Context, input snapshot) (anal
 	}
 	isPending := input.thread.TriageState == model.TriageStatePending
 	newestMessage := input.getNewestMessage()
+	usesTriageQuestions := isPending && !newestMessage.IsAutomatic && !followup.IsOwnForward(newestMessage)
 
-	if input.humanMessage != nil && (!isPending || newestMessage.IsAutomatic) {
-		questions, err := service.getQuestions(ctx, input)
-		if err != nil {
+	if input.humanMessage != nil && !usesTriageQuestions {
+		var err error
+		if output, err = service.findOpenQuestions(ctx, input); err != nil {
 			return output, err
 		}
-		output.questions = questions
 	}
 	if !isPending {
 		return output, nil
@@ -58,16 +63,28 @@ func (service *Service) analyzeThread(ctx context.Context, input snapshot) (anal
 		return output, fmt.Errorf("triage thread %s: %w", input.thread.ID, err)
 	}
 	output.result = &result
-	if newestMessage.IsAutomatic {
+	if !usesTriageQuestions {
 		return output, nil
 	}
 	output.questions = result.Questions
 	return output, service.storeQuestions(ctx, newestMessage.ID, result.Questions)
 }
 
-// getQuestions returns the stored questions of input.humanMessage, or else asks the model.
-func (service *Service) getQuestions(ctx context.Context, input snapshot) ([]string, error) {
-	message := *input.humanMessage
+// findOpenQuestions looks past a forward that asks nothing, since forwarding an email does not answer it.
+func (service *Service) findOpenQuestions(ctx context.Context, input snapshot) (output analysis, err error) {
+	output.questions, err = service.getQuestions(ctx, input.thread, *input.humanMessage)
+	if err != nil || len(output.questions) > 0 || !followup.IsOwnForward(*input.humanMessage) {
+		return output, err
+	}
+	if message, isFound := followup.FindLastHumanMessage(followup.TrimForwards(input.messages)); isFound {
+		output.forwardedMessage = &message
+		output.questions, err = service.getQuestions(ctx, input.thread, message)
+	}
+	return output, err
+}
+
+// getQuestions returns the stored questions of message, or else asks the model.
+func (service *Service) getQuestions(ctx context.Context, thread model.Thread, message model.Message) ([]string, error) {
 	var stored messageQuestions
 	err := service.DB.WithContext(ctx).Take(&stored, "message_id = ?", message.ID).Error
 	if err == nil {
@@ -76,12 +93,19 @@ func (service *Service) getQuestions(ctx context.Context, input snapshot) ([]str
 	if !errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil, fmt.Errorf("load questions of message %s: %w", message.ID, err)
 	}
-	if message.Direction == model.DirectionIn && input.thread.TriageState != model.TriageStatePending {
+	if message.Direction == model.DirectionIn && thread.TriageState != model.TriageStatePending {
 		// Deferred incoming mail reaches the model only when the user opens it.
 		return nil, nil
 	}
+	if followup.IsOwnForward(message) {
+		// The questions in the forwarded email are its sender's.
+		message.BodyText, message.BodyHTML = quote.GetForwardNote(quote.GetVisibleText(message.BodyText, message.BodyHTML)), ""
+		if message.BodyText == "" {
+			return nil, nil
+		}
+	}
 
-	questions, err := service.provider.DetectQuestion(ctx, ai.BuildThread(input.thread.Subject, []model.Message{message}))
+	questions, err := service.provider.DetectQuestion(ctx, ai.BuildThread(thread.Subject, []model.Message{message}))
 	if err != nil {
 		return nil, fmt.Errorf("detect questions in message %s: %w", message.ID, err)
 	}

@@ -58,9 +58,14 @@ func newFixture(t *testing.T) *fixture {
 
 func (f *fixture) storeMessage(role imap.Role, header string, sentAt time.Time) {
 	f.t.Helper()
+	f.storeMessageWithBody(role, header, "Hello.", sentAt)
+}
+
+func (f *fixture) storeMessageWithBody(role imap.Role, header, body string, sentAt time.Time) {
+	f.t.Helper()
 	source := ingest.IMAPMailbox{ID: model.NewID(), MailboxID: f.mailbox.ID, Mailbox: imap.Mailbox{Name: uuid.NewString(), Role: role}}
 	require.NoError(f.t, f.DB.Create(&source).Error)
-	raw := fmt.Appendf(nil, "%s\r\nMessage-ID: <%s@client.example>\r\nReferences: <root@client.example>\r\n\r\nHello.", header, source.ID)
+	raw := fmt.Appendf(nil, "%s\r\nMessage-ID: <%s@client.example>\r\nReferences: <root@client.example>\r\n\r\n%s", header, source.ID, body)
 	fetched := ingest.FetchedMessage{Message: imap.Message{UID: 1, Content: raw, ReceivedAt: sentAt}}
 
 	ingester := ingest.NewService(f.Infrastructure, ingest.Config{BackfillLimit: 10})

@@ -1,11 +1,11 @@
 package triage
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"time"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"dunlin/server/internal/ai"
@@ -37,8 +37,8 @@ func (service *Service) storeAnalysis(ctx context.Context, input snapshot, outpu
 		}
 		applyTriage(&thread, output)
 		rule.applyTo(&thread)
-		if input.humanMessage != nil {
-			applyFollowUp(&thread, *input.humanMessage, output.questions, service.Clock.Now())
+		if message := cmp.Or(output.forwardedMessage, input.humanMessage); message != nil {
+			applyFollowUp(&thread, *message, output.questions, service.Clock.Now())
 		}
 		// An older message that was imported during the call may be the last one that a person wrote.
 		if thread.MessageCount == input.thread.MessageCount {
@@ -52,7 +52,7 @@ func (service *Service) storeAnalysis(ctx context.Context, input snapshot, outpu
 		if err != nil || !isPriorityMail(thread, input.getNewestMessage()) {
 			return err
 		}
-		return createPriorityNotifications(tx, thread)
+		return model.CreateThreadNotifications(tx, thread, model.NotificationKindPriorityMail, thread.LastMessageID)
 	})
 	if err != nil {
 		return ignoreNotFound(fmt.Errorf("store triage of thread %s: %w", input.thread.ID, err))
@@ -106,21 +106,4 @@ func applyFollowUp(thread *model.Thread, message model.Message, questions []stri
 func isPriorityMail(thread model.Thread, newestMessage model.Message) bool {
 	return thread.Priority == model.PriorityHigh && thread.Status == model.ThreadStatusOpen &&
 		!thread.IsBacklog && !thread.IsRead && newestMessage.Direction == model.DirectionIn
-}
-
-// createPriorityNotifications alerts the assignee alone, or everybody when the thread has none.
-func createPriorityNotifications(tx *gorm.DB, thread model.Thread) error {
-	userIDs, err := model.ListMailboxUserIDs(tx, thread.MailboxID)
-	if err != nil {
-		return err
-	}
-	if thread.AssigneeUserID != nil {
-		userIDs = []uuid.UUID{*thread.AssigneeUserID}
-	}
-	return model.CreateNotifications(tx, model.Notification{
-		Kind:      model.NotificationKindPriorityMail,
-		CauseID:   thread.LastMessageID,
-		MailboxID: thread.MailboxID,
-		ThreadID:  &thread.ID,
-	}, userIDs...)
 }

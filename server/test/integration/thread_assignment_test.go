@@ -25,6 +25,36 @@ func TestAssignedThreadMovesBetweenTheTeamTabs(t *testing.T) {
 	assert.Empty(t, team.Admin.ListThreads("tab=unassigned"))
 }
 
+func TestThreadAssignedToATeammateIsUnread(t *testing.T) {
+	t.Parallel()
+	team := harness.Start(t).CreateTeam()
+	team.Admin.UpdateThread(team.Thread.ID, api.ThreadUpdate{IsRead: new(true)})
+
+	team.AssignThread(team.Member)
+
+	assert.False(t, team.Member.ListThreads("tab=assigned")[0].IsRead)
+}
+
+func TestThreadAssignedToOneselfStaysRead(t *testing.T) {
+	t.Parallel()
+	team := harness.Start(t).CreateTeam()
+	team.Admin.UpdateThread(team.Thread.ID, api.ThreadUpdate{IsRead: new(true)})
+
+	team.AssignThread(team.Admin)
+
+	assert.True(t, team.Admin.ListThreads("tab=assigned")[0].IsRead)
+}
+
+func TestExcludeTeammatesListsAThreadForItsAssigneeAlone(t *testing.T) {
+	t.Parallel()
+	team := harness.Start(t).CreateTeam()
+
+	team.AssignThread(team.Member)
+
+	assert.Len(t, team.Member.ListThreads("excludeTeammates=true"), 1)
+	assert.Empty(t, team.Admin.ListThreads("excludeTeammates=true"))
+}
+
 func TestEachChangeOfAssigneeEntersTheTimelineOnce(t *testing.T) {
 	t.Parallel()
 	team := harness.Start(t).CreateTeam()

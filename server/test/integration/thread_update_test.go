@@ -113,6 +113,50 @@ func TestSnoozedThreadReturnsWhenDue(t *testing.T) {
 	assert.Nil(t, reopened.SnoozeUntil)
 }
 
+// snoozeAndReturn reads the thread and snoozes it for an hour, in which other mail arrives.
+func (fixture threadUpdateFixture) snoozeAndReturn() api.Thread {
+	fixture.updateThread(api.ThreadUpdate{IsRead: new(true), SnoozeUntil: new(fixture.Clock.Now().Add(time.Hour))})
+	fixture.Clock.Advance(time.Minute)
+	fixture.reader.Mailbox.ReceiveEmail(harness.Email{Subject: "Invoice"})
+	fixture.Clock.Advance(time.Hour)
+	return fixture.reader.WaitForThread("Lunch", func(thread api.Thread) bool { return thread.Status == api.ThreadStatusOpen })
+}
+
+func TestReturnedThreadIsListedFirst(t *testing.T) {
+	t.Parallel()
+	fixture := newThreadUpdateFixture(t)
+
+	fixture.snoozeAndReturn()
+
+	first := fixture.reader.ListThreads("status=open")[0]
+	assert.Equal(t, "Lunch", first.Subject)
+	assert.NotNil(t, first.ReturnedAt)
+}
+
+func TestReturnedThreadIsUnread(t *testing.T) {
+	t.Parallel()
+
+	assert.False(t, newThreadUpdateFixture(t).snoozeAndReturn().IsRead)
+}
+
+func TestReturnedThreadNotifiesItsOwner(t *testing.T) {
+	t.Parallel()
+	fixture := newThreadUpdateFixture(t)
+
+	fixture.snoozeAndReturn()
+
+	assert.Equal(t, &fixture.thread.ID, fixture.reader.WaitForNotification(api.NotificationKindSnoozeEnded).ThreadID)
+}
+
+func TestSnoozedThreadLeavesFollowUps(t *testing.T) {
+	t.Parallel()
+	fixture := newThreadUpdateFixture(t)
+
+	fixture.updateThread(api.ThreadUpdate{SnoozeUntil: new(fixture.Clock.Now().Add(time.Hour))})
+
+	assert.Empty(t, fixture.reader.ListThreads("followUpState=awaitingMe"))
+}
+
 func TestSnoozeNeedsAPlausibleTime(t *testing.T) {
 	t.Parallel()
 	fixture := newThreadUpdateFixture(t)

@@ -19,6 +19,7 @@ import type { NotificationKind } from '@/services/api/endpoints/api.schemas';
 
 const KIND_ROWS: { kind: NotificationKind; icon: IconName; tint: Tint }[] = [
   { kind: 'priorityMail', icon: 'flag', tint: 'orange' },
+  { kind: 'snoozeEnded', icon: 'clock', tint: 'orange' },
   { kind: 'assigned', icon: 'user-check', tint: 'purple' },
   { kind: 'assignedThreadMessage', icon: 'mail', tint: 'blue' },
   { kind: 'mentioned', icon: 'at-sign', tint: 'green' },

@@ -19,7 +19,7 @@ function listCountKeys(
     (tab) => !thread.isRead && matchesFilter(thread, { ...filter, tab }, context),
   );
   const isFollowUp = AWAITING_STATES.some((followUpState) =>
-    matchesFilter(thread, { ...filter, followUpState }, context),
+    matchesFilter(thread, { ...filter, followUpState, excludeTeammates: true }, context),
   );
   return isFollowUp ? [...unreadTabs, 'followUps'] : unreadTabs;
 }

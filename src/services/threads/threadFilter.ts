@@ -26,7 +26,7 @@ function matchesTab(thread: Thread, tab: ThreadTab, context: FilterContext): boo
 
 function isFollowUpVisible({ status, followUpSnoozeUntil }: Thread): boolean {
   const isSnoozed = !!followUpSnoozeUntil && Date.parse(followUpSnoozeUntil) > Date.now();
-  return !isSnoozed && status !== 'trashed' && status !== 'spam';
+  return !isSnoozed && (status === 'open' || status === 'archived');
 }
 
 const EQUALITY_FIELDS = [
@@ -50,6 +50,7 @@ export function matchesFilter(
     ) &&
     (!filter.tab || matchesTab(thread, filter.tab, context)) &&
     (!filter.teamId || filter.teamId === getTeamId(thread, context)) &&
+    (!filter.excludeTeammates || (thread.assigneeUserId ?? context.userId) === context.userId) &&
     (!filter.followUpState || isFollowUpVisible(thread))
   );
 }

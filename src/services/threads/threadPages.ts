@@ -1,11 +1,13 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
+import { getListedTime } from '@/utils/getListedTime';
+
 import type { ListThreadsParams, Thread, ThreadList } from '../api/endpoints/api.schemas';
 import { matchesFilter, type FilterContext } from './threadFilter';
 
-/** The server's order: `lastMessageAt`, then `id`, both descending. */
+/** The server's order: the listed time, then `id`, both descending. */
 export function compareNewestFirst(first: Thread, second: Thread): number {
-  const ageDifference = Date.parse(second.lastMessageAt) - Date.parse(first.lastMessageAt);
+  const ageDifference = Date.parse(getListedTime(second)) - Date.parse(getListedTime(first));
   return ageDifference || (first.id < second.id ? 1 : -1);
 }
 

@@ -28,6 +28,7 @@ function filterThreads(data: ApiData, params: Api.ListThreadsParams): Api.Thread
     (thread) =>
       EQUALITY_FILTERS.every((key) => params[key] === undefined || params[key] === thread[key]) &&
       (!params.tab || isInTab(data, thread, params.tab)) &&
+      (!params.excludeTeammates || (thread.assigneeUserId ?? data.user.id) === data.user.id) &&
       thread.subject.toLowerCase().includes(params.query?.toLowerCase() ?? ''),
   );
 }

@@ -27,6 +27,11 @@ func RemoveHistory(text string) string {
 	return JoinNewText(SplitSections(text))
 }
 
+// GetForwardNote returns what the sender wrote above or below a forwarded email, which may be nothing.
+func GetForwardNote(text string) string {
+	return JoinNewText(splitAtHistory(text))
+}
+
 // JoinNewText concatenates the sections that are not history.
 func JoinNewText(sections []Section) string {
 	var newText strings.Builder
@@ -46,6 +51,14 @@ type Section struct {
 
 // SplitSections divides text into new text and history. The sections concatenate to text.
 func SplitSections(text string) []Section {
+	sections := splitAtHistory(text)
+	if !slices.ContainsFunc(sections, hasNewText) {
+		return []Section{{Text: text}}
+	}
+	return sections
+}
+
+func splitAtHistory(text string) []Section {
 	rawLines := splitLines(text)
 	lines := make([]string, len(rawLines))
 	for index, rawLine := range rawLines {
@@ -60,9 +73,6 @@ func SplitSections(text string) []Section {
 			sections = append(sections, Section{Text: strings.Join(rawLines[start:end], ""), IsHistory: isHistory[start]})
 			start = end
 		}
-	}
-	if !slices.ContainsFunc(sections, hasNewText) {
-		return []Section{{Text: text}}
 	}
 	return sections
 }

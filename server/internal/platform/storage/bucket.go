@@ -19,7 +19,7 @@ import (
 
 const (
 	responseHeaderTimeout = 20 * time.Second
-	uploadTimeout         = 5 * time.Minute
+	transferTimeout       = 5 * time.Minute
 	deleteConcurrency     = 8
 )
 
@@ -66,7 +66,7 @@ func NewBucket(config Config) *Bucket {
 
 // PutObject takes a seekable body so that the SDK can retry the upload.
 func (bucket *Bucket) PutObject(ctx context.Context, key string, body io.ReadSeeker) error {
-	ctx, cancel := context.WithTimeout(ctx, uploadTimeout)
+	ctx, cancel := context.WithTimeout(ctx, transferTimeout)
 	defer cancel()
 	if _, err := bucket.client.PutObject(ctx, &s3.PutObjectInput{Bucket: &bucket.name, Key: &key, Body: body}); err != nil {
 		return fmt.Errorf("put object %q: %w", key, err)
@@ -85,6 +85,8 @@ func (bucket *Bucket) OpenObject(ctx context.Context, key string) (io.ReadCloser
 
 // ReadObject returns a whole object.
 func (bucket *Bucket) ReadObject(ctx context.Context, key string) ([]byte, error) {
+	ctx, cancel := context.WithTimeout(ctx, transferTimeout)
+	defer cancel()
 	body, err := bucket.OpenObject(ctx, key)
 	if err != nil {
 		return nil, err
