@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { Thread } from '@/services/api/endpoints/api.schemas';
 
-import { buildMailbox, buildThread } from '@test/builders';
+import { buildDraft, buildMailbox, buildThread } from '@test/builders';
 import { dragRow, longPressRow } from '../support/threadRows';
 import { openDemoApp, scenario, stubApiPath } from './scenario';
 
@@ -95,6 +95,25 @@ scenario('inbox with unusual mail', async ({ page, captureScreen }) => {
   await openDemoApp(page);
   await getFirstRow(page).waitFor();
   await captureScreen('inbox-unusual-mail');
+});
+
+scenario('inbox with returned, answered and drafted mail', async ({ page, captureScreen }) => {
+  const items = [
+    buildThread({ id: 'returned', returnedAt: new Date().toISOString() }),
+    buildThread({
+      id: 'answered',
+      isRead: true,
+      isLastMessageOutgoing: true,
+      snippet: 'Here it is.',
+    }),
+    buildThread({ id: 'failed', isRead: true }),
+  ];
+  const draft = buildDraft({ threadId: 'failed', sendState: 'failed', error: 'messageRejected' });
+  await stubApiPath(page, '/threads', { items });
+  await stubApiPath(page, '/drafts', { items: [draft] });
+  await openDemoApp(page);
+  await getFirstRow(page).waitFor();
+  await captureScreen('inbox-row-states');
 });
 
 scenario('inbox with mailbox banners', async ({ page, captureScreen }) => {

@@ -1,7 +1,8 @@
 import type { Thread } from '@/services/api/endpoints/api.schemas';
 
-/** Until triage is done, a stored summary describes older mail, so the first line is shown. */
+/** Until triage is done, and after a reply, the summary describes older mail than the first line. */
 export function getSummaryOrSnippet(thread: Thread, summariesEnabled: boolean): string {
   const { summary, snippet, triageState } = thread;
-  return summariesEnabled && triageState === 'done' && summary ? summary : snippet;
+  const isCurrent = triageState === 'done' && !thread.isLastMessageOutgoing;
+  return summariesEnabled && isCurrent && summary ? summary : snippet;
 }

@@ -2,10 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, LineIcon, PressableScale, pressScales, radii, spacing, Text } from '@/design-system';
 import { useDraftActions } from '@/hooks/useDraftActions';
+import { useMailbox } from '@/hooks/useMailboxes';
 import type { Thread } from '@/services/api/endpoints/api.schemas';
 import type { LocalDraft } from '@/services/outbox';
 
 import { ContentText } from '../ContentText';
+import { MailboxAlert } from '../MailboxAlert';
 import { DraftActions } from './DraftActions';
 import { DraftHeader } from './DraftHeader';
 import { getDraftStatus } from './draftStatus';
@@ -19,6 +21,7 @@ interface DraftCardProps {
 
 export function DraftCard({ draft, thread }: DraftCardProps) {
   const { editDraft } = useDraftActions();
+  const mailbox = useMailbox(draft.content.mailboxId);
   const note = useDraftNote(draft);
   // A slow upload can still be stopped; a requested delivery cannot.
   const isSending = getDraftStatus(draft) === 'sending' && draft.serverStage === 'sendRequested';
@@ -55,6 +58,9 @@ export function DraftCard({ draft, thread }: DraftCardProps) {
         summary
       )}
       {!!note && <DraftNote text={note} isFailure={draft.state === 'failed'} />}
+      {draft.state === 'failed' && mailbox?.syncState === 'authError' && (
+        <MailboxAlert mailbox={mailbox} />
+      )}
       {!isSending && (
         <DraftActions draft={draft} isThreadVisible={!!thread} onEdit={openComposer} />
       )}

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Chip, Icon, spacing, Text } from '@/design-system';
+import { Avatar, Icon, spacing, Text } from '@/design-system';
+import { useIsConnected } from '@/hooks/useConnectionStatus';
 import { useMailbox } from '@/hooks/useMailboxes';
 import type { LocalDraft } from '@/services/outbox';
 
-import { DRAFT_STATUS_TINTS, getDraftStatus } from './draftStatus';
+import { getDraftStatus } from './draftStatus';
+import { DraftStatusChip } from './DraftStatusChip';
 
 interface DraftHeaderProps {
   draft: LocalDraft;
@@ -19,7 +21,7 @@ export function DraftHeader({ draft, isThreadVisible }: DraftHeaderProps) {
   const sender = { name: useMailbox(mailboxId)?.senderName, address: fromAddress };
   const recipients = [...to, ...cc, ...bcc];
   const names = recipients.map(({ name, address }) => name || address).join(', ');
-  const status = getDraftStatus(draft);
+  const status = getDraftStatus(draft, useIsConnected());
 
   const { person, title, subtitle } = isThreadVisible
     ? {
@@ -42,7 +44,7 @@ export function DraftHeader({ draft, isThreadVisible }: DraftHeaderProps) {
             {title}
           </Text>
           {attachments.length > 0 && <Icon name="paperclip" size={14} tone="secondary" />}
-          <Chip tint={DRAFT_STATUS_TINTS[status]} label={t(`drafts.status.${status}`)} />
+          <DraftStatusChip status={status} />
         </View>
         <Text
           variant={isThreadVisible ? 'caption' : 'labelRegular'}

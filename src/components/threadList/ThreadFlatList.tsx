@@ -35,7 +35,7 @@ export function ThreadFlatList({
   onMove,
 }: ThreadFlatListProps) {
   const openThread = useOpenThread();
-  const buildRowData = useRowDataBuilder(!!list.filter.hasOutgoing);
+  const buildRowData = useRowDataBuilder();
   const listRef = useRef<FlatList<Thread>>(null);
   const [isSwiping, setIsSwiping] = useState(false);
   // The mode changes the role and gestures of every row but nothing visible, so it renders last.

@@ -16,6 +16,7 @@ import {
 import { useFormatters } from '@/i18n/useFormatters';
 
 import { CategoryChip } from '../CategoryChip';
+import { DraftStatusChip } from '../DraftCard/DraftStatusChip';
 import {
   getCorrespondentName,
   getPreviewText,
@@ -49,7 +50,11 @@ export const ThreadRowContent = memo(function ThreadRowContent({
         <Text variant={thread.isRead ? 'labelRegular' : 'labelStrong'} numberOfLines={1}>
           {thread.subject || t('common.noSubject')}
         </Text>
-        <PreviewLine text={getPreviewText(t, row)} isPending={isSummarizing(row)} />
+        <PreviewLine
+          text={getPreviewText(t, row)}
+          isPending={isSummarizing(row)}
+          isOutgoing={!!thread.isLastMessageOutgoing}
+        />
         <DetailLine {...row} />
       </View>
     </View>
@@ -57,7 +62,7 @@ export const ThreadRowContent = memo(function ThreadRowContent({
 });
 
 function SenderLine({ thread, timeText, name }: ThreadRowData & { name: string }) {
-  const isSnoozed = thread.status === 'snoozed';
+  const isSnoozeTime = thread.status === 'snoozed' || !!thread.returnedAt;
   const arrivalTone = thread.isRead ? 'secondary' : 'accent';
 
   return (
@@ -68,10 +73,10 @@ function SenderLine({ thread, timeText, name }: ThreadRowData & { name: string }
       {thread.messageCount > 1 && <MessageCount count={thread.messageCount} />}
       {isClassified(thread) && <PriorityDot priority={thread.priority} />}
       <View style={styles.time}>
-        {isSnoozed && <Icon name="clock" size={12} tone="orange" />}
+        {isSnoozeTime && <Icon name="clock" size={12} tone="orange" />}
         <Text
           variant={thread.isRead ? 'caption' : 'captionStrong'}
-          tone={isSnoozed ? 'orange' : arrivalTone}
+          tone={isSnoozeTime ? 'orange' : arrivalTone}
           maxFontSizeMultiplier={maxFontScales.header}
         >
           {timeText}
@@ -90,29 +95,37 @@ function MessageCount({ count }: { count: number }) {
   );
 }
 
-function PreviewLine({ text, isPending }: { text: string; isPending: boolean }) {
-  if (!isPending) {
-    return (
-      <Text variant="smallBody" tone="secondary" numberOfLines={1}>
-        {text}
-      </Text>
-    );
-  }
+interface PreviewLineProps {
+  text: string;
+  isPending: boolean;
+  isOutgoing: boolean;
+}
+
+function PreviewLine({ text, isPending, isOutgoing }: PreviewLineProps) {
   return (
     <View style={styles.line}>
-      <Pulse minOpacity={0.2}>
-        <Icon name="zap" size={13} tone="accent" />
-      </Pulse>
-      <Text variant="smallBody" tone="accent" numberOfLines={1} style={styles.shrinking}>
+      {isPending && (
+        <Pulse minOpacity={0.2}>
+          <Icon name="zap" size={13} tone="accent" />
+        </Pulse>
+      )}
+      {isOutgoing && !isPending && <Icon name="send" size={12} tone="secondary" />}
+      <Text
+        variant="smallBody"
+        tone={isPending ? 'accent' : 'secondary'}
+        numberOfLines={1}
+        style={styles.shrinking}
+      >
         {text}
       </Text>
     </View>
   );
 }
 
-function DetailLine({ thread, assignee, mailboxLabel }: ThreadRowData) {
+function DetailLine({ thread, assignee, mailboxLabel, draftStatus }: ThreadRowData) {
   return (
     <View style={[styles.line, styles.details]}>
+      {draftStatus && <DraftStatusChip status={draftStatus} />}
       {isClassified(thread) && <CategoryChip category={thread.category} />}
       {assignee && <Avatar address={assignee.email} name={assignee.displayName} size={20} />}
       {!!mailboxLabel && (

@@ -4,10 +4,13 @@ import type { Membership, Thread } from '@/services/api/endpoints/api.schemas';
 import { getSummaryOrSnippet } from '@/utils/getSummaryOrSnippet';
 import { getMemberName } from '@/utils/memberNames';
 
+import type { DraftStatus } from '../DraftCard/draftStatus';
+
 export interface ThreadRowData {
   thread: Thread;
-  /** When the last message arrived or, for a snoozed thread, when it returns. */
+  /** When the last message arrived, or when the thread returns or returned from a snooze. */
   timeText: string;
+  draftStatus: DraftStatus | undefined;
   mailboxLabel: string | undefined;
   assignee: Membership | undefined;
   summariesEnabled: boolean;
@@ -41,12 +44,15 @@ export function describeRow(t: TFunction, row: ThreadRowData): string {
     !thread.isRead && t('inbox.row.unread'),
     getCorrespondentName(t, thread),
     thread.subject || t('common.noSubject'),
+    thread.isLastMessageOutgoing && t('inbox.views.sent'),
     getPreviewText(t, row),
+    row.draftStatus && t(`drafts.status.${row.draftStatus}`),
     isClassified(thread) && t(`common.category.${thread.category}`),
     isClassified(thread) && t('inbox.row.priority', { priority }),
     assignee && t('inbox.row.assignee', { name: getMemberName(assignee) }),
     row.mailboxLabel,
     thread.hasAttachments && t('inbox.row.hasAttachments'),
+    thread.returnedAt && t('settings.notifications.kind.snoozeEnded'),
     row.timeText,
   ]
     .filter(Boolean)

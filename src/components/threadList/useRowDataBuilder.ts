@@ -7,17 +7,19 @@ import { useTeams } from '@/hooks/useTeams';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { Thread } from '@/services/api/endpoints/api.schemas';
 import { formatUpcomingTime } from '@/utils/formatUpcomingTime';
+import { getListedTime } from '@/utils/getListedTime';
 
 import type { ThreadRowData } from './threadRowText';
+import { useDraftStatuses } from './useDraftStatuses';
 
 /** Subscribes to the shared queries once for a list, so that its rows need not. */
-export function useRowDataBuilder(isSentList: boolean): (thread: Thread) => ThreadRowData {
+export function useRowDataBuilder(): (thread: Thread) => ThreadRowData {
   const formatters = useFormatters();
   const now = useCurrentTime();
-  // A summary describes the mail received, so Sent shows each thread's latest line instead.
-  const summariesEnabled = (useCurrentUser().data?.summariesEnabled ?? true) && !isSentList;
+  const summariesEnabled = useCurrentUser().data?.summariesEnabled ?? true;
   const mailboxes = useMailboxes().data;
   const teams = useTeams().data;
+  const draftStatuses = useDraftStatuses();
 
   return useCallback(
     (thread) => {
@@ -30,13 +32,14 @@ export function useRowDataBuilder(isSentList: boolean): (thread: Thread) => Thre
         timeText:
           status === 'snoozed' && snoozeUntil
             ? formatUpcomingTime(formatters, snoozeUntil)
-            : formatters.formatListTime(thread.lastMessageAt, now),
+            : formatters.formatListTime(getListedTime(thread), now),
+        draftStatus: draftStatuses.get(thread.id),
         mailboxLabel: mailboxes?.length === 1 ? undefined : mailbox?.label,
         assignee: assigneeUserId
           ? members.find(({ userId }) => userId === assigneeUserId)
           : undefined,
       };
     },
-    [formatters, mailboxes, now, summariesEnabled, teams],
+    [draftStatuses, formatters, mailboxes, now, summariesEnabled, teams],
   );
 }
