@@ -26,11 +26,13 @@ export function MailboxAlert({ mailbox, showLabel = false }: MailboxAlertProps) 
 
   if (mailbox.syncState === 'authError') {
     const action = { label: t('accounts.reconnect'), onPress: () => reconnectMailbox(mailbox) };
+    // A shared mailbox also loses its sign-in when the member who connected it leaves.
+    const cause = mailbox.teamId ? t('errors.reconnectRequired') : t('accounts.signInExpired');
     return (
       <Banner
         variant="danger"
         icon="alert-circle"
-        title={mailbox.canManage ? t('accounts.signInExpired') : t('accounts.askAdmin')}
+        title={mailbox.canManage ? cause : t('accounts.askAdmin')}
         message={message}
         action={mailbox.canManage ? action : undefined}
       />

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, ListRow } from '@/design-system';
+import { Banner, ConfirmDialog, ListRow } from '@/design-system';
+import { useDrafts } from '@/hooks/useDrafts';
 import type { Mailbox } from '@/services/api/endpoints/api.schemas';
 
 import { useRemoveMailbox } from '../hooks/useMailboxMutations';
@@ -9,6 +10,9 @@ import { useRemoveMailbox } from '../hooks/useMailboxMutations';
 export function RemoveMailboxRow({ mailbox }: { mailbox: Mailbox }) {
   const { t } = useTranslation();
   const removal = useRemoveMailbox(mailbox.id);
+  const hasUnsentMail = useDrafts().some(
+    ({ state, content }) => state !== 'editing' && content.mailboxId === mailbox.id,
+  );
   const [isConfirming, setIsConfirming] = useState(false);
   const closeDialog = () => setIsConfirming(false);
 
@@ -35,7 +39,9 @@ export function RemoveMailboxRow({ mailbox }: { mailbox: Mailbox }) {
         loading={removal.isPending}
         onConfirm={() => removal.mutate(undefined, { onError: closeDialog })}
         onClose={closeDialog}
-      />
+      >
+        {hasUnsentMail && <Banner icon="clock" title={t('accounts.settings.removeUnsent')} />}
+      </ConfirmDialog>
     </>
   );
 }

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DisconnectionWarnings } from '@/components/DisconnectionWarnings';
+import { useUserId } from '@/contexts/SessionContext';
 import { ConfirmDialog, ListRow } from '@/design-system';
 import { useCountdown } from '@/hooks/useCountdown';
 
@@ -11,6 +13,7 @@ const CONFIRM_DELAY_MS = 800;
 
 export function DeleteAccountRow() {
   const { t } = useTranslation();
+  const userId = useUserId();
   const [confirmation, setConfirmation] = useState<'first' | 'final'>();
   const closeDialog = () => setConfirmation(undefined);
 
@@ -32,7 +35,9 @@ export function DeleteAccountRow() {
         confirmLabel={t('common.continue')}
         onConfirm={() => setConfirmation('final')}
         onClose={closeDialog}
-      />
+      >
+        <DisconnectionWarnings userId={userId} />
+      </ConfirmDialog>
       {confirmation === 'final' && <FinalDialog onClose={closeDialog} />}
     </>
   );

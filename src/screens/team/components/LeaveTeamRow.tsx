@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DisconnectionWarnings } from '@/components/DisconnectionWarnings';
 import { useUserId } from '@/contexts/SessionContext';
 import { ConfirmDialog, ListRow, spacing } from '@/design-system';
 import type { Membership, Team } from '@/services/api/endpoints/api.schemas';
@@ -57,7 +58,11 @@ export function LeaveTeamRow({ team }: { team: Team }) {
         loading={leave.isPending}
         onConfirm={() => leave.mutate(ownMembership.id)}
         onClose={() => setIsConfirming(false)}
-      />
+      >
+        {remainingMembers.length > 0 && (
+          <DisconnectionWarnings userId={currentUserId} teamId={team.id} />
+        )}
+      </ConfirmDialog>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DisconnectionWarnings } from '@/components/DisconnectionWarnings';
 import { useUserId } from '@/contexts/SessionContext';
 import {
   Avatar,
@@ -86,7 +87,9 @@ export function MemberRow({ member, canManage }: { member: Membership; canManage
         confirmLabel={t('common.remove')}
         onConfirm={removeMember}
         onClose={closeOverlay}
-      />
+      >
+        <DisconnectionWarnings userId={member.userId} teamId={member.teamId} />
+      </ConfirmDialog>
     </>
   );
 }
