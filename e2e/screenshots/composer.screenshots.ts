@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { Draft, Suggestion } from '@/services/api/endpoints/api.schemas';
-import { buildDraft, buildMessage } from '@test/builders';
+import { buildDraft, buildMailbox, buildMessage } from '@test/builders';
 
 import {
   callApi,
@@ -15,7 +17,7 @@ import {
 } from '../support';
 import { attachPdf, getField, sharePhoto } from '../support/composer';
 import { getButton } from '../support/threadScreen';
-import { openDemoThread, overrideThreads } from './demoThread';
+import { dismissSheet, openDemoThread, overrideThreads } from './demoThread';
 import { openDemoApp, scenario, stubApiPath } from './scenario';
 
 const SUBJECT = 'Brand refresh: revised scope';
@@ -57,6 +59,7 @@ async function openTeamThread(page: Page) {
   await callApi('POST', `/threads/${thread.id}/comments`, { text: COMMENT_TEXT }, user.token);
   await openApp(page, user);
   await page.goto(`/threads/${thread.id}`);
+  return { user, thread };
 }
 
 async function replyWithSuggestion(page: Page, t: TFunction, suggestion: Suggestion) {
@@ -85,6 +88,40 @@ scenario('composer: reply', async ({ page, context, t, captureScreen }) => {
   await getButton(page, t('composer.send')).tap();
   await page.getByText(t('drafts.status.queued'), { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen('thread-queued-reply');
+});
+
+scenario('composer: a teammate replies first', async ({ page, t, captureScreen }) => {
+  const actor = { userId: 'theo', displayName: 'Theo Ortiz', email: 'theo@studio.example' };
+  const reply = { id: 'reply', kind: 'replied', actor, createdAt: new Date().toISOString() };
+  await stubApiPath(page, /\/activities$/, { items: [reply] });
+  const { user, thread } = await openTeamThread(page);
+  await getButton(page, t('suggestions.title.reply')).tap();
+  await expect(getButton(page, t('suggestions.regenerate'))).toBeEnabled();
+  await captureScreen('thread-suggestions-no-tone');
+  await dismissSheet(page, t);
+
+  await getButton(page, t('thread.reply')).tap();
+  await getField(page, t('composer.body')).fill('Hi Priya,');
+  const draftPath = `/drafts/${randomUUID()}`;
+  const { mailboxId, id: threadId, lastMessageId: lastSeenMessageId, correspondent } = thread;
+  const draft = { mailboxId, threadId, lastSeenMessageId, to: [correspondent], origin: 'user' };
+  await callApi('PUT', draftPath, { ...draft, subject: SUBJECT, body: 'On it.' }, user.token);
+  await callApi('POST', `${draftPath}/send`, {}, user.token);
+  await expect(page.getByText(t('errors.alreadyAnswered'))).toBeVisible();
+  await captureScreen('composer-already-answered');
+});
+
+scenario('composer: expired sign-in', async ({ page, t, captureScreen }) => {
+  const draft = buildDraft({ sendState: 'failed', error: 'reconnectRequired' });
+  await stubApiPath(page, '/mailboxes', { items: [buildMailbox({ syncState: 'authError' })] });
+  await stubApiPath(page, '/drafts', { items: [draft] });
+  await openDemoApp(page);
+  await getButton(page, t('inbox.compose')).tap();
+  await captureScreen('composer-expired-sign-in');
+
+  await getButton(page, t('common.close')).tap();
+  await openDrafts(page, t);
+  await captureScreen('drafts-expired-sign-in');
 });
 
 scenario('composer: warnings', async ({ page, t, captureScreen }) => {

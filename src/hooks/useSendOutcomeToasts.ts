@@ -17,11 +17,13 @@ export function useSendOutcomeToasts(): void {
   const queryClient = useQueryClient();
   const { showToast } = useToast();
 
-  const reportOutcome = useEffectEvent(({ type, draft: { content } }: SendOutcome) => {
+  const reportOutcome = useEffectEvent(({ type, draft: { content, failure } }: SendOutcome) => {
     if (type === 'failed') {
       showToast({
         tone: 'error',
-        message: t('drafts.failedToast'),
+        message: t(
+          failure?.code === 'alreadyAnswered' ? 'errors.alreadyAnswered' : 'drafts.failedToast',
+        ),
         action: { label: t('drafts.view'), onPress: () => navigationRef.navigate('Drafts') },
         durationMs: FAILURE_TOAST_DURATION_MS,
       });

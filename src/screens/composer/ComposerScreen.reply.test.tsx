@@ -186,6 +186,21 @@ describe('in a shared mailbox', () => {
     );
   });
 
+  test('a reply that a teammate sends meanwhile is pointed out', async () => {
+    const { api } = await renderTeamReply();
+    const messages = [buildMessage(), buildMessage({ id: 'message-reply', direction: 'out' })];
+    const actor = { userId: TEAMMATE_ID, displayName: 'Theo', email: 'theo@example.com' };
+    api.data.threads = [buildThread({ messages, isLastMessageOutgoing: true })];
+    api.data.activities = [
+      { id: 'reply', kind: 'replied', actor, createdAt: buildMessage().sentAt },
+    ];
+
+    await emitServerEvent({ type: 'threadsChanged', threadIds: [THREAD_ID] });
+    await emitServerEvent({ type: 'commentsChanged', threadId: THREAD_ID });
+
+    expect(await screen.findByText('Someone else has already replied.')).toBeOnTheScreen();
+  });
+
   test('a teammate who is also writing is named', async () => {
     await renderTeamReply();
 

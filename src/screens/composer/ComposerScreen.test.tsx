@@ -232,7 +232,7 @@ describe('Send', () => {
   test('needs a confirmation when the subject is empty', async () => {
     await renderComposer(TO_PRIYA);
     await pressButton('Send');
-    await screen.findByText('(No subject)');
+    await screen.findByText('This email has no subject');
 
     await pressButton('Send anyway');
 
@@ -271,4 +271,12 @@ test('a line break pasted into the subject becomes a space', async () => {
   await fillField('Subject', 'Quote\r\nphase 2');
 
   expect(screen.getByLabelText('Subject')).toHaveDisplayValue('Quote phase 2');
+});
+
+test('a mailbox whose sign-in has expired offers Reconnect', async () => {
+  const mailboxes = [buildMailbox({ syncState: 'authError' })];
+
+  await renderComposer({ mode: 'new' }, { data: { mailboxes } });
+
+  expect(screen.getByRole('button', { name: 'Reconnect' })).toBeOnTheScreen();
 });

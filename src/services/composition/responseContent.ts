@@ -11,7 +11,7 @@ interface ResponseSource {
   mode: ResponseMode;
   thread: ThreadDetail;
   mailbox: Mailbox;
-  /** Defaults to the last message that a person wrote. */
+  /** Defaults to the result of `findMessageToAnswer`. */
   messageId?: string;
 }
 
@@ -20,8 +20,7 @@ export const MAX_SUBJECT_LENGTH = 998;
 /** Builds a reply or a forward. The server adds the quote and the threading headers. */
 export function createResponseContent(source: ResponseSource): DraftContent {
   const { mode, thread, mailbox, messageId } = source;
-  const message =
-    thread.messages.find(({ id }) => id === messageId) ?? findLatestWrittenMessage(thread.messages);
+  const message = thread.messages.find(({ id }) => id === messageId) ?? findMessageToAnswer(thread);
   if (!message) throw new Error(`thread ${thread.id} has no messages`);
 
   return createNewContent(mailbox, {
@@ -55,9 +54,17 @@ export function findResponseDraft(
   );
 }
 
-/** The last message that a person wrote or, when there is none, the last one. */
-export function findLatestWrittenMessage(messages: Message[]): Message | undefined {
-  return messages.findLast(({ isAutomatic }) => !isAutomatic) ?? messages.at(-1);
+/**
+ * The last message that a person wrote or, when there is none, the last one. While a question awaits
+ * the user's reply, their own later messages are forwards, which are skipped.
+ */
+export function findMessageToAnswer({
+  messages,
+  followUpState,
+}: Pick<ThreadDetail, 'messages' | 'followUpState'>): Message | undefined {
+  const isCandidate = ({ isAutomatic, direction }: Message) =>
+    !isAutomatic && (direction === 'in' || followUpState !== 'awaitingMe');
+  return messages.findLast(isCandidate) ?? messages.at(-1);
 }
 
 /** Returns the user's address that `message` was sent from or to. */

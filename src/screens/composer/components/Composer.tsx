@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
+import { MailboxAlert } from '@/components/MailboxAlert';
 import { SnoozeSheet } from '@/components/SnoozeSheet';
 import { SuggestionsSheet } from '@/components/SuggestionsSheet';
 import { Button, maxFontScales, ScrollTemplate, type TextInputHandle } from '@/design-system';
@@ -36,7 +37,8 @@ export function Composer({ draftId, initialContent, onClose }: ComposerProps) {
   const form = useComposerForm(initialContent);
   const { content } = form;
   const { data: thread } = useThread(content.threadId);
-  const teamThreadId = useMailbox(content.mailboxId)?.teamId && content.threadId;
+  const mailbox = useMailbox(content.mailboxId);
+  const teamThreadId = mailbox?.teamId && content.threadId;
   const repliedThread = content.kind === 'reply' ? thread : undefined;
   const sourceMessage = thread?.messages.find(({ id }) => id === content.sourceMessageId);
 
@@ -75,6 +77,8 @@ export function Composer({ draftId, initialContent, onClose }: ComposerProps) {
           {repliedThread && (
             <ReplyNotices
               thread={repliedThread}
+              isShared={!!teamThreadId}
+              lastSeenMessageId={content.lastSeenMessageId}
               unansweredQuestions={content.unansweredQuestions}
             />
           )}
@@ -88,6 +92,7 @@ export function Composer({ draftId, initialContent, onClose }: ComposerProps) {
         </>
       }
     >
+      {mailbox?.syncState === 'authError' && <MailboxAlert mailbox={mailbox} />}
       <HeaderFields
         form={form}
         repliedMessage={repliedThread && sourceMessage}

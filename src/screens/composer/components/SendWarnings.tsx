@@ -37,12 +37,13 @@ export function SendWarningsDialog({
   return (
     <ConfirmDialog
       {...dialogProps}
+      destructive={warnings.some(({ kind }) => kind === 'quotedComment')}
       icon="alert-triangle"
       title={t('composer.checkTitle')}
       confirmLabel={t('drafts.sendAnyway')}
       cancelLabel={t('common.keepEditing')}
     >
-      {isSubjectMissing && <Banner icon="type" title={t('common.noSubject')} />}
+      {isSubjectMissing && <Banner icon="type" title={t('composer.missingSubject')} />}
       <SendWarnings warnings={warnings} />
     </ConfirmDialog>
   );

@@ -62,6 +62,15 @@ test('replies to the last message that a person wrote', async () => {
   expect(getCurrentRoute().params).toMatchObject(SOURCE);
 });
 
+test('replies to a question that the user has only forwarded', async () => {
+  const forward = buildMessage({ id: 'message-forward', direction: 'out' });
+  await openThread({ messages: [buildMessage(), forward], followUpState: 'awaitingMe' });
+
+  await pressButton('Reply');
+
+  expect(getCurrentRoute().params).toMatchObject(SOURCE);
+});
+
 test('opens the Composer with the picked suggestion', async () => {
   await openThread();
 

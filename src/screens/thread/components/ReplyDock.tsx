@@ -7,7 +7,7 @@ import { SuggestionsSheet } from '@/components/SuggestionsSheet';
 import { Button, Dock, IconButton, maxFontScales } from '@/design-system';
 import { useIsConnected } from '@/hooks/useConnectionStatus';
 import type { Mailbox, Message, Suggestion, Thread } from '@/services/api/endpoints/api.schemas';
-import { findLatestWrittenMessage } from '@/services/composition/responseContent';
+import { findMessageToAnswer } from '@/services/composition/responseContent';
 
 import { useReplyActions } from '../hooks/useReplyActions';
 import { getDockLayout } from '../utils/dockLayout';
@@ -25,7 +25,7 @@ export function ReplyDock({ thread, messages, mailbox }: ReplyDockProps) {
   const isConnected = useIsConnected();
   const [showsSuggestions, setShowsSuggestions] = useState(false);
 
-  const sourceMessage = findLatestWrittenMessage(messages);
+  const sourceMessage = findMessageToAnswer({ ...thread, messages });
   const { reply, replyAll, forward } = useReplyActions(thread.id, sourceMessage, mailbox);
   const aiLabel = isConnected ? t('suggestions.title.reply') : t('thread.aiUnavailable');
   const { showsReplyLabel, showsReplyAll } = getDockLayout({
