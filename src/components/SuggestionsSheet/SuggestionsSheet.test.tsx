@@ -4,7 +4,7 @@ import { startApiServer } from '@test/apiServer';
 import { buildMailbox, buildSuggestion, buildThread, MAILBOX_ID } from '@test/builders';
 import { fillField, pressButton } from '@test/controls';
 import { createFakeDevice } from '@test/fakeDevice';
-import { renderComponent, type RenderOptions } from '@test/render';
+import { getCurrentRoute, renderComponent, type RenderOptions } from '@test/render';
 
 import { SuggestionsSheet } from './SuggestionsSheet';
 import type { SuggestionTarget } from './useSuggestions';
@@ -108,4 +108,12 @@ test('says when AI is turned off for the mailbox', async () => {
   await renderSheet(buildThread(), { data: { mailboxes: [buildMailbox({ aiEnabled: false })] } });
 
   expect(await screen.findByText('AI is turned off for this mailbox.')).toBeOnTheScreen();
+});
+
+test('leads a user without a tone to its screen', async () => {
+  await renderSheet();
+
+  await pressButton('Learn my tone');
+
+  expect(getCurrentRoute().name).toBe('Tone');
 });

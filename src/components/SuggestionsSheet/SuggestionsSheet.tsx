@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, BottomSheet, IconButton } from '@/design-system';
+import { Banner, BottomSheet, Button, IconButton } from '@/design-system';
 import { useIsConnected } from '@/hooks/useConnectionStatus';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useMailbox } from '@/hooks/useMailboxes';
 import type { Suggestion } from '@/services/api/endpoints/api.schemas';
 
@@ -26,6 +28,8 @@ function getSuggestionKind(target: SuggestionTarget) {
 /** Keeps the instruction while it is closed, so give it a `key` when the thread can change. */
 export function SuggestionsSheet({ visible, target, onClose, onPick }: SuggestionsSheetProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasTone = !!useCurrentUser().data?.toneProfile;
   const isConnected = useIsConnected();
   const isAiEnabled = useMailbox(target.mailboxId)?.aiEnabled !== false;
   const [typedText, setTypedText] = useState('');
@@ -43,6 +47,11 @@ export function SuggestionsSheet({ visible, target, onClose, onPick }: Suggestio
     onPick(suggestion);
   }
 
+  function openToneScreen() {
+    onClose();
+    navigation.navigate('Tone');
+  }
+
   // A new email needs an instruction, so an emptied field repeats the previous one.
   const nextInstruction = typedText.trim() || (isThreadTarget(target) ? '' : instruction);
 
@@ -50,7 +59,7 @@ export function SuggestionsSheet({ visible, target, onClose, onPick }: Suggestio
     <BottomSheet
       visible={visible}
       title={t(`suggestions.title.${getSuggestionKind(target)}`)}
-      subtitle={t('suggestions.subtitle')}
+      subtitle={t(hasTone ? 'suggestions.subtitle' : 'suggestions.subtitleWithoutTone')}
       onClose={onClose}
       headerAction={
         query.isEnabled && (
@@ -80,6 +89,14 @@ export function SuggestionsSheet({ visible, target, onClose, onPick }: Suggestio
           icon="zap-off"
           title={isAiEnabled ? t('suggestions.offline') : t('errors.aiDisabled')}
           message={t('suggestions.writeYourself')}
+        />
+      )}
+      {isAvailable && !hasTone && (
+        <Button
+          variant="plain"
+          icon="feather"
+          label={t('settings.tone.learn')}
+          onPress={openToneScreen}
         />
       )}
     </BottomSheet>

@@ -26,6 +26,7 @@ export const queryKeys = {
   allCommentDrafts: ['commentDrafts'],
   commentDraft: (threadId: string) => ['commentDrafts', threadId] as const,
 
+  allSuggestions: ['suggestions'],
   suggestions: (target: unknown, instruction: string) =>
     ['suggestions', target, instruction] as const,
 

@@ -43,6 +43,7 @@ export function useToneForm(user: User) {
         : updateCurrentUser({ toneProfile }),
     onSuccess: (savedUser) => {
       queryClient.setQueryData(queryKeys.currentUser, savedUser);
+      queryClient.removeQueries({ queryKey: queryKeys.allSuggestions });
       reset(getFormValues(savedUser));
       showToast({ message: t('common.saved') });
     },
