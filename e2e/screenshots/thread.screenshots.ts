@@ -60,6 +60,14 @@ for (const response of ['loading', 'internal', 'notFound'] as const) {
   });
 }
 
+scenario('snoozed follow-up', async ({ page, t, captureScreen }) => {
+  const followUpSnoozeUntil = new Date(Date.now() + 2 * 86_400_000).toISOString();
+  await overrideThreads(page, { followUpState: 'awaitingMe', followUpSnoozeUntil });
+  await openDemoThread(page, t);
+  await expect(getButton(page, t('thread.forward'))).toBeVisible();
+  await captureScreen('thread-snoozed-follow-up');
+});
+
 scenario('newsletter', async ({ page, t, captureScreen }) => {
   await openDemoThread(page, t, 'variable fonts');
   await expect(page.locator('iframe')).toBeVisible();

@@ -5,7 +5,7 @@ import { navigationRef } from '@/navigation/navigationRef';
 import type { ThreadDetail } from '@/services/api/endpoints/api.schemas';
 import { queryKeys } from '@/services/query/queryKeys';
 
-import { buildMailbox, buildSuggestion, buildThread, THREAD_ID } from '@test/builders';
+import { buildMailbox, buildSuggestion, buildThread, TEAMMATE_ID, THREAD_ID } from '@test/builders';
 import { pressButton } from '@test/controls';
 import { getCurrentRoute, renderScreen } from '@test/render';
 import { FollowUpsScreen } from './FollowUpsScreen';
@@ -153,4 +153,10 @@ test('a mailbox with AI off offers a plain reply', async () => {
 
   const expected = { name: 'Composer', params: { mode: 'reply', threadId: THREAD_ID } };
   expect(getCurrentRoute()).toEqual(expected);
+});
+
+test('a thread that is assigned to a teammate is not listed', async () => {
+  await renderFollowUps([buildFollowUp(80, { assigneeUserId: TEAMMATE_ID })]);
+
+  expect(await screen.findByText('Nothing to follow up')).toBeOnTheScreen();
 });

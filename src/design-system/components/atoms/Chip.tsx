@@ -43,7 +43,7 @@ export function Chip({ label, tint, leading, endIcon, onPress, accessibilityLabe
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', paddingVertical: 6 },
+  target: { maxWidth: '100%', justifyContent: 'center', paddingVertical: 6 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -80,9 +80,14 @@ export const FollowUpCard = memo(function FollowUpCard({
             </Text>
             <WaitingChip since={getWaitingSince(thread)} />
           </View>
-          <Text variant="smallBody" tone="secondary" numberOfLines={2}>
-            {thread.openQuestions[0] ?? subject}
+          <Text variant="labelRegular" numberOfLines={1}>
+            {subject}
           </Text>
+          {thread.openQuestions.length > 0 && (
+            <Text variant="smallBody" tone="secondary" numberOfLines={2}>
+              {thread.openQuestions[0]}
+            </Text>
+          )}
         </View>
       </PressableScale>
       <View style={[styles.actions, width / fontScale >= MIN_INDENTED_WIDTH && styles.indented]}>

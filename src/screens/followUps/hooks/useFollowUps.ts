@@ -21,7 +21,7 @@ function compareLongestWaitFirst(first: Thread, second: Thread): number {
 
 function useFollowUpGroup(state: AwaitingState) {
   const isFocused = useIsFocused();
-  const filter = useMemo(() => ({ followUpState: state }), [state]);
+  const filter = useMemo(() => ({ followUpState: state, excludeTeammates: true }), [state]);
   // A refetch requests every page, so behind another screen it waits until this one returns.
   const { query, threads } = useThreadList(filter, { subscribed: isFocused });
   const sortedThreads = useMemo(

@@ -63,6 +63,18 @@ test('opens the unsubscribe link of a sender without one-click support', async (
   await waitFor(() => expect(device.browser.openLink).toHaveBeenCalledWith(url));
 });
 
+test('gives an unsubscribe email without a subject one', async () => {
+  const url = 'mailto:leave@news.example';
+  const { api } = await openThread({ canUnsubscribe: true });
+  api.overrideRoute('POST /threads/:id/unsubscribe', () => ({ isUnsubscribed: false, url }));
+
+  await pressButton('More actions');
+  await pressButton('Unsubscribe');
+
+  const expected = { mode: 'mailto', url: `${url}?subject=unsubscribe` };
+  await waitFor(() => expect(getCurrentRoute().params).toEqual(expected));
+});
+
 test('offers no unsubscription for personal mail', async () => {
   await openThread({ canUnsubscribe: false });
 

@@ -30,7 +30,9 @@ export function SummaryCard({ thread }: { thread: Thread }) {
   const [showsReason, setShowsReason] = useState(false);
 
   const showsSummary = summariesEnabled && (triageState !== 'done' || !!thread.summary);
-  const questions = thread.followUpState === 'done' ? [] : thread.openQuestions;
+  const openQuestions = thread.followUpState === 'done' ? [] : thread.openQuestions;
+  // The summary of a one-line email can be its question.
+  const questions = openQuestions.filter((text) => !showsSummary || text !== thread.summary);
   const reason = triageState === 'done' ? describePriorityReason(t, thread) : undefined;
   if (!showsSummary && questions.length === 0) return null;
 

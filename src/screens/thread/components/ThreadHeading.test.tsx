@@ -35,3 +35,13 @@ test('turns a correction into a rule for the sender', async () => {
     { mailboxId: MAILBOX_ID, senderAddress: 'priya@example.org', category: 'finance' },
   ]);
 });
+
+test('ends the snooze of a follow-up', async () => {
+  const followUpSnoozeUntil = new Date(Date.now() + 3_600_000).toISOString();
+  const { api } = await openThread({ followUpState: 'awaitingMe', followUpSnoozeUntil });
+
+  await pressButton(/^Remove Follow-ups · Snoozed until/);
+
+  const expected = [{ followUpSnoozeUntil: null }];
+  await waitFor(() => expect(api.getRequestBodies('PATCH /threads/:id')).toMatchObject(expected));
+});

@@ -10,6 +10,7 @@ import type { Mailbox, Membership, Thread } from '@/services/api/endpoints/api.s
 import { formatUpcomingTime } from '@/utils/formatUpcomingTime';
 import { getFirstName } from '@/utils/memberNames';
 
+import { FollowUpSnoozeChip } from './FollowUpSnoozeChip';
 import { CategoryPicker, PriorityPicker } from './SortingPickers';
 import { SortingRuleOffer, type SortingCorrection } from './SortingRuleOffer';
 
@@ -56,6 +57,7 @@ export function ThreadHeading({ thread, mailbox, assignee }: ThreadHeadingProps)
         {status !== 'open' && (
           <Chip tint="gray" label={t(`inbox.moved.${status}`, { time: snoozeTime })} />
         )}
+        <FollowUpSnoozeChip thread={thread} />
         <Text variant="caption" tone="secondary" style={styles.mailboxLabel}>
           {mailbox?.label}
         </Text>
