@@ -35,7 +35,8 @@ export function ThreadFlatList({
   onMove,
 }: ThreadFlatListProps) {
   const openThread = useOpenThread();
-  const buildRowData = useRowDataBuilder();
+  // Search results come from every view.
+  const buildRowData = useRowDataBuilder(list.filter.query !== undefined);
   const listRef = useRef<FlatList<Thread>>(null);
   const [isSwiping, setIsSwiping] = useState(false);
   // The mode changes the role and gestures of every row but nothing visible, so it renders last.

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Avatar,
+  Chip,
   Icon,
   maxFontScales,
   PriorityDot,
@@ -20,6 +21,7 @@ import { DraftStatusChip } from '../DraftCard/DraftStatusChip';
 import {
   getCorrespondentName,
   getPreviewText,
+  getStatusLabel,
   isClassified,
   isSummarizing,
   type ThreadRowData,
@@ -122,11 +124,16 @@ function PreviewLine({ text, isPending, isOutgoing }: PreviewLineProps) {
   );
 }
 
-function DetailLine({ thread, assignee, mailboxLabel, draftStatus }: ThreadRowData) {
+function DetailLine(row: ThreadRowData) {
+  const { t } = useTranslation();
+  const { thread, assignee, mailboxLabel, draftStatus } = row;
+  const statusLabel = getStatusLabel(t, row);
+
   return (
     <View style={[styles.line, styles.details]}>
       {draftStatus && <DraftStatusChip status={draftStatus} />}
       {isClassified(thread) && <CategoryChip category={thread.category} />}
+      {!!statusLabel && <Chip label={statusLabel} />}
       {assignee && <Avatar address={assignee.email} name={assignee.displayName} size={20} />}
       {!!mailboxLabel && (
         <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.shrinking}>

@@ -14,6 +14,7 @@ export interface ThreadRowData {
   mailboxLabel: string | undefined;
   assignee: Membership | undefined;
   summariesEnabled: boolean;
+  showsStatus: boolean;
 }
 
 export function getCorrespondentName(t: TFunction, { correspondent }: Thread): string {
@@ -27,6 +28,15 @@ export function isSummarizing({ thread, summariesEnabled }: ThreadRowData): bool
 export function getPreviewText(t: TFunction, row: ThreadRowData): string {
   if (isSummarizing(row)) return t('inbox.row.summarizing');
   return getSummaryOrSnippet(row.thread, row.summariesEnabled);
+}
+
+/** Names the view that the thread is in, where its row shows that. */
+export function getStatusLabel(t: TFunction, { thread, showsStatus }: ThreadRowData) {
+  if (!showsStatus || thread.status === 'open') return undefined;
+  // A thread of sent mail alone is archived without the user having archived it.
+  const isSentOnly =
+    thread.status === 'archived' && thread.isLastMessageOutgoing && thread.messageCount === 1;
+  return t(`inbox.views.${isSentOnly ? 'sent' : thread.status}`);
 }
 
 /** False while `category` and `priority` hold the defaults of a thread that was never triaged. */
@@ -50,6 +60,7 @@ export function describeRow(t: TFunction, row: ThreadRowData): string {
     isClassified(thread) && t(`common.category.${thread.category}`),
     isClassified(thread) && t('inbox.row.priority', { priority }),
     assignee && t('inbox.row.assignee', { name: getMemberName(assignee) }),
+    getStatusLabel(t, row),
     row.mailboxLabel,
     thread.hasAttachments && t('inbox.row.hasAttachments'),
     thread.returnedAt && t('settings.notifications.kind.snoozeEnded'),

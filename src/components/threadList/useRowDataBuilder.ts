@@ -13,7 +13,7 @@ import type { ThreadRowData } from './threadRowText';
 import { useDraftStatuses } from './useDraftStatuses';
 
 /** Subscribes to the shared queries once for a list, so that its rows need not. */
-export function useRowDataBuilder(): (thread: Thread) => ThreadRowData {
+export function useRowDataBuilder(showsStatus: boolean): (thread: Thread) => ThreadRowData {
   const formatters = useFormatters();
   const now = useCurrentTime();
   const summariesEnabled = useCurrentUser().data?.summariesEnabled ?? true;
@@ -29,6 +29,7 @@ export function useRowDataBuilder(): (thread: Thread) => ThreadRowData {
       return {
         thread,
         summariesEnabled,
+        showsStatus,
         timeText:
           status === 'snoozed' && snoozeUntil
             ? formatUpcomingTime(formatters, snoozeUntil)
@@ -40,6 +41,6 @@ export function useRowDataBuilder(): (thread: Thread) => ThreadRowData {
           : undefined,
       };
     },
-    [draftStatuses, formatters, mailboxes, now, summariesEnabled, teams],
+    [draftStatuses, formatters, mailboxes, now, showsStatus, summariesEnabled, teams],
   );
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getThreadListOptions } from '@/services/threads/threadListQuery';
 
+import { buildThread } from '@test/builders';
 import { renderScreen } from '@test/render';
 import { SearchScreen } from './SearchScreen';
 
@@ -21,6 +22,16 @@ test('keystrokes in quick succession make one request for the trimmed text', asy
 
   await screen.findByText('Revised scope');
   expect(api.getRequests('GET /threads').map(({ query }) => query.query)).toEqual(['scope']);
+});
+
+test('a result outside the inbox names its view', async () => {
+  await renderScreen('Search', SearchScreen, {
+    data: { threads: [buildThread({ status: 'trashed' })] },
+  });
+
+  typeQuery('scope');
+
+  expect(await screen.findByText('Trash')).toBeOnTheScreen();
 });
 
 test('a query without matches says so', async () => {
