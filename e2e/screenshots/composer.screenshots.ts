@@ -108,6 +108,7 @@ scenario('composer: a teammate replies first', async ({ page, t, captureScreen }
   await callApi('PUT', draftPath, { ...draft, subject: SUBJECT, body: 'On it.' }, user.token);
   await callApi('POST', `${draftPath}/send`, {}, user.token);
   await expect(page.getByText(t('errors.alreadyAnswered'))).toBeVisible();
+  await expect(page.getByText(t('drafts.sentToast'), { exact: true })).toBeHidden();
   await captureScreen('composer-already-answered');
 });
 

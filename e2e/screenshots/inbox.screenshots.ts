@@ -97,7 +97,7 @@ scenario('inbox with unusual mail', async ({ page, captureScreen }) => {
   await captureScreen('inbox-unusual-mail');
 });
 
-scenario('inbox with returned, answered and drafted mail', async ({ page, captureScreen }) => {
+scenario('inbox with returned, answered and scheduled mail', async ({ page, captureScreen }) => {
   const items = [
     buildThread({ id: 'returned', returnedAt: new Date().toISOString() }),
     buildThread({
@@ -106,9 +106,10 @@ scenario('inbox with returned, answered and drafted mail', async ({ page, captur
       isLastMessageOutgoing: true,
       snippet: 'Here it is.',
     }),
-    buildThread({ id: 'failed', isRead: true }),
+    buildThread({ id: 'scheduled', isRead: true }),
   ];
-  const draft = buildDraft({ threadId: 'failed', sendState: 'failed', error: 'messageRejected' });
+  const sendAt = new Date(Date.now() + 86_400_000).toISOString();
+  const draft = buildDraft({ threadId: 'scheduled', sendState: 'queued', sendAt });
   await stubApiPath(page, '/threads', { items });
   await stubApiPath(page, '/drafts', { items: [draft] });
   await openDemoApp(page);
@@ -140,7 +141,7 @@ scenario('search', async ({ page, context, t, captureScreen }) => {
   await page.getByRole('textbox').fill('zeppelin');
   await page.getByText(t('search.noResults')).waitFor();
   await captureScreen('search-empty');
-  await page.getByRole('textbox').fill('invoice');
+  await page.getByRole('textbox').fill('phase');
   await getFirstRow(page).waitFor();
   await captureScreen('search-results');
   await context.setOffline(true);

@@ -22,6 +22,7 @@ interface DraftCardProps {
 export function DraftCard({ draft, thread }: DraftCardProps) {
   const { editDraft } = useDraftActions();
   const mailbox = useMailbox(draft.content.mailboxId);
+  const needsReconnect = draft.state === 'failed' && mailbox?.syncState === 'authError';
   const note = useDraftNote(draft);
   // A slow upload can still be stopped; a requested delivery cannot.
   const isSending = getDraftStatus(draft) === 'sending' && draft.serverStage === 'sendRequested';
@@ -57,10 +58,10 @@ export function DraftCard({ draft, thread }: DraftCardProps) {
       ) : (
         summary
       )}
-      {!!note && <DraftNote text={note} isFailure={draft.state === 'failed'} />}
-      {draft.state === 'failed' && mailbox?.syncState === 'authError' && (
-        <MailboxAlert mailbox={mailbox} />
+      {!!note && !(needsReconnect && draft.failure?.code === 'reconnectRequired') && (
+        <DraftNote text={note} isFailure={draft.state === 'failed'} />
       )}
+      {needsReconnect && <MailboxAlert mailbox={mailbox} />}
       {!isSending && (
         <DraftActions draft={draft} isThreadVisible={!!thread} onEdit={openComposer} />
       )}

@@ -27,7 +27,7 @@ export function Chip({ label, tint, leading, endIcon, onPress, accessibilityLabe
   const chip = (
     <View style={[styles.chip, surface, onPress && styles.pressableChip]}>
       {leading}
-      <Text variant="chip" tone={tone} numberOfLines={1} style={styles.label}>
+      <Text variant="chip" tone={tone} numberOfLines={onPress ? 2 : 1} style={styles.label}>
         {label}
       </Text>
       {endIcon && <Icon name={endIcon} size={12} tone={tone} />}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
+import { useTheme } from '../../hooks';
 import { pressScales, radii, spacing, type Tint } from '../../tokens';
 import { Card, Icon, IconTile, PressableScale, Text, type IconName } from '../atoms';
 
@@ -41,6 +42,8 @@ export function ListRow({
   trailing = onPress && <RowIndicator selected={selected} />,
   ...accessibilityProps
 }: ListRowProps) {
+  // Large text fits so little on a line that the limit grows with it.
+  const lineLimit = Math.round(numberOfLines * useTheme().fontScale);
   const content = (
     <>
       {leading}
@@ -50,7 +53,7 @@ export function ListRow({
         subtitle={subtitle}
         value={value}
         destructive={destructive}
-        numberOfLines={numberOfLines}
+        numberOfLines={lineLimit}
       />
       {trailing}
     </>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { triggerHaptic } from '../../haptics';
-import { spacing } from '../../tokens';
+import { maxFontScales, spacing } from '../../tokens';
 import { Button, IconTile, Text, type IconName } from '../atoms';
 import { SheetModal } from './SheetModal';
 
@@ -56,7 +56,12 @@ export function ConfirmDialog({
       >
         <View style={styles.summary}>
           {icon && <IconTile icon={icon} tint={destructive ? 'red' : 'blue'} size={48} />}
-          <Text role="heading" variant="title" align="center">
+          <Text
+            role="heading"
+            variant="title"
+            align="center"
+            maxFontSizeMultiplier={maxFontScales.header}
+          >
             {title}
           </Text>
           {!!message && (

@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { useThemedStyles, type Theme, type ToastOptions } from '../../hooks';
-import { durations, radii, shadows, sizes, spacing } from '../../tokens';
+import { durations, maxFontScales, radii, shadows, sizes, spacing } from '../../tokens';
 import { Button, Icon, Text } from '../atoms';
 
 interface ToastProps extends ToastOptions {
@@ -40,7 +40,7 @@ export function Toast({
       style={[styles.toast, styles[tone]]}
     >
       <Icon name={TONE_ICONS[tone]} tone={tone === 'error' ? 'danger' : 'default'} />
-      <Text variant="label" style={styles.message}>
+      <Text variant="label" maxFontSizeMultiplier={maxFontScales.header} style={styles.message}>
         {message}
       </Text>
       {action && (
@@ -48,6 +48,7 @@ export function Toast({
           variant="plain"
           tone="default"
           label={action.label}
+          maxFontSizeMultiplier={maxFontScales.header}
           onPress={runAction}
           style={styles.action}
         />

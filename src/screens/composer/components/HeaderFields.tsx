@@ -2,7 +2,14 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, TextInput, type TextInputHandle } from '@/design-system';
+import {
+  sizes,
+  TextInput,
+  typography,
+  useThemedStyles,
+  type TextInputHandle,
+  type Theme,
+} from '@/design-system';
 import type { Message } from '@/services/api/endpoints/api.schemas';
 import { MAX_SUBJECT_LENGTH } from '@/services/composition/responseContent';
 
@@ -24,6 +31,7 @@ interface HeaderFieldsProps {
 export function HeaderFields({ form, repliedMessage, autoFocus, onNext }: HeaderFieldsProps) {
   const { fields, recipientTexts, updateFields, updateRecipients, commitRecipientTexts } = form;
   const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
   const subjectRef = useRef<TextInputHandle>(null);
   const [hasCopyFields, setHasCopyFields] = useState(fields.cc.length + fields.bcc.length > 0);
 
@@ -83,6 +91,8 @@ export function HeaderFields({ form, repliedMessage, autoFocus, onNext }: Header
   );
 }
 
-const styles = StyleSheet.create({
-  subject: { minHeight: sizes.touchTarget, paddingVertical: spacing.md },
-});
+const createStyles = ({ fontScale }: Theme) =>
+  StyleSheet.create({
+    // A multiline input starts at its top, so the padding centres one line beside the label.
+    subject: { paddingVertical: (sizes.touchTarget - typography.name.lineHeight * fontScale) / 2 },
+  });

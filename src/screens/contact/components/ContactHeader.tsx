@@ -3,7 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, IconButton, OptionSheet, radii, Skeleton, spacing, Text } from '@/design-system';
+import {
+  Avatar,
+  IconButton,
+  maxFontScales,
+  OptionSheet,
+  radii,
+  Skeleton,
+  spacing,
+  Text,
+} from '@/design-system';
 import type { Contact } from '@/services/api/endpoints/api.schemas';
 
 interface ContactHeaderProps {
@@ -36,7 +45,12 @@ export function ContactHeader({ mailboxId, address, contact }: ContactHeaderProp
     <View style={styles.header}>
       <Avatar address={address} name={name} size={AVATAR_SIZE} />
       <View style={styles.labels}>
-        <Text role="heading" variant="headline" numberOfLines={3}>
+        <Text
+          role="heading"
+          variant="headline"
+          maxFontSizeMultiplier={maxFontScales.header}
+          numberOfLines={3}
+        >
           {name || address.replace(/@.*/, '')}
         </Text>
         {!!organization && (
@@ -44,7 +58,13 @@ export function ContactHeader({ mailboxId, address, contact }: ContactHeaderProp
             {organization}
           </Text>
         )}
-        <Text selectable variant="smallBody" tone="accent" onPress={writeToContact}>
+        <Text
+          selectable
+          maxFontSizeMultiplier={maxFontScales.header}
+          variant="smallBody"
+          tone="accent"
+          onPress={writeToContact}
+        >
           {emails.join('\n')}
         </Text>
       </View>

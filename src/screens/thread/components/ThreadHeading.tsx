@@ -48,6 +48,9 @@ export function ThreadHeading({ thread, mailbox, assignee }: ThreadHeadingProps)
       <View style={styles.chips}>
         <CategoryPicker thread={thread} onChange={correctSorting} />
         <PriorityPicker thread={thread} onChange={correctSorting} />
+        <Text variant="caption" tone="secondary">
+          {mailbox?.label}
+        </Text>
         {assignee && (
           <Chip
             label={t('inbox.row.assignee', { name: getFirstName(assignee) })}
@@ -58,9 +61,6 @@ export function ThreadHeading({ thread, mailbox, assignee }: ThreadHeadingProps)
           <Chip tint="gray" label={t(`inbox.moved.${status}`, { time: snoozeTime })} />
         )}
         <FollowUpSnoozeChip thread={thread} />
-        <Text variant="caption" tone="secondary" style={styles.mailboxLabel}>
-          {mailbox?.label}
-        </Text>
       </View>
       {correction && !!thread.correspondent.address && (
         <SortingRuleOffer
@@ -74,7 +74,11 @@ export function ThreadHeading({ thread, mailbox, assignee }: ThreadHeadingProps)
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  // On a line of its own, the label has no chip's target around it.
-  mailboxLabel: { paddingVertical: spacing.xs },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    paddingBottom: spacing.xs,
+  },
 });
