@@ -10,6 +10,12 @@ import { queryKeys } from '@/services/query/queryKeys';
 
 const FAILURE_TOAST_DURATION_MS = 10_000;
 
+/** An open thread shows the failure on the draft's card, whose buttons a toast would cover. */
+function isThreadOpen(threadId: string | undefined): boolean {
+  const route = navigationRef.getCurrentRoute();
+  return route?.name === 'Thread' && route.params.threadId === threadId;
+}
+
 /** Tells the user how each send ended, on whichever screen they are. */
 export function useSendOutcomeToasts(): void {
   const { t } = useTranslation();
@@ -19,6 +25,7 @@ export function useSendOutcomeToasts(): void {
 
   const reportOutcome = useEffectEvent(({ type, draft: { content, failure } }: SendOutcome) => {
     if (type === 'failed') {
+      if (isThreadOpen(content.threadId)) return;
       showToast({
         tone: 'error',
         message: t(
