@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '../../hooks';
 import { radii, spacing, type Tone } from '../../tokens';
 import { Button, Card, Icon, Text, type ButtonAction, type IconName } from '../atoms';
 
@@ -11,17 +12,21 @@ interface EmptyStateProps {
   action?: ButtonAction;
 }
 
+const MAX_TEXT_WIDTH = 300;
+
 export function EmptyState({ icon, iconTone = 'accent', title, message, action }: EmptyStateProps) {
+  const textStyle = { maxWidth: MAX_TEXT_WIDTH * useTheme().fontScale };
+
   return (
     <View style={styles.container}>
       <Card variant="raised" style={styles.tile}>
         <Icon name={icon} size={30} tone={iconTone} />
       </Card>
-      <Text role="heading" variant="title" align="center">
+      <Text role="heading" variant="title" align="center" style={textStyle}>
         {title}
       </Text>
       {!!message && (
-        <Text tone="secondary" align="center">
+        <Text tone="secondary" align="center" style={textStyle}>
           {message}
         </Text>
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { triggerHaptic } from '../../haptics';
+import { useTheme } from '../../hooks';
 import { maxFontScales, spacing } from '../../tokens';
 import { Button, IconTile, Text, type IconName } from '../atoms';
 import { SheetModal } from './SheetModal';
@@ -41,6 +42,8 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
+  // With large text, the icon would push the buttons out of view.
+  const hasRoomForIcon = useTheme().fontScale <= maxFontScales.header;
   if (!visible) return null;
 
   function confirmAction() {
@@ -55,7 +58,9 @@ export function ConfirmDialog({
         contentContainerStyle={styles.content}
       >
         <View style={styles.summary}>
-          {icon && <IconTile icon={icon} tint={destructive ? 'red' : 'blue'} size={48} />}
+          {icon && hasRoomForIcon && (
+            <IconTile icon={icon} tint={destructive ? 'red' : 'blue'} size={48} />
+          )}
           <Text
             role="heading"
             variant="title"
