@@ -149,3 +149,15 @@ test('the filter sheet has no serious accessibility violation', async ({ page })
 
   await expectAccessible(page);
 });
+
+test('a snoozed thread returns first, unread and with an alert', async ({ page }) => {
+  const { user, mailbox, threads } = await openInbox(page, ['Lobby signage']);
+  await deliverEmail(mailbox.address, { subject: 'Menu reprint' });
+  await expect(getThreadRow(page, 'Menu reprint')).toBeVisible();
+
+  const update = { isRead: true, snoozeUntil: new Date().toISOString() };
+  await callApi('PATCH', `/threads/${threads[0]?.id}`, update, user.token);
+
+  await expect(page.getByRole('button', { name: /^Notification: Back from snooze/ })).toBeVisible();
+  await expect(getThreadRow(page, ',').first()).toHaveAccessibleName(/^Unread, .*Lobby signage/);
+});

@@ -101,6 +101,22 @@ test('a teammate sees who is writing a reply', async ({
   await expect(adminPage.getByText('Theo is writing a reply…')).toBeVisible();
 });
 
+test('the Composer says when a teammate has answered', async ({
+  page: adminPage,
+  secondPage: memberPage,
+}) => {
+  const { admin, member, thread } = await createCustomerThread();
+  await openThread(memberPage, member, thread);
+  await writeReply(memberPage, 'Answer from Theo.');
+  await openThread(adminPage, admin, thread);
+
+  await writeReply(adminPage, 'Answer from Mara.');
+  await getButton(adminPage, 'Send').tap();
+
+  await getButton(memberPage, 'Review').tap();
+  await expect(memberPage.getByText('Answer from Mara.')).toBeVisible();
+});
+
 test('a reply queued offline is held when a teammate has answered', async ({
   page: adminPage,
   secondPage: memberPage,

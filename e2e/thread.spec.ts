@@ -2,6 +2,7 @@ import type { DraftList, SuggestionList } from '@/services/api/endpoints/api.sch
 
 import {
   callApi,
+  createMailAccount,
   deliverEmail,
   expect,
   expectAccessible,
@@ -121,4 +122,36 @@ test('an edited contact keeps its details', async ({ page }) => {
   await expect(page.getByText('Fernway Hotels')).toBeVisible();
   await expect(page.getByText('priya@home.example')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('Reply continues the draft that the user has started', async ({ page }) => {
+  await openEmail(page, { subject: 'Lobby signage' });
+  const bodyField = page.getByRole('textbox', { name: 'Message' });
+  await getButton(page, 'Reply').tap();
+  await bodyField.fill('The brass samples');
+  await getButton(page, 'Close').tap();
+  await expect(bodyField).toBeHidden();
+
+  await getButton(page, 'Reply').tap();
+
+  await expect(bodyField).toHaveValue('The brass samples');
+});
+
+test('a forwarded question is still the one to answer', async ({ page }) => {
+  const { user } = await openEmail(page, { subject: 'Proof', body: 'Can you check page 2?' });
+  const colleague = await createMailAccount();
+  await getButton(page, 'Forward').tap();
+  await page.getByRole('textbox', { name: 'To', exact: true }).fill(colleague.address);
+  await getButton(page, 'Send').tap();
+  await expect(page.getByText('Sent', { exact: true })).toBeVisible();
+  await expect
+    .poll(() => waitForThread(user, 'Proof'))
+    .toMatchObject({ isLastMessageOutgoing: true, followUpState: 'awaitingMe' });
+  await page.reload();
+
+  await page.getByRole('tab', { name: 'Follow-ups' }).tap();
+  await getButton(page, 'Draft reply').tap();
+  await page.getByRole('dialog').getByRole('button', { name: /Priya/ }).first().tap();
+
+  await expect(page.getByRole('textbox', { name: 'Subject' })).toHaveValue('Re: Proof');
 });
