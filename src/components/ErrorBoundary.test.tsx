@@ -2,6 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
+import { queryKeys } from '@/services/query/queryKeys';
+
 import { renderInApp } from '@test/render';
 
 beforeEach(() => {
@@ -38,4 +40,16 @@ test('fetches a response that failed to render again on Retry', async () => {
   await userEvent.press(retryButton);
 
   expect(await screen.findByText('Recovered')).toBeOnTheScreen();
+});
+
+test('keeps an unposted comment on Retry', async () => {
+  function BrokenScreen(): never {
+    throw new Error('render failed');
+  }
+  const { queryClient } = await renderInApp(<BrokenScreen />);
+  queryClient.setQueryData(queryKeys.commentDraft('thread'), 'Over to you');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  expect(queryClient.getQueryData(queryKeys.commentDraft('thread'))).toBe('Over to you');
 });

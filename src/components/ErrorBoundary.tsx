@@ -1,8 +1,9 @@
-import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { onlineManager, useQueryClient, type Query } from '@tanstack/react-query';
 import { Component, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState, ScreenTemplate } from '@/design-system';
+import { queryKeys } from '@/services/query/queryKeys';
 
 /** Replaces a tree that failed to render with a screen that mounts it again. */
 export class ErrorBoundary extends Component<PropsWithChildren, { hasError: boolean }> {
@@ -18,13 +19,18 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasError: bool
   }
 }
 
+/** Unposted comments are kept in the query cache too, and exist nowhere else. */
+function isServerResponse({ queryKey }: Query): boolean {
+  return queryKey[0] !== queryKeys.allCommentDrafts[0];
+}
+
 function CrashScreen({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
 
   // A cached response may be what failed to render. Offline, it could not be fetched again.
   function retryRender() {
-    if (onlineManager.isOnline()) void queryClient.resetQueries();
+    if (onlineManager.isOnline()) void queryClient.resetQueries({ predicate: isServerResponse });
     onRetry();
   }
 
