@@ -7,6 +7,7 @@ import (
 
 	"dunlin/server/internal/mail/quote"
 	"dunlin/server/internal/model"
+	"dunlin/server/internal/platform/sliceutil"
 )
 
 // ReplyTimeout is how long an outgoing question may stay unanswered before it is awaitingThem.
@@ -47,6 +48,17 @@ func TrimForwards(messages []model.Message) []model.Message {
 		}
 	}
 	return nil
+}
+
+// RemoveLaterForwards returns messages without the user's forwards that follow the thread's open
+// question, so that a reply or a nudge addresses that question.
+func RemoveLaterForwards(thread model.Thread, messages []model.Message) []model.Message {
+	if thread.FollowUpSince == nil || thread.FollowUpState == model.FollowUpStateDone {
+		return messages
+	}
+	return sliceutil.Filter(messages, func(message model.Message) bool {
+		return !IsOwnForward(message) || !message.SentAt.After(*thread.FollowUpSince)
+	})
 }
 
 // EvaluateMessage returns the follow-up of a thread whose last human message asks questions.

@@ -49,3 +49,16 @@ func TestFindLastHumanMessageSkipsAutomaticMail(t *testing.T) {
 
 	assert.Equal(t, "Question", actual.Subject)
 }
+
+func TestRemoveLaterForwardsEndsWithTheAskingMessage(t *testing.T) {
+	askedAt := time.Date(2027, time.January, 4, 9, 0, 0, 0, time.UTC)
+	question := model.Message{Subject: "Plan", Direction: model.DirectionOut, SentAt: askedAt}
+	forward := model.Message{Subject: "Fwd: Plan", Direction: model.DirectionOut, SentAt: askedAt.Add(time.Hour)}
+	messages := []model.Message{question, forward}
+
+	for index, askingMessage := range messages {
+		thread := model.Thread{FollowUpState: model.FollowUpStateAwaitingThem, FollowUpSince: &askingMessage.SentAt}
+
+		assert.Equal(t, messages[:index+1], RemoveLaterForwards(thread, messages), askingMessage.Subject)
+	}
+}

@@ -51,10 +51,7 @@ func (service *Service) SuggestReplies(ctx context.Context, userID, threadID uui
 	if err != nil {
 		return nil, err
 	}
-	// The reply is to the question, also when the user has forwarded it since.
-	if trimmed := followup.TrimForwards(messages); thread.FollowUpState == model.FollowUpStateAwaitingMe && trimmed != nil {
-		messages = trimmed
-	}
+	messages = followup.RemoveLaterForwards(thread, messages)
 
 	request := ai.SuggestionRequest{
 		Kind:          ai.SuggestionKindReply,

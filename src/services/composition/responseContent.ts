@@ -55,15 +55,17 @@ export function findResponseDraft(
 }
 
 /**
- * The last message that a person wrote or, when there is none, the last one. While a question awaits
- * the user's reply, their own later messages are forwards, which are skipped.
+ * The last message that a person wrote or, when there is none, the last one. The user's own messages
+ * after an open question are forwards, which are skipped.
  */
 export function findMessageToAnswer({
   messages,
   followUpState,
-}: Pick<ThreadDetail, 'messages' | 'followUpState'>): Message | undefined {
-  const isCandidate = ({ isAutomatic, direction }: Message) =>
-    !isAutomatic && (direction === 'in' || followUpState !== 'awaitingMe');
+  followUpSince,
+}: Pick<ThreadDetail, 'messages' | 'followUpState' | 'followUpSince'>): Message | undefined {
+  const askedAt = followUpSince && followUpState !== 'done' ? Date.parse(followUpSince) : Infinity;
+  const isCandidate = ({ isAutomatic, direction, sentAt }: Message) =>
+    !isAutomatic && (direction === 'in' || Date.parse(sentAt) <= askedAt);
   return messages.findLast(isCandidate) ?? messages.at(-1);
 }
 

@@ -62,9 +62,18 @@ test('replies to the last message that a person wrote', async () => {
   expect(getCurrentRoute().params).toMatchObject(SOURCE);
 });
 
-test('replies to a question that the user has only forwarded', async () => {
-  const forward = buildMessage({ id: 'message-forward', direction: 'out' });
-  await openThread({ messages: [buildMessage(), forward], followUpState: 'awaitingMe' });
+test.each([
+  ['awaitingMe', 'in'],
+  ['awaitingThem', 'out'],
+] as const)('skips a forward that follows the question in %s', async (followUpState, direction) => {
+  const question = buildMessage({ direction });
+  const sentAt = new Date().toISOString();
+  const forward = buildMessage({ id: 'message-forward', direction: 'out', sentAt });
+  await openThread({
+    messages: [question, forward],
+    followUpState,
+    followUpSince: question.sentAt,
+  });
 
   await pressButton('Reply');
 
