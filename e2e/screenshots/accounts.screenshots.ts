@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { subHours } from 'date-fns/subHours';
 import type { TFunction } from 'i18next';
 
-import { buildMailbox } from '@test/builders';
+import { buildDraft, buildMailbox } from '@test/builders';
 
 import { createUser, expect, openApp } from '../support';
 import { openDemoApp, scenario, stubApiPath } from './scenario';
@@ -50,6 +50,18 @@ scenario('accounts', async ({ page, t, captureScreen }) => {
 
   await page.getByRole('button', { name: t('accounts.settings.remove') }).tap();
   await captureScreen('mailbox-removal');
+});
+
+scenario('accounts: removal with a scheduled email', async ({ page, t, captureScreen }) => {
+  const sendAt = new Date(Date.now() + 86_400_000).toISOString();
+  const mailbox = buildMailbox();
+  await stubApiPath(page, '/mailboxes', { items: [mailbox] });
+  await stubApiPath(page, '/drafts', { items: [buildDraft({ sendState: 'queued', sendAt })] });
+  await openAccounts(page, t);
+  await page.getByRole('button', { name: mailbox.address }).tap();
+  await page.getByRole('button', { name: t('accounts.settings.remove') }).tap();
+  await expect(page.getByText(t('accounts.settings.removeUnsent'))).toBeVisible();
+  await captureScreen('mailbox-removal-unsent');
 });
 
 scenario('accounts: sync states', async ({ page, t, captureScreen }) => {

@@ -157,6 +157,16 @@ scenario('follow-ups', async ({ page, context, t, captureScreen }) => {
   await captureScreen('follow-ups-offline');
 });
 
+scenario('follow-ups with AI off', async ({ page, t, captureScreen }) => {
+  const thread = buildThread({ followUpState: 'awaitingMe', openQuestions: ['Does Friday work?'] });
+  await stubApiPath(page, '/mailboxes', { items: [buildMailbox({ aiEnabled: false })] });
+  await stubApiPath(page, '/threads', { items: [thread] });
+  await openDemoApp(page);
+  await page.getByRole('tab', { name: t('common.tabs.followUps') }).tap();
+  await page.getByRole('group').first().waitFor();
+  await captureScreen('follow-ups-ai-off');
+});
+
 const LIST_RESPONSES = { empty: { items: [] }, loading: 'loading', error: 'internal' } as const;
 
 for (const [state, response] of Object.entries(LIST_RESPONSES)) {

@@ -13,6 +13,7 @@ export function FollowUpsSkeleton() {
           <Skeleton width={36} height={36} radius={radii.pill} />
           <View style={styles.lines}>
             <Skeleton width="40%" />
+            <Skeleton width="55%" />
             <Skeleton width={questionWidth} />
             <Skeleton width={120} height={sizes.compactControl} />
           </View>
@@ -26,5 +27,5 @@ const styles = StyleSheet.create({
   list: { gap: spacing.sm, padding: spacing.gutter },
   header: { marginBottom: spacing.xs },
   card: { flexDirection: 'row', gap: spacing.md, padding: spacing.md, borderRadius: radii.row },
-  lines: { flex: 1, gap: spacing.md, paddingTop: spacing.xs },
+  lines: { flex: 1, gap: spacing.sm, paddingTop: spacing.xs },
 });
